@@ -1,0 +1,13 @@
+/** Details that differ only in letter case or spacing share a key, and are the same detail. */
+export const detailKey = (detail: string): string =>
+  detail.normalize('NFC').toLowerCase().replace(/\s+/g, '');
+
+/** The details in their given order, each under its first spelling only. */
+export function distinctDetails(details: readonly string[]): string[] {
+  const spellings = new Map<string, string>();
+  for (const detail of details) {
+    const key = detailKey(detail);
+    if (!spellings.has(key)) spellings.set(key, detail);
+  }
+  return [...spellings.values()];
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { id, stamp } from './fields';
+
+/** An address in the one form that names an account: trimmed and in lower case. */
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+
+export const CODE_LENGTH = 6;
+
+/** Six digits, also when pasted with spaces or a dash between them. */
+export const codeSchema = z
+  .string()
+  .max(40)
+  .overwrite((code) => code.replace(/[\s-]/g, ''))
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`));
+
+/** The user as the sign-in service knows them. */
+export const accountSchema = z.object({ id, email: emailSchema, createdAt: stamp });
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+export const verifyRequestSchema = z.object({ email: emailSchema, code: codeSchema });
+export const verifyReplySchema = z.object({ token: z.string().min(1), user: accountSchema });
+
+export type Account = z.output<typeof accountSchema>;
+export type VerifyReply = z.output<typeof verifyReplySchema>;
+
+/** The user as the phone knows them. Settings never leave the phone. */
+export interface User extends Account {
+  diagnosticsOptIn: boolean;
+  locationEnabled: boolean;
+  recordRoutes: boolean;
+  activeDogId: string | null;
+}

@@ -1,0 +1,58 @@
+import cors from '@fastify/cors';
+import { MINUTE, SECOND } from '@rdt/core';
+import { fastify } from 'fastify';
+
+import type { Config } from './config';
+import type { Database } from './db/database';
+import { reasonOf } from './errors';
+import { authRoutes } from './routes/auth';
+import { replyToFailure } from './routes/failures';
+import { healthRoute } from './routes/health';
+import { webRoutes } from './routes/web';
+import { createAccounts } from './services/accounts';
+import { createLimiter } from './services/limiter';
+import type { Mailer } from './services/mailer';
+import { clearExpired } from './services/sweep';
+
+interface Parts {
+  config: Config;
+  db: Database;
+  mailer: Mailer;
+  /** The folder of the web build, to serve at `/`. */
+  webRoot?: string;
+}
+
+export function createApp({ config, db, mailer, webRoot }: Parts) {
+  const app = fastify({
+    logger: { level: config.logLevel },
+    trustProxy: config.trustedProxies ?? false,
+    bodyLimit: 2048,
+    requestTimeout: 30 * SECOND,
+  });
+
+  // Many clients send a JSON content type with every request, also one with no body.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+  app.setErrorHandler(replyToFailure);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'not_found' }));
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+  });
+
+  // Any origin may call: there are no cookies, so a page gains nothing from its visitor.
+  app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['Retry-After'] });
+  app.register(authRoutes, {
+    accounts: createAccounts(db, config.secret),
+    limit: createLimiter(db, config),
+    mailer,
+  });
+  app.register(healthRoute, { db });
+  if (webRoot) app.register(webRoutes, { root: webRoot, apiOrigin: config.apiOrigin });
+
+  const sweep = () =>
+    clearExpired(db).catch((error) => app.log.error(`Expired rows remain: ${reasonOf(error)}`));
+  const sweeper = setInterval(sweep, 5 * MINUTE).unref();
+  app.addHook('onReady', sweep);
+  app.addHook('onClose', async () => clearInterval(sweeper));
+
+  return app;
+}

@@ -1,0 +1,37 @@
+import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull();
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  email: text('email').notNull().unique(),
+  createdAt: instant('created_at').defaultNow(),
+});
+
+/** Tokens do not expire: the app reads a refused token as "the account is gone already". */
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text('hash').primaryKey(),
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index('tokens_user_id').on(table.userId)],
+);
+
+/** The latest code of each address. */
+export const codes = pgTable('codes', {
+  email: text('email').primaryKey(),
+  hash: text('hash').notNull(),
+  tries: integer('tries').notNull(),
+  used: boolean('used').notNull(),
+  expiresAt: instant('expires_at'),
+});
+
+/** Rate limit counters. A key is a keyed hash, so no client or e-mail address is kept here. */
+export const counters = pgTable('counters', {
+  key: text('key').primaryKey(),
+  count: integer('count').notNull(),
+  expiresAt: instant('expires_at'),
+});

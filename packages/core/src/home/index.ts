@@ -1,0 +1,5 @@
+export type { StripDay } from './day-strip';
+export * from './home';
+export * from './main-triggers';
+export type { Status } from './status';
+export type { AboveMedianTip, GeneralTip, RestTip, Tip } from './tips';

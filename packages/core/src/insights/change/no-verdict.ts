@@ -1,0 +1,56 @@
+import { countedDay } from '../../calendar';
+import type { Day } from '../../stamp';
+import { CHANGE_WINDOW_DAYS, FEWEST_FOR_VERDICT, FEWEST_WALKS, type Windows } from './windows';
+
+export type NoVerdictReason = {
+  /** Whether to ask for more logs. False when only time can bring a verdict. */
+  moreLogsHelp: boolean;
+} & (
+  | {
+      /** The history is too young, or the earlier window has too few reactions. */
+      kind: 'tooYoung' | 'earlierThin';
+      /** The first day on which the earlier window can hold enough reactions. */
+      firstComparison: Day;
+    }
+  | {
+      kind: 'fewLately';
+      /** At least 3 walks in the last 28 days, which makes few reactions good news. */
+      walksWentOn: boolean;
+      /** The dog's latest day with a reaction or a walk. */
+      lastDay: Day;
+    }
+);
+
+/** The first day to come whose earlier window holds enough of the logs made so far. */
+function firstComparison({ clock, earlier, recent }: Windows): Day | null {
+  const days = [...earlier.logs, ...recent.logs]
+    .map((log) => countedDay(log.day, clock))
+    .sort((a, b) => a - b);
+  for (let last = FEWEST_FOR_VERDICT - 1; last < days.length; last++) {
+    const fitsOneWindow = days[last]! - days[last - FEWEST_FOR_VERDICT + 1]! < CHANGE_WINDOW_DAYS;
+    if (fitsOneWindow) return days[last]! + CHANGE_WINDOW_DAYS;
+  }
+  return null;
+}
+
+export function noVerdictReason(windows: Windows): NoVerdictReason {
+  const { clock, history, earlier, recent } = windows;
+  const firstDay = history.firstDay ?? clock.today;
+
+  if (firstDay < recent.from && recent.logs.length < FEWEST_FOR_VERDICT) {
+    const walksWentOn = recent.walks >= FEWEST_WALKS;
+    return {
+      kind: 'fewLately',
+      walksWentOn,
+      lastDay: countedDay(history.lastDay ?? firstDay, clock),
+      moreLogsHelp: !walksWentOn && earlier.logs.length >= FEWEST_FOR_VERDICT,
+    };
+  }
+
+  const day = firstComparison(windows);
+  return {
+    kind: firstDay > earlier.from ? 'tooYoung' : 'earlierThin',
+    firstComparison: day ?? clock.today + CHANGE_WINDOW_DAYS,
+    moreLogsHelp: day === null,
+  };
+}

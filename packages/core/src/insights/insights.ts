@@ -1,0 +1,54 @@
+import { type Clock, rangeStart } from '../calendar';
+import type { Category } from '../categories';
+import type { DogHistory } from '../history';
+import { recoverySummary, type RecoverySummary } from '../recovery/recovery-summary';
+import type { Day } from '../stamp';
+import { type CategoryFigures, categoryFigures } from './category-figures';
+import { type CategoryChange, categoryChanges, type Change, overallChange } from './change/change';
+import { changeStart, changeWindows } from './change/windows';
+import { type Overview, overviewOf } from './overview';
+import { findPatterns, type Pattern } from './patterns/patterns';
+import { worthLogging, type WorthLogging } from './patterns/worth-logging';
+import { LOOK_BACK_DAYS, precedingLogs } from './preceding';
+import { rankByAverage, type Ranked } from './ranking';
+import { selectDays } from './selection';
+import { lastWeeks, within } from './span';
+
+export type RankedCategory = CategoryFigures & Ranked;
+
+export interface Insights extends Overview {
+  /** The last 28 days against the 28 before, whatever the range. */
+  change: Change;
+  /** The same for each category with a log in those 56 days, in the categories' order. */
+  categoryChanges: CategoryChange[];
+  /** The categories with logs in the range, most challenging first. */
+  categories: RankedCategory[];
+  mostChallenging: Category | null;
+  recovery: RecoverySummary;
+  /** Strongest first. */
+  patterns: Pattern[];
+  /** Empty when there are patterns, or when the log lacks nothing. */
+  worthLogging: WorthLogging[];
+}
+
+/** The first day that `computeInsights` and `computeCategoryInsights` read. */
+export const insightsStart = (clock: Clock, weeks: number): Day =>
+  Math.min(rangeStart(clock, weeks) - LOOK_BACK_DAYS, changeStart(clock));
+
+export function computeInsights(history: DogHistory, clock: Clock, weeks: number): Insights {
+  const range = selectDays(lastWeeks(clock, weeks));
+  const logs = within(history.logs, range, clock);
+  const windows = changeWindows(history, clock);
+  const categories = rankByAverage(categoryFigures(logs, range));
+  const patterns = findPatterns(logs, precedingLogs(history.logs), range);
+  return {
+    ...overviewOf(history, clock, logs, range),
+    change: overallChange(windows),
+    categoryChanges: categoryChanges(windows),
+    categories,
+    mostChallenging: categories.find(({ tooFewToRank }) => !tooFewToRank)?.category ?? null,
+    recovery: recoverySummary(history, logs, range),
+    patterns,
+    worthLogging: patterns.length > 0 ? [] : worthLogging(logs),
+  };
+}

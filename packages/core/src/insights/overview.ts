@@ -1,0 +1,57 @@
+import { type Clock, countedDay, rangeStart } from '../calendar';
+import { type DogHistory, ENOUGH_REACTIONS, type Log } from '../history';
+import { recoveryTrend, type RecoveryWeek } from '../recovery/recovery-trend';
+import { type Figures, figuresOf } from './figures';
+import { hourFigures, type HourFigures } from './hours';
+import type { DaySelection } from './selection';
+import { splitIntoWeeks, type TrendWeek, weeklyTrend } from './weekly-trend';
+
+/** The ranges on offer, in weeks. */
+export const INSIGHT_RANGES = [4, 12, 52] as const;
+export type InsightRange = (typeof INSIGHT_RANGES)[number];
+export const DEFAULT_INSIGHT_RANGE: InsightRange = 12;
+
+export type DataState =
+  | { kind: 'ready' }
+  /** Fewer than 3 reactions in the dog's whole history. */
+  | { kind: 'tooFew' }
+  | {
+      kind: 'tooFewInRange';
+      /** The shortest longer range that reaches the dog's latest record, if one does. */
+      longerRange: InsightRange | null;
+    };
+
+/** What the main page and a category's page both show of the chosen range. */
+export interface Overview {
+  /** The other fields are filled in whatever the state. */
+  state: DataState;
+  /** All the page's logs in the range. */
+  total: Figures;
+  trend: TrendWeek[];
+  hours: HourFigures[];
+  recoveryTrend: RecoveryWeek[];
+}
+
+function dataState(history: DogHistory, clock: Clock, from: number, count: number): DataState {
+  if (!history.enoughData) return { kind: 'tooFew' };
+  if (count >= ENOUGH_REACTIONS) return { kind: 'ready' };
+  const reach = Math.min(from - 1, countedDay(history.lastDay ?? clock.today, clock));
+  const longerRange = INSIGHT_RANGES.find((weeks) => rangeStart(clock, weeks) <= reach) ?? null;
+  return { kind: 'tooFewInRange', longerRange };
+}
+
+export function overviewOf(
+  history: DogHistory,
+  clock: Clock,
+  logs: readonly Log[],
+  range: DaySelection,
+): Overview {
+  const weeks = splitIntoWeeks(logs, range);
+  return {
+    state: dataState(history, clock, range.from, logs.length),
+    total: figuresOf(logs, range),
+    trend: weeklyTrend(weeks),
+    hours: hourFigures(logs, range),
+    recoveryTrend: recoveryTrend(weeks),
+  };
+}

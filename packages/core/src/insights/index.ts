@@ -6,6 +6,7 @@ export type { ChangeVerdict, NoVerdict, Verdict } from './change/verdict';
 export type { RankedDetail } from './detail-ranking';
 export type { DistanceFigures } from './distance-figures';
 export type { Figures } from './figures';
+export { groupBy } from './group';
 export type { HourFigures } from './hours';
 export * from './insights';
 export {

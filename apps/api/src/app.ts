@@ -38,6 +38,13 @@ export function createApp({ config, db, mailer, webRoot }: Parts) {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
 
+  // A connection that is kept alive after its last reply would hold up the shutdown.
+  let closing = false;
+  app.addHook('preClose', async () => void (closing = true));
+  app.addHook('onSend', async (_request, reply) => {
+    if (closing) reply.header('connection', 'close');
+  });
+
   // Any origin may call: there are no cookies, so a page gains nothing from its visitor.
   app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['Retry-After'] });
   app.register(authRoutes, {

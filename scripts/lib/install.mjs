@@ -25,5 +25,7 @@ export function isInstalled(root) {
 export function installIfNeeded() {
   if (isInstalled(fromRoot())) return;
   console.log('Installing dependencies. This takes a minute or two the first time.');
-  npm(['ci', '--include=dev', '--no-audit', '--no-fund']);
+  // An outer `npm install --global` or `npm pack --dry-run` passes its flags down to this one.
+  const inThisFolder = ['--prefix', fromRoot(), '--no-global', '--no-dry-run'];
+  npm(['ci', '--include=dev', '--no-audit', '--no-fund', ...inThisFolder]);
 }

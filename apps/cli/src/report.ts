@@ -3,6 +3,7 @@ import {
   computeInsights,
   DEFAULT_INSIGHT_RANGE,
   type DogHistory,
+  isClear,
   type PatternSide,
   summariseHome,
 } from '@rdt/core';
@@ -23,7 +24,7 @@ export function reportOf(dogId: string, history: DogHistory, clock: Clock) {
     trend: insights.trend.map(({ average }) => average),
     byHour: insights.hours.map(({ count }) => count),
     change: verdict.kind === 'none' ? null : verdict.kind,
-    changeIsClear: 'strength' in verdict && verdict.strength === 'clear',
+    changeIsClear: isClear(verdict),
     medianRecovery: home.recovery?.median ?? null,
     tips: home.tips.map(({ kind }) => kind).filter((kind) => kind !== 'general'),
     patterns: insights.patterns.map(({ situation, inside, outside }) => ({

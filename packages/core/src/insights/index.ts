@@ -2,7 +2,7 @@ export type { CategoryFigures } from './category-figures';
 export * from './category-insights';
 export type { CategoryChange, Change, WalkRate, WindowFigures } from './change/change';
 export type { NoVerdictReason } from './change/no-verdict';
-export type { ChangeVerdict, NoVerdict, Verdict } from './change/verdict';
+export { type ChangeVerdict, isClear, type NoVerdict, type Verdict } from './change/verdict';
 export type { RankedDetail } from './detail-ranking';
 export type { DistanceFigures } from './distance-figures';
 export type { Figures } from './figures';

@@ -39,12 +39,13 @@ export function computeInsights(history: DogHistory, clock: Clock, weeks: number
   const range = selectDays(lastWeeks(clock, weeks));
   const logs = within(history.logs, range, clock);
   const windows = changeWindows(history, clock);
+  const change = overallChange(windows);
   const categories = rankByAverage(categoryFigures(logs, range));
   const patterns = findPatterns(logs, precedingLogs(history.logs), range);
   return {
     ...overviewOf(history, clock, logs, range),
-    change: overallChange(windows),
-    categoryChanges: categoryChanges(windows),
+    change,
+    categoryChanges: categoryChanges(windows, change),
     categories,
     mostChallenging: categories.find(({ tooFewToRank }) => !tooFewToRank)?.category ?? null,
     recovery: recoverySummary(history, logs, range),

@@ -2,12 +2,13 @@ import { CATEGORIES, type Category } from '../../categories';
 import { isCalm } from '../../scores';
 import { type Figures, figuresOf } from '../figures';
 import { selectDays, type Selection } from '../selection';
-import { type Verdict, verdictOf } from './verdict';
+import { isClear, type Verdict, verdictOf } from './verdict';
 import { allowsVerdict, FEWEST_WALKS, narrowWindows, type Window, type Windows } from './windows';
 
-/** The chance of a false "Clear change" on the overall card, and on all category cards together. */
-const OVERALL_RISK = 0.035;
-const CATEGORIES_RISK = 0.015;
+/** The chance of a false "Clear change" on the overall card. */
+const RISK = 0.04;
+/** The same for all category cards together, while the overall card shows no clear change. */
+const EXTRA_RISK = 0.01;
 
 export interface WindowFigures extends Figures {
   walks: number;
@@ -59,12 +60,16 @@ function changeOf(windows: Windows, category: Category | null, risk: number): Ch
   };
 }
 
-export const overallChange = (windows: Windows): Change => changeOf(windows, null, OVERALL_RISK);
+export const overallChange = (windows: Windows): Change => changeOf(windows, null, RISK);
 
-/** The category cards that can have a verdict share one error budget. */
-function categoryCards(windows: Windows): (category: Category) => CategoryChange {
+/**
+ * The category cards that can have a verdict share one error budget. Once the overall card is
+ * clear, they cannot add to the unchanged dogs that are misled, so they share its larger one.
+ */
+function categoryCards(windows: Windows, overall: Change): (category: Category) => CategoryChange {
   const narrowed = CATEGORIES.map((category) => narrowWindows(windows, category));
-  const risk = CATEGORIES_RISK / Math.max(1, narrowed.filter(allowsVerdict).length);
+  const budget = isClear(overall.verdict) ? RISK : EXTRA_RISK;
+  const risk = budget / Math.max(1, narrowed.filter(allowsVerdict).length);
   return (category) => ({
     category,
     ...changeOf(narrowed[CATEGORIES.indexOf(category)]!, category, risk),
@@ -72,9 +77,9 @@ function categoryCards(windows: Windows): (category: Category) => CategoryChange
 }
 
 export const categoryChange = (windows: Windows, category: Category): CategoryChange =>
-  categoryCards(windows)(category);
+  categoryCards(windows, overallChange(windows))(category);
 
-export const categoryChanges = (windows: Windows): CategoryChange[] =>
-  CATEGORIES.map(categoryCards(windows)).filter(
+export const categoryChanges = (windows: Windows, overall: Change): CategoryChange[] =>
+  CATEGORIES.map(categoryCards(windows, overall)).filter(
     ({ earlier, recent }) => earlier.count + recent.count > 0,
   );

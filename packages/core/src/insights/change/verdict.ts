@@ -25,6 +25,9 @@ export interface NoVerdict {
 
 export type Verdict = ChangeVerdict | { kind: 'steady' } | NoVerdict;
 
+export const isClear = (verdict: Verdict): boolean =>
+  'strength' in verdict && verdict.strength === 'clear';
+
 function changeVerdict(
   kind: ChangeVerdict['kind'],
   higher: Window,

@@ -1,7 +1,7 @@
 import { type DaySums, type Products, SCORE, WIDTH } from './day-sums';
 
-/** A column with less left than this is absent, or says only what earlier columns say. */
-const NOTHING = 1e-7;
+/** A column with less than this share of itself left says only what earlier columns say. */
+const NOTHING = 1e-9;
 /** Whole scores that happen to agree do not show that a dog never varies. */
 const LEAST_VARIANCE = 0.25;
 
@@ -15,7 +15,7 @@ export interface Estimate {
 }
 
 /** Generalised least squares: takes out of the products what the logs of one day have in common. */
-function discounted({ ofLogs, ofDays }: Products, ratio: number): Float64Array {
+function discounted({ ofLogs, ofDays }: Products, ratio: number): number[] {
   const result = ofLogs.slice();
   const { length } = result;
   ofDays.forEach((products, size) => {
@@ -26,7 +26,7 @@ function discounted({ ofLogs, ofDays }: Products, ratio: number): Float64Array {
 }
 
 /** One step of a Cholesky factorisation, in place: takes `columns` out of the row at `start`. */
-function eliminate(row: Float64Array, start: number, factor: Float64Array, columns: number[]) {
+function eliminate(row: number[], start: number, factor: number[], columns: number[]) {
   let explained = 0;
   for (let step = 0; step < columns.length; step++) {
     const column = columns[step]!;
@@ -60,9 +60,10 @@ export function regression(
   const leftOf = (column: number) =>
     factor[column * WIDTH + column]! - eliminate(factor, column * WIDTH, factor, columns);
   for (let column = 0; column < SCORE; column++) {
-    if (factor[column * WIDTH + column] === 0) continue;
+    const whole = factor[column * WIDTH + column]!;
+    if (whole === 0) continue;
     const left = leftOf(column);
-    if (left < NOTHING) continue;
+    if (left < NOTHING * whole) continue;
     factor[column * WIDTH + column] = Math.sqrt(left);
     logDeterminants += Math.log(left);
     columns.push(column);
@@ -73,7 +74,7 @@ export function regression(
   return (inside) => {
     const row = discounted(inside, ratio);
     const information = row[WIDTH]! - eliminate(row, 0, factor, columns);
-    if (information < NOTHING || degreesOfFreedom < 1) return null;
+    if (information < NOTHING * row[WIDTH]! || degreesOfFreedom < 1) return null;
     const product = columns.reduce(
       (left, column) => left - row[column]! * factor[SCORE * WIDTH + column]!,
       row[SCORE]!,

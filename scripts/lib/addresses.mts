@@ -1,4 +1,4 @@
-import { lanNetwork } from 'lan-network';
+import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { renderUnicodeCompact } from 'uqr';
 
@@ -16,8 +16,12 @@ export async function printAddresses(port: number, stillWanted: () => boolean) {
     await sleep(250);
   }
 
-  const network = await lanNetwork({ noDhcp: true }).catch(() => undefined);
-  const phoneUrl = `exp://${network?.address ?? '127.0.0.1'}:${port}`;
+  const lan = Object.values(networkInterfaces())
+    .flat()
+    .find((each) => each?.family === 'IPv4' && !each.internal);
+  // Expo's own setting, for a computer that is on several networks.
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? lan?.address ?? 'localhost';
+  const phoneUrl = `exp://${host}:${port}`;
   console.log(renderUnicodeCompact(phoneUrl, { border: 2 }));
   console.log(`On a phone on this network, scan the code to open ${phoneUrl} in Expo Go.`);
   console.log(`In a browser, open ${url}`);

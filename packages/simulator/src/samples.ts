@@ -1,4 +1,11 @@
-import { type ExportFile, PRESET_SCORE, type Reaction, readStamp, type Stamp } from '@rdt/core';
+import {
+  type ExportFile,
+  needsRest,
+  PRESET_SCORE,
+  type Reaction,
+  readStamp,
+  type Stamp,
+} from '@rdt/core';
 
 import {
   DOG_REACTIVE,
@@ -9,13 +16,14 @@ import {
 } from './profiles';
 import { simulateDog } from './simulate-dog';
 
+/** The seeds are picked so that each dog's Home and Insights tell the story of its profile. */
 const SAMPLES = {
-  'dog-reactive': { profile: DOG_REACTIVE, seed: 1, reactions: 330, walks: 320 },
-  'people-reactive': { profile: PEOPLE_REACTIVE, seed: 1, reactions: 270, walks: 290 },
-  'noise-reactive': { profile: NOISE_REACTIVE, seed: 1, reactions: 170, walks: 0 },
+  'dog-reactive': { profile: DOG_REACTIVE, seed: 200, reactions: 330, walks: 320 },
+  'people-reactive': { profile: PEOPLE_REACTIVE, seed: 3, reactions: 270, walks: 290 },
+  'noise-reactive': { profile: NOISE_REACTIVE, seed: 12, reactions: 170, walks: 0 },
   'unpredictable-reactive': {
     profile: UNPREDICTABLE_REACTIVE,
-    seed: 1,
+    seed: 7,
     reactions: 250,
     walks: 230,
   },
@@ -27,12 +35,14 @@ export const SAMPLE_NAMES = Object.keys(SAMPLES) as SampleName[];
 
 const SIX_MONTHS = 183;
 
-/** Leaves two of the latest reactions before today as an owner in a hurry would. */
+/** Leaves two recent, ordinary reactions as an owner in a hurry would. */
 function leaveUnfinished(reactions: Reaction[], today: number): Reaction[] {
   const [pending, , preset] = reactions
-    .filter(({ scoreSource, occurredAt }) => {
-      return scoreSource === 'chosen' && readStamp(occurredAt).day < today;
-    })
+    .filter(
+      ({ scoreSource, occurredAt }) =>
+        scoreSource === 'chosen' && readStamp(occurredAt).day < today,
+    )
+    .filter(({ recoveryMinutes }) => !needsRest(recoveryMinutes ?? 0))
     .slice(-4);
   const bare = { triggerDetail: null, behaviours: [], recoveryMinutes: null, note: null };
   return reactions.map((reaction): Reaction => {

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { id, line, optionalLine, optionalText, orNull, stamp } from './fields';
+import { CATEGORIES } from '../categories';
+import { brokenRule, id, line, optionalLine, optionalText, orNull, stamp } from './fields';
+import { MAX_DETAIL_LENGTH } from './reaction';
 
 export const SEXES = ['male', 'female', 'unknown'] as const;
-export const MAX_KNOWN_TRIGGERS = 100;
+const MAX_KNOWN_TRIGGERS = 100;
 
 export const dogSchema = z.object({
   id,
@@ -11,13 +13,26 @@ export const dogSchema = z.object({
   breed: optionalLine(80),
   birthDate: orNull(z.iso.date()),
   sex: z.enum(SEXES),
-  /** On the phone, the photo's name in the account's store; in an export, a path inside the zip. */
-  photoUri: orNull(z.string().min(1).max(300)),
+  /** In the app, what the account's photo store calls it; in an export, a path inside the zip. */
+  photoUri: orNull(z.string().min(1)),
   /** Categories (`noise`) and custom entries under one (`vehicle:skateboards`). */
   knownTriggers: z.array(line(100).min(1)).max(MAX_KNOWN_TRIGGERS),
   thresholdNotes: optionalText(1000),
   createdAt: stamp,
   updatedAt: stamp,
+});
+
+/** The dog form's rules on a given `YYYY-MM-DD` date. */
+export const dogFormSchema = (today: string) =>
+  dogSchema.refine(
+    ({ birthDate }) => birthDate === null || birthDate <= today,
+    brokenRule('future', 'birthDate', 'the birth date is in the future'),
+  );
+
+/** A custom entry under a category, as it is typed. */
+export const ownTriggerSchema = z.object({
+  category: z.enum(CATEGORIES),
+  detail: line(MAX_DETAIL_LENGTH).min(1),
 });
 
 export type Dog = z.output<typeof dogSchema>;

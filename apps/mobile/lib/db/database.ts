@@ -1,0 +1,74 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import { type Connection, inTransaction, queryRows, type SqlValue } from './connection';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+
+/** Runs queries. It exists only inside a job, which has the connection to itself. */
+export type Tx = SqliteRemoteDatabase;
+
+type Job = <T>(work: (tx: Tx) => PromiseLike<T>) => Promise<T>;
+
+/**
+ * One account's log: one connection and one queue, so that no job sees another's half-done work.
+ * A job must not wait for another job.
+ */
+export interface Database {
+  read: Job;
+  /** All or nothing, and on disk when the promise resolves. */
+  write: Job;
+  /** A write that also clears what it removed out of the write-ahead log. */
+  erase: Job;
+  close(): Promise<void>;
+}
+
+const SETTINGS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+`;
+
+/** Drizzle's own error quotes the query's values, the owner's notes among them. */
+function throwCause(error: unknown): never {
+  throw error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** Takes over the connection. If the log cannot be opened, it is closed and left as it was. */
+export async function openDatabase(connection: Connection): Promise<Database> {
+  try {
+    await connection.execAsync(SETTINGS);
+    await migrate(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+
+  const tx = drizzle(async (source, params: SqlValue[], method) => {
+    const rows = await queryRows(connection, source, params);
+    // For `get`, Drizzle wants the row itself, or undefined.
+    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+
+  let queue: Promise<unknown> = Promise.resolve();
+  function enqueue<T>(job: () => PromiseLike<T>): Promise<T> {
+    const result = queue.then(job).catch(throwCause);
+    queue = result.catch(() => undefined);
+    return result;
+  }
+  const commit: Job = (work) => inTransaction(connection, async () => work(tx));
+
+  return {
+    read: (work) => enqueue(() => work(tx)),
+    write: (work) => enqueue(() => commit(work)),
+    erase: (work) =>
+      enqueue(async () => {
+        const result = await commit(work);
+        await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+        return result;
+      }),
+    close: () => enqueue(() => connection.closeAsync()),
+  };
+}

@@ -1,0 +1,24 @@
+import { type Dog, dogSchema } from '@rdt/core';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database } from './database';
+import { dogColumns, dogRow } from './rows';
+import { dogs } from './tables';
+
+export const listDogs = (db: Database): Promise<Dog[]> =>
+  db.read((tx) =>
+    tx
+      .select(dogColumns)
+      .from(dogs)
+      .orderBy(sql`rowid`),
+  );
+
+export const saveDog = (db: Database, dog: Dog) =>
+  db.erase((tx) => {
+    const row = dogRow(dogSchema.parse(dog));
+    return tx.insert(dogs).values(row).onConflictDoUpdate({ target: dogs.id, set: row });
+  });
+
+/** Takes the dog's walks, routes, reactions and drafts with it. */
+export const deleteDog = (db: Database, id: string) =>
+  db.erase((tx) => tx.delete(dogs).where(eq(dogs.id, id)));

@@ -1,0 +1,24 @@
+import { type Clock, homeStart, instantOf, summariseHome, timerPhase } from '@rdt/core';
+
+import type { Database } from './database';
+import { loadHistory } from './dog-history';
+import { unfinishedReactions } from './reactions';
+import { timedReaction } from './recoveries';
+import { latestWin } from './walks';
+
+const UNFINISHED_SHOWN = 3;
+
+/** What Home shows of one dog. It reads the last eight weeks, and a few rows by index. */
+export async function loadHome(db: Database, dogId: string, clock: Clock) {
+  const [history, timed, win, unfinished] = await Promise.all([
+    loadHistory(db, dogId, homeStart(clock)),
+    timedReaction(db, dogId),
+    latestWin(db, dogId),
+    unfinishedReactions(db, dogId, UNFINISHED_SHOWN),
+  ]);
+  const recovering =
+    timed !== null && timerPhase(instantOf(timed.occurredAt), clock.at).kind !== 'lapsed';
+  return { ...summariseHome(history, clock, { recovering }), timed, win, unfinished };
+}
+
+export type HomeData = Awaited<ReturnType<typeof loadHome>>;

@@ -1,0 +1,21 @@
+import type { Account, Stamp, User } from '@rdt/core';
+
+import type { Database } from './database';
+import { users } from './tables';
+
+export interface LocalUser extends User {
+  lastExportAt: Stamp | null;
+  exportReminderDismissed: boolean;
+}
+
+export type Settings = Omit<LocalUser, keyof Account>;
+
+/** The log belongs to the address, so a new id from the server changes nothing here. */
+export const ensureUser = (db: Database, account: Account) =>
+  db.write((tx) => tx.insert(users).values(account).onConflictDoNothing());
+
+export const readUser = (db: Database): Promise<LocalUser | null> =>
+  db.read(async (tx) => (await tx.select().from(users).get()) ?? null);
+
+export const updateSettings = (db: Database, changes: Partial<Settings>) =>
+  db.write((tx) => tx.update(users).set(changes));

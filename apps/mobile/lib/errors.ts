@@ -1,0 +1,21 @@
+export type FailureCode =
+  | 'newerDatabase'
+  | 'otherTab'
+  | 'browserSettings'
+  | 'recordGone'
+  | 'invalidCode'
+  | 'offline'
+  | 'rateLimited'
+  | 'serviceUnavailable'
+  | 'serviceAddress';
+
+/** A failure that the app expects. The language file has its words, under its code. */
+export class Failure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    readonly figures: { count?: number } = {},
+  ) {
+    super(code);
+    this.name = 'Failure';
+  }
+}

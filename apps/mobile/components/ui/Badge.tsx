@@ -1,0 +1,49 @@
+import { scoreBand } from '@rdt/core';
+import { StyleSheet, View } from 'react-native';
+
+import { t } from '@/lib/i18n';
+import { type Accent, groundOf, radius, size, space, useColors } from '@/theme';
+
+import { Text } from './Text';
+
+/** A word or two on a coloured ground, or on grey without an accent. */
+export function Badge({ label, accent }: { label: string; accent?: Accent }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.word, { backgroundColor: colors[accent ? groundOf(accent) : 'fill'] }]}>
+      <Text variant="footnoteStrong" tone={accent ?? 'text'}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A score in its colour. `shown` is its text when that is not the bare number, as for an average. */
+export function ScoreBadge({ score, shown = String(score) }: { score: number; shown?: string }) {
+  const band = scoreBand(score);
+  const backgroundColor = useColors()[groundOf(band)];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('vocabulary.scoreOf', { score: shown })}
+      style={[styles.score, { backgroundColor }]}
+    >
+      <Text variant="bodyStrong" tone={band}>
+        {shown}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  word: { borderRadius: radius.tile, paddingHorizontal: space.sm, paddingVertical: 2 },
+  score: {
+    minWidth: size.tile + 2,
+    minHeight: size.tile + 2,
+    paddingHorizontal: space.sm - 2,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

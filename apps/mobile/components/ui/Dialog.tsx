@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/lib/i18n';
+import { radius, shadow, size, space, useColors } from '@/theme';
+
+import { Button } from './Button';
+import { InputContext } from './Field';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message?: string;
+  closeLabel?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const PLAIN_INPUT = { Input: TextInput };
+
+/** A card over the screen, low enough for a thumb. It is open while it is mounted. */
+export function Dialog({ title, message, closeLabel, onClose, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Scrim onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View style={[styles.card, margins, { backgroundColor: colors.card }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text variant="heading" heading={1}>
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="detail" tone="secondary">
+                {message}
+              </Text>
+            ) : null}
+            <InputContext value={PLAIN_INPUT}>{children}</InputContext>
+            <Button variant="plain" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: size.column,
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    ...shadow.raised,
+  },
+  content: { padding: space.lg, paddingTop: space.xl, paddingBottom: space.sm, gap: space.md },
+});

@@ -1,0 +1,57 @@
+import { type ComponentType, createContext, type ReactNode, use } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { radius, size, space, type, useColors } from '@/theme';
+
+import { Labelled } from './Labelled';
+
+/** A sheet supplies its own input, through which it learns of the keyboard. */
+export const InputContext = createContext<{ Input: ComponentType<TextInputProps> }>({
+  Input: TextInput,
+});
+
+interface Props extends Omit<TextInputProps, 'value' | 'style'> {
+  label: string;
+  value: string | null;
+  hint?: string;
+  error?: string;
+  /** One-tap answers, between the label and the input. */
+  shortcuts?: ReactNode;
+}
+
+export function Field({ label, value, hint, error, shortcuts, ...input }: Props) {
+  const colors = useColors();
+  const { Input } = use(InputContext);
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      {shortcuts}
+      <Input
+        aria-label={label}
+        value={value ?? ''}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.secondary}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          { color: colors.text, backgroundColor: colors.fill },
+          { borderColor: error ? colors.high : 'transparent' },
+        ]}
+        {...input}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    // A line height would push a single line off centre on iOS.
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    minHeight: size.target + 2,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.field,
+    borderWidth: 1,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+});

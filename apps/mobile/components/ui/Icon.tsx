@@ -1,0 +1,13 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import { type IconName, size as sizes, type Tone, useColors } from '@/theme';
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function Icon({ name, tone = 'tint', size = sizes.icon }: Props) {
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[tone]} />;
+}

@@ -1,0 +1,82 @@
+import { SECOND } from '@rdt/core';
+import { createContext, type ReactNode, use, useEffect } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useAction } from '@/hooks/use-action';
+import { t } from '@/lib/i18n';
+import { clearNotice, useNoticeStore } from '@/stores/notice-store';
+import { radius, shadow, space, useColors } from '@/theme';
+
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Inline } from './Stack';
+import { Text } from './Text';
+
+// Long, because the owner may have to deal with the dog first.
+const SHORT_STAY = 12 * SECOND;
+const LONG_STAY = 45 * SECOND;
+
+/** Draws a notice's follow-up, which needs the log, and so is supplied once one is open. */
+export const FollowUpContext = createContext<(reactionId: string) => ReactNode>(() => null);
+
+/** Shows what `showNotice` was given. */
+export function NoticeBar() {
+  const colors = useColors();
+  const renderFollowUp = use(FollowUpContext);
+  const { height } = useWindowDimensions();
+  const notice = useNoticeStore((state) => state.notice);
+  const action = useAction(() => {
+    clearNotice();
+    return notice?.action?.run();
+  });
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    if (notice.isError) return;
+    const stay = notice.followUpFor ? LONG_STAY : SHORT_STAY;
+    const timer = setTimeout(clearNotice, notice.shownAt + stay - Date.now());
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  return (
+    <View
+      key={notice.serial}
+      role={notice.isError ? 'alert' : 'status'}
+      style={[
+        styles.notice,
+        { maxHeight: height * 0.45, backgroundColor: colors.card, borderColor: colors.hairline },
+      ]}
+    >
+      <ScrollView>
+        <Inline gap="none" style={styles.line}>
+          <Text variant="detailStrong" tone={notice.isError ? 'high' : 'text'} style={styles.text}>
+            {notice.message}
+          </Text>
+          {notice.action && (
+            <Button variant="plain" small label={notice.action.label} onPress={action.run} />
+          )}
+          <IconButton
+            icon="close"
+            tone="secondary"
+            label={t('common.close')}
+            onPress={clearNotice}
+          />
+        </Inline>
+        {notice.followUpFor && renderFollowUp(notice.followUpFor)}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexShrink: 1,
+    borderRadius: radius.card,
+    borderWidth: StyleSheet.hairlineWidth,
+    ...shadow.raised,
+  },
+  line: { paddingLeft: space.lg, paddingVertical: 2 },
+  text: { flex: 1, paddingVertical: space.sm },
+});

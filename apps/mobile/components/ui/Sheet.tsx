@@ -1,0 +1,81 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackButton } from '@/hooks/use-back-button';
+import { radius, size, space, useColors } from '@/theme';
+
+import { InputContext } from './Field';
+import { Scrim } from './Scrim';
+import { SheetInput } from './sheet-input';
+
+interface Props {
+  label: string;
+  /** The height that it would like. It takes less on a short screen. */
+  height: number;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const INPUT = { Input: SheetInput };
+const OPENING = { duration: 160 };
+
+function Grabber() {
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grabber, { backgroundColor: useColors().hairline }]} />
+    </View>
+  );
+}
+
+/** A bottom sheet, open while it is mounted. */
+export function Sheet({ label, height, onClose, children }: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const topInset = insets.top + space.sm;
+  const sideMargin = Math.max(0, (window.width - size.column) / 2);
+  useBackButton(onClose);
+  return (
+    <View
+      role="dialog"
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        snapPoints={[Math.min(height + insets.bottom, window.height - topInset)]}
+        topInset={topInset}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // Only the handle drags it, so a slip of the thumb on a chip or the slider cannot close it.
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        keyboardBehavior="fillParent"
+        keyboardBlurBehavior="restore"
+        animationConfigs={OPENING}
+        onClose={onClose}
+        // By default a screen reader sees the whole sheet, and its background, as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={Grabber}
+        style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
+      >
+        <View style={[styles.content, { paddingBottom: insets.bottom }]}>
+          <InputContext value={INPUT}>{children}</InputContext>
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  handle: { alignItems: 'center', paddingTop: space.sm, paddingBottom: space.xs },
+  grabber: { width: 36, height: 5, borderRadius: radius.round },
+  content: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useColorScheme } from 'react-native';
+
+import { size, useColors } from '@/theme';
+
+import type { SliderProps } from './slider-props';
+
+export function Slider({ label, valueText, min, max, value, accent, onChange }: SliderProps) {
+  return (
+    <input
+      type="range"
+      aria-label={label}
+      aria-valuetext={valueText}
+      min={min}
+      max={max}
+      value={value}
+      onChange={({ target }) => onChange(target.valueAsNumber)}
+      onClick={({ currentTarget }) => onChange(currentTarget.valueAsNumber)}
+      style={{
+        height: size.target,
+        margin: 0,
+        accentColor: useColors()[accent],
+        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+      }}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { radius, size, space, type, useColors } from '@/theme';
+
+import type { WallClockInputProps } from './wall-clock-input';
+
+export function WallClockInput({ mode, label, value, onChange }: WallClockInputProps) {
+  const colors = useColors();
+  // The browser reports a half-typed value as empty, or with a year such as 0002.
+  const [halfTyped, setHalfTyped] = useState<string | null>(null);
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={halfTyped ?? value ?? ''}
+      min={mode === 'date' ? '1970-01-01' : undefined}
+      max={mode === 'date' ? '9999-12-31' : undefined}
+      onChange={({ target }) => {
+        const whole = target.value !== '' && target.validity.valid;
+        setHalfTyped(whole ? null : target.value);
+        if (whole) onChange(target.value);
+      }}
+      onBlur={() => setHalfTyped(null)}
+      style={{
+        flexGrow: 1,
+        minWidth: 0,
+        minHeight: size.target,
+        boxSizing: 'border-box',
+        padding: `0 ${space.md}px`,
+        border: 0,
+        borderRadius: radius.field,
+        fontFamily: type.detail.fontFamily,
+        fontSize: type.detail.fontSize,
+        color: colors.text,
+        background: colors.fill,
+        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+      }}
+    />
+  );
+}

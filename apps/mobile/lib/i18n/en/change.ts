@@ -1,0 +1,26 @@
+export const change = {
+  strength: { clear: 'Clear change', early: 'Early sign' },
+  onlyFrom: {
+    improving: {
+      calmTaps: 'This comes from more calm moments being logged, not from milder reactions.',
+      mix: 'This comes from a different mix of triggers, not from milder reactions to each.',
+    },
+    worsening: {
+      calmTaps: 'This comes from fewer calm moments being logged, not from stronger reactions.',
+      mix: 'This comes from a different mix of triggers, not from stronger reactions to each.',
+    },
+  },
+  soFar_one: 'So far: 1 reaction, scored {{sum}}.',
+  soFar_other: 'So far: {{count}} reactions, average score {{average}}.',
+  soFarNone: 'No reactions logged so far.',
+  tooYoung: 'The first four-week comparison comes on {{date}}.',
+  earlierThin:
+    'The 4 weeks before hold too few reactions to compare with. The next comparison comes on {{date}}.',
+  needsLogs:
+    'A comparison needs 3 reactions in each of two four-week periods, so {{date}} at the earliest.',
+  goodNews:
+    '{{reactions}} in the last 4 weeks, over {{walks}}: too few to compare scores, which is good news.',
+  fewLately: '{{reactions}} in the last 4 weeks: too few to compare scores.',
+  nothingSince: 'Nothing has been logged since {{date}}, so there is nothing to compare.',
+  logsHelp: 'Calm moments count too.',
+} as const;

@@ -1,0 +1,16 @@
+export { auth } from './auth';
+export { change } from './change';
+export { common } from './common';
+export { dogs } from './dogs';
+export { errors } from './errors';
+export { guidance } from './guidance';
+export { history } from './history';
+export { home } from './home';
+export { insights } from './insights';
+export { map } from './map';
+export { menu } from './menu';
+export { reactions } from './reactions';
+export { settings } from './settings';
+export { trainers } from './trainers';
+export { vocabulary } from './vocabulary';
+export { walks } from './walks';

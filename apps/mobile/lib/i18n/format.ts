@@ -1,0 +1,105 @@
+import {
+  behavioursFor,
+  CATEGORIES,
+  countedDay,
+  dateOfDay,
+  type Day,
+  instantOf,
+  MAX_RECOVERY_MINUTES,
+  MINUTE,
+  type Reaction,
+  readKnownTrigger,
+  readStamp,
+  type Score,
+  SECOND,
+  type Stamp,
+  type Walk,
+} from '@rdt/core';
+import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
+
+import { t, type TextKey } from '.';
+
+const BUILT_IN_BEHAVIOURS = new Set(CATEGORIES.flatMap(behavioursFor));
+
+export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
+
+/** A day in a date-fns pattern. Noon exists in every zone on every day. */
+export const formatDate = (day: Day, pattern = 'd MMM yyyy'): string =>
+  format(new Date(`${dateOfDay(day)}T12:00:00`), pattern);
+
+/** "Today", "Yesterday", "Tue 10 Mar", or with the year when that is another. */
+export function formatDay(day: Day, today: Day): string {
+  if (countedDay(day, { today }) === today) return t('common.today');
+  if (day === today - 1) return t('common.yesterday');
+  const sameYear = dateOfDay(day).slice(0, 4) === dateOfDay(today).slice(0, 4);
+  return formatDate(day, sameYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+/** The time that the clock showed where the stamp was logged. */
+export function formatTime(stamp: string): string {
+  if (uses24HourClock) return stamp.slice(11, 16);
+  const hour = Number(stamp.slice(11, 13));
+  return `${hour % 12 || 12}${stamp.slice(13, 16)} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+export const formatDayAndTime = (stamp: Stamp, today: Day): string =>
+  t('common.dayAndTime', { day: formatDay(readStamp(stamp).day, today), time: formatTime(stamp) });
+
+/** Rounded to one decimal, halves up: `toFixed` alone shows 4.35 as 4.3. */
+export const formatAverage = (value: number | null): string =>
+  value === null ? t('common.none') : (Math.round(value * 10 + 1e-9) / 10).toFixed(1);
+
+/** A rate such as reactions per walk: 1.0, 0.15. */
+export const formatRate = (rate: number): string => rate.toFixed(2).replace(/0$/, '');
+
+/** A recovery time, or a median or mean of some. */
+export const formatRecovery = (minutes: number): string =>
+  minutes >= MAX_RECOVERY_MINUTES
+    ? t('vocabulary.longestRecovery')
+    : t('common.minutes', { minutes: Number(formatAverage(minutes)) });
+
+export function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t('common.minutes', { minutes });
+  return minutes ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.hours', { hours });
+}
+
+export const formatWalkLength = ({ startedAt, endedAt }: Pick<Walk, 'startedAt' | 'endedAt'>) =>
+  endedAt === null
+    ? t('common.none')
+    : formatDuration(Math.round((instantOf(endedAt) - instantOf(startedAt)) / MINUTE));
+
+/** A running timer: 4:07 or 1:04:07. */
+export function formatElapsed(milliseconds: number): string {
+  const seconds = Math.max(0, Math.floor(milliseconds / SECOND));
+  const parts = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60];
+  return (parts[0] ? parts : parts.slice(1))
+    .map((part, index) => String(part).padStart(index ? 2 : 1, '0'))
+    .join(':');
+}
+
+/** Facts on one line. Missing ones are left out. */
+export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
+  joinFacts(t(`vocabulary.category.${reaction.triggerCategory}`), reaction.triggerDetail);
+
+export const formatScoreMeaning = (score: number): string =>
+  t(`vocabulary.score.${score as Score}`);
+
+export const formatPosition = ({ lat, lng }: Pick<Reaction, 'lat' | 'lng'>): string | null =>
+  lat === null || lng === null ? null : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+
+export function formatKnownTrigger(entry: string): string {
+  const { category, detail } = readKnownTrigger(entry);
+  return formatTrigger({ triggerCategory: category, triggerDetail: detail });
+}
+
+/** A restored file may hold behaviours that the app does not offer. They show as written. */
+export function formatBehaviour(behaviour: string): string {
+  const key = `vocabulary.behaviour.${behaviour}`;
+  return BUILT_IN_BEHAVIOURS.has(behaviour) ? t(key as TextKey) : behaviour;
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+export interface Question<Answer extends string = string> {
+  title: string;
+  message?: string;
+  choices: { answer: Answer; label: string; destructive?: boolean }[];
+  cancelLabel?: string;
+}
+
+interface QuestionState {
+  open: { question: Question; reply: (answer: string | null) => void } | null;
+}
+
+export const useQuestionStore = create<QuestionState>(() => ({ open: null }));
+
+/** Asks in a dialog. Resolves with the chosen answer, or null if the owner backs out. */
+export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
+  useQuestionStore.getState().open?.reply(null);
+  return new Promise((resolve) => {
+    const reply = (answer: string | null) => {
+      useQuestionStore.setState({ open: null });
+      resolve(answer as Answer | null);
+    };
+    useQuestionStore.setState({ open: { question, reply } });
+  });
+}

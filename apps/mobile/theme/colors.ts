@@ -1,0 +1,54 @@
+import type { ScoreBand } from '@rdt/core';
+import { useColorScheme } from 'react-native';
+
+const light = {
+  page: '#f2f2f7',
+  card: '#ffffff',
+  text: '#000000',
+  secondary: '#656569',
+  fill: 'rgba(118,118,128,0.12)',
+  hairline: 'rgba(60,60,67,0.18)',
+  scrim: 'rgba(0,0,0,0.4)',
+  /** A label on any solid colour. */
+  onSolid: '#ffffff',
+  /** The thumb of a switch. */
+  knob: '#ffffff',
+  tint: '#0063c8',
+  tintGround: '#daedff',
+  calm: '#1a7531',
+  calmGround: '#e0f8e6',
+  moderate: '#925900',
+  moderateGround: '#fff1da',
+  high: '#cd0b00',
+  highGround: '#ffe3e1',
+};
+
+export type Colors = typeof light;
+
+const dark: Colors = {
+  page: '#000000',
+  card: '#1c1c1e',
+  text: '#ffffff',
+  secondary: 'rgba(235,235,245,0.6)',
+  fill: 'rgba(118,118,128,0.24)',
+  hairline: 'rgba(84,84,88,0.6)',
+  scrim: 'rgba(0,0,0,0.6)',
+  onSolid: '#000000',
+  knob: '#ffffff',
+  tint: '#3b9dff',
+  tintGround: '#18314b',
+  calm: '#30d158',
+  calmGround: '#20402a',
+  moderate: '#ff9f0a',
+  moderateGround: '#49361a',
+  high: '#ff6960',
+  highGround: '#492424',
+};
+
+/** A colour that means something. Each has a ground on which it passes as text. */
+export type Accent = 'tint' | ScoreBand;
+export type Tone = 'text' | 'secondary' | 'onSolid' | Accent;
+
+export const groundOf = (accent: Accent) => `${accent}Ground` as const;
+
+export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);

@@ -1,0 +1,13 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { Category } from '@rdt/core';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const categoryIcons: Record<Category, IconName> = {
+  dog: 'dog-side',
+  person: 'account',
+  noise: 'volume-high',
+  vehicle: 'car',
+  unpredictable: 'flash',
+  other: 'dots-horizontal',
+};

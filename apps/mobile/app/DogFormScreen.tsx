@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { DogFields } from '@/components/dogs/DogFields';
+import { BackButton } from '@/components/shell/BarButtons';
+import { Button, SaveButton, Screen } from '@/components/ui';
+import { useDeleteDog } from '@/hooks/use-delete-dog';
+import { useDogForm } from '@/hooks/use-dog-form';
+import { useDogs } from '@/hooks/use-dogs';
+import { useLeaveForm } from '@/hooks/use-leave-form';
+import { t } from '@/lib/i18n';
+
+import type { ScreenProps } from './routes';
+
+export function DogFormScreen({ route }: ScreenProps<'DogForm'>) {
+  const { goBack } = useNavigation();
+  const dog = useDogs().find(({ id }) => id === route.params.dogId) ?? null;
+  const { form, save } = useDogForm(dog, goBack);
+  const leave = useLeaveForm(form.isDirty, goBack);
+  const remove = useDeleteDog(goBack);
+  return (
+    <Screen
+      title={dog ? t('dogs.editTitle', { name: dog.name }) : t('dogs.newTitle')}
+      leading={<BackButton onPress={leave} />}
+      footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
+    >
+      <DogFields form={form} />
+      {dog && (
+        <Button
+          variant="soft"
+          accent="high"
+          label={t('common.delete')}
+          onPress={() => remove(dog)}
+        />
+      )}
+    </Screen>
+  );
+}

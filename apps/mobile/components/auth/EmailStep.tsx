@@ -1,0 +1,59 @@
+import { emailSchema } from '@rdt/core';
+import { useState } from 'react';
+
+import { Button, Card, Field, IconButton, Screen } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useBackButton } from '@/hooks/use-back-button';
+import { t } from '@/lib/i18n';
+import { requestCode } from '@/stores/session-store';
+
+import { centredEnd, Masthead } from './Masthead';
+import { StepLabel } from './StepLabel';
+
+interface Props {
+  initial: string;
+  onSent: (email: string) => void;
+  onBack: () => void;
+}
+
+export function EmailStep({ initial, onSent, onBack }: Props) {
+  const [typed, setTyped] = useState(initial);
+  const [malformed, setMalformed] = useState(false);
+  const send = useAction(
+    async () => {
+      const email = emailSchema.safeParse(typed).data;
+      setMalformed(!email);
+      if (!email) return;
+      await requestCode(email);
+      onSent(email);
+    },
+    { inline: true },
+  );
+  useBackButton(onBack);
+
+  return (
+    <Screen
+      leading={<IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      trailing={<StepLabel step={2} />}
+      footer={<Button label={t('auth.sendCode')} busy={send.busy} onPress={send.run} />}
+    >
+      <Masthead title={t('auth.emailTitle')} intro={t('auth.emailIntro')} />
+      <Card style={centredEnd}>
+        <Field
+          label={t('auth.email')}
+          placeholder={t('auth.emailPlaceholder')}
+          value={typed}
+          onChangeText={setTyped}
+          error={malformed ? t('auth.emailInvalid') : send.error}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          enterKeyHint="send"
+          onSubmitEditing={() => send.run()}
+        />
+      </Card>
+    </Screen>
+  );
+}

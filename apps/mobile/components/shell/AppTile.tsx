@@ -1,0 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui';
+import { useColors } from '@/theme';
+
+export function AppTile({ size }: { size: number }) {
+  const shape = { width: size, height: size, borderRadius: size / 4 };
+  return (
+    <View style={[styles.tile, shape, { backgroundColor: useColors().tint }]}>
+      <Icon name="paw" tone="onSolid" size={size * 0.62} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,18 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+
+import { IconButton } from '@/components/ui';
+import { t } from '@/lib/i18n';
+
+export function MenuButton() {
+  const navigation = useNavigation();
+  const open = () => navigation.dispatch(DrawerActions.openDrawer());
+  return <IconButton icon="menu" label={t('menu.open')} onPress={open} />;
+}
+
+/** Goes back to where the owner came from, unless it is given another way out. */
+export function BackButton({ onPress }: { onPress?: () => void }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? navigation.goBack} />
+  );
+}

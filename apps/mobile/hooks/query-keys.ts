@@ -1,0 +1,16 @@
+import type { Day } from '@rdt/core';
+
+/** A key names everything that its result depends on, apart from the log's contents. */
+export const queryKeys = {
+  user: ['user'],
+  dogs: ['dogs'],
+  activeWalks: ['activeWalks'],
+  home: (dogId: string, today: Day) => ['home', dogId, today],
+  timer: (dogId: string) => ['timer', dogId],
+  mainTriggers: (dogId: string, today: Day) => ['mainTriggers', dogId, today],
+  details: (dogId: string) => ['details', dogId],
+  drafts: ['drafts'],
+  reaction: (id: string) => ['reaction', id],
+  walk: (id: string) => ['walk', id],
+  route: (walkId: string) => ['route', walkId],
+} as const;

@@ -1,0 +1,30 @@
+import type { Dog } from '@rdt/core';
+import { createContext, use } from 'react';
+
+import { updateSettings } from '@/lib/db/users';
+import { useDogStore } from '@/stores/dog-store';
+
+import { useAccount } from './use-account';
+import { showFailure } from './use-action';
+
+export const DogsContext = createContext<readonly Dog[]>([]);
+
+export const useDogs = (): readonly Dog[] => use(DogsContext);
+
+/** The dog with that id or, if it has just been deleted, the first. Only for use once there is one. */
+export function useDog(id: string | null): Dog {
+  const dogs = useDogs();
+  const dog = dogs.find((each) => each.id === id) ?? dogs[0];
+  if (!dog) throw new Error('useDog needs at least one dog');
+  return dog;
+}
+
+export const useActiveDog = (): Dog => useDog(useDogStore((state) => state.activeDogId));
+
+export function useSwitchDog(): (dogId: string) => void {
+  const { db } = useAccount();
+  return (activeDogId) => {
+    useDogStore.setState({ activeDogId });
+    updateSettings(db, { activeDogId }).catch(showFailure);
+  };
+}

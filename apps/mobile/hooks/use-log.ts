@@ -1,0 +1,26 @@
+import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { Database } from '@/lib/db/database';
+
+import { useAccount } from './use-account';
+import { useVisible } from './use-visible';
+
+/** Reads from the log, and again after each write. A hidden screen catches up when it shows. */
+export function useLogQuery<T>(queryKey: QueryKey, read: (db: Database) => Promise<T>) {
+  const { db } = useAccount();
+  const visible = useVisible();
+  return useQuery({ queryKey, queryFn: () => read(db), subscribed: visible });
+}
+
+/** Returns a function that changes the log, and resolves once the screen shows the change. */
+export function useLogWrite() {
+  const { db } = useAccount();
+  const client = useQueryClient();
+  return async <T>(change: (db: Database) => Promise<T>): Promise<T> => {
+    const result = await change(db);
+    // A first read that is under way would otherwise finish with what it saw before the change.
+    await client.cancelQueries();
+    await client.invalidateQueries();
+    return result;
+  };
+}

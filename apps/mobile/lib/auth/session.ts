@@ -1,0 +1,51 @@
+import { ensureUser, readUser } from '../db/users';
+import { type AccountLog, closeAccountLog, eraseAccountLog, openAccountLog } from './account-log';
+import type { AuthApi } from './auth-api';
+import { owedDeletion, storedSession } from './stored-tokens';
+
+/** The signed-in account's log, or null. It never touches the network. */
+export async function resumeSession(): Promise<AccountLog | null> {
+  const session = await storedSession.read();
+  if (!session) return null;
+  const log = await openAccountLog(session.email);
+  if (await readUser(log.db)) return log;
+  // The iOS keychain outlives an uninstall, which took the log with it.
+  await signOut(session.email);
+  return null;
+}
+
+/** Finishes an account deletion that the server has not heard of yet. */
+export async function settleOwedDeletion(api: AuthApi): Promise<void> {
+  const token = await owedDeletion.read();
+  if (token === null) return;
+  await api.deleteAccount(token);
+  await owedDeletion.write(null);
+}
+
+export async function requestCode(api: AuthApi, email: string): Promise<void> {
+  // First, or the deletion could later remove the account that this sign-in opens.
+  await settleOwedDeletion(api);
+  await api.requestCode(email);
+}
+
+export async function signIn(api: AuthApi, email: string, code: string): Promise<AccountLog> {
+  const { token, user } = await api.verify(email, code);
+  const log = await openAccountLog(email);
+  await ensureUser(log.db, { ...user, email });
+  await storedSession.write({ email, token });
+  return log;
+}
+
+/** Locks the log. It stays on the phone for the next sign-in with the same address. */
+export async function signOut(email: string): Promise<void> {
+  await storedSession.write(null);
+  await closeAccountLog(email);
+}
+
+/** Wipes the phone's copy at once. `settleOwedDeletion` then tells the server. */
+export async function eraseAccount(email: string): Promise<void> {
+  const session = await storedSession.read();
+  await eraseAccountLog(email);
+  if (session) await owedDeletion.write(session.token);
+  await storedSession.write(null);
+}

@@ -1,0 +1,69 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CannotOpen } from '@/components/shell/CannotOpen';
+import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
+import { QuestionDialog, TapShield } from '@/components/ui';
+import { launch, useSessionStore } from '@/stores/session-store';
+import { useColors } from '@/theme';
+
+import { OnboardingScreen } from './OnboardingScreen';
+import { SignedIn } from './SignedIn';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+function Session() {
+  const session = useSessionStore();
+  switch (session.status) {
+    case 'opening':
+      return null;
+    case 'failed':
+      return <CannotOpen error={session.error} onRetry={launch} />;
+    case 'signedOut':
+      return <OnboardingScreen deletionOwed={session.deletionOwed} />;
+    case 'signedIn':
+      return <SignedIn log={session.log} />;
+  }
+}
+
+export function App() {
+  const colors = useColors();
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const opening = useSessionStore((session) => session.status === 'opening');
+  const canDraw = fontsLoaded || fontError !== null;
+
+  useEffect(() => void launch(), []);
+  useEffect(() => {
+    if (canDraw && !opening) SplashScreen.hide();
+  }, [canDraw, opening]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        {canDraw && (
+          <ErrorBoundary>
+            <Session />
+            <QuestionDialog />
+            <TapShield />
+          </ErrorBoundary>
+        )}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,57 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { NavigationContainer } from '@react-navigation/native';
+
+import { DrawerMenu, MENU_ITEMS } from '@/components/shell/DrawerMenu';
+import { ScreenFrame } from '@/components/shell/ScreenFrame';
+import { t } from '@/lib/i18n';
+import { useColors } from '@/theme';
+
+import { DogFormScreen } from './DogFormScreen';
+import { DogsScreen } from './DogsScreen';
+import { HomeScreen } from './HomeScreen';
+import { ReactionDetailScreen } from './ReactionDetailScreen';
+import { ReactionFormScreen } from './ReactionFormScreen';
+import type { Routes } from './routes';
+import { TrainersScreen } from './TrainersScreen';
+import { WalkFormScreen } from './WalkFormScreen';
+import { WalkScreen } from './WalkScreen';
+
+const Drawer = createDrawerNavigator<Routes>();
+
+/** These keep their place while something is opened from them. Others start afresh at each visit. */
+const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Evidence']);
+
+export function AppDrawer() {
+  const colors = useColors();
+  return (
+    <NavigationContainer documentTitle={{ formatter: () => t('common.appName') }}>
+      <Drawer.Navigator
+        backBehavior="fullHistory"
+        drawerContent={(props) => <DrawerMenu {...props} />}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          drawerType: 'front',
+          drawerStyle: { width: 280, backgroundColor: colors.card },
+          sceneStyle: { backgroundColor: colors.page },
+          overlayColor: colors.scrim,
+          overlayAccessibilityLabel: t('menu.close'),
+          swipeEnabled: MENU_ITEMS.some((item) => item === route.name),
+        })}
+        screenLayout={({ route, children }) => (
+          <ScreenFrame key={JSON.stringify(route.params)} kept={KEPT_WHILE_HIDDEN.has(route.name)}>
+            {children}
+          </ScreenFrame>
+        )}
+      >
+        <Drawer.Screen name="Home" component={HomeScreen} />
+        <Drawer.Screen name="Dogs" component={DogsScreen} />
+        <Drawer.Screen name="DogForm" component={DogFormScreen} />
+        <Drawer.Screen name="Trainers" component={TrainersScreen} />
+        <Drawer.Screen name="ReactionDetail" component={ReactionDetailScreen} />
+        <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
+        <Drawer.Screen name="Walk" component={WalkScreen} />
+        <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  );
+}

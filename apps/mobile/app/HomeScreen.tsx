@@ -1,0 +1,42 @@
+import { DogSwitcher } from '@/components/dogs/DogSwitcher';
+import { HomeSummary } from '@/components/home/HomeSummary';
+import { WalkBanners } from '@/components/home/WalkBanners';
+import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
+import { MenuButton } from '@/components/shell/BarButtons';
+import { Button, ButtonPair, Loaded, Screen } from '@/components/ui';
+import { useActiveDog } from '@/hooks/use-dogs';
+import { useHome } from '@/hooks/use-home';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useLogReaction } from '@/hooks/use-log-reaction';
+import { useStartWalk } from '@/hooks/use-walk-actions';
+import { t } from '@/lib/i18n';
+
+export function HomeScreen() {
+  const dog = useActiveDog();
+  const home = useHome(dog.id);
+  const { openSheet } = useLogReaction(dog);
+  const startWalk = useStartWalk(dog);
+  // Large text would leave the page no room, so then the timer scrolls with it.
+  const largeText = useLargeText();
+  const timer = home.data?.timed && <RecoveryTimer reaction={home.data.timed} />;
+
+  return (
+    <Screen
+      leading={<MenuButton />}
+      footer={
+        <>
+          {!largeText && timer}
+          <ButtonPair>
+            <Button variant="soft" label={t('walks.start')} onPress={startWalk} />
+            <Button label={t('reactions.log')} onPress={openSheet} />
+          </ButtonPair>
+        </>
+      }
+    >
+      <DogSwitcher large />
+      <WalkBanners />
+      {largeText && timer}
+      <Loaded query={home}>{(data) => <HomeSummary dog={dog} home={data} />}</Loaded>
+    </Screen>
+  );
+}

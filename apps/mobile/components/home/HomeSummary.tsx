@@ -1,0 +1,44 @@
+import type { Dog } from '@rdt/core';
+
+import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
+import { EmptyState } from '@/components/ui';
+import type { HomeData } from '@/lib/db/home';
+import { t } from '@/lib/i18n';
+
+import { DraftList } from './DraftList';
+import { Highlights } from './Highlights';
+import { StatusCard } from './StatusCard';
+import { TipsCard } from './TipsCard';
+import { UnfinishedList } from './UnfinishedList';
+import { WeekCard } from './WeekCard';
+
+export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
+  if (home.empty) {
+    return (
+      <>
+        <DraftList />
+        <EmptyState
+          icon="paw"
+          message={t('home.empty')}
+          hint={t('home.emptyHint', { name: dog.name })}
+        />
+      </>
+    );
+  }
+  const weekHasLogs = [home.week, home.weekBefore].some(
+    (days) => days && days.count + days.walks > 0,
+  );
+  return (
+    <>
+      <StatusCard status={home.status} name={dog.name} />
+      {weekHasLogs && <WeekCard {...home} />}
+      {home.timed && home.status.kind !== 'recovering' && (
+        <RecoveryQuestion reaction={home.timed} />
+      )}
+      <DraftList />
+      <TipsCard dog={dog} {...home} />
+      <Highlights {...home} />
+      <UnfinishedList reactions={home.unfinished} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Change, Day, Status } from '@rdt/core';
+
+import { t } from '@/lib/i18n';
+import { describeNoVerdict, describeOnlyFrom } from '@/lib/i18n/describe-change';
+import { formatAverage, formatDay, formatRate, formatRecovery } from '@/lib/i18n/format';
+import type { Accent, IconName } from '@/theme';
+
+interface StatusText {
+  icon: IconName;
+  accent: Accent;
+  sentence: string;
+  detail: string;
+  strength?: string;
+  /** How many untouched scores the figures rest on. */
+  presets?: number;
+}
+
+const LOOKS = {
+  improving: { icon: 'trending-down', accent: 'calm' },
+  worsening: { icon: 'trending-up', accent: 'moderate' },
+  steady: { icon: 'trending-neutral', accent: 'tint' },
+} as const;
+
+function describeChange(change: Change, name: string): StatusText {
+  const { verdict, earlier, recent, perWalk } = change;
+  const presets = earlier.presets + recent.presets;
+
+  if (verdict.kind === 'none') {
+    const { reason } = verdict;
+    const goodNews = reason.kind === 'fewLately' && reason.walksWentOn;
+    return {
+      icon: goodNews ? 'check' : 'paw',
+      accent: goodNews ? 'calm' : 'tint',
+      sentence: t(`home.status.${goodNews ? 'goodNews' : reason.kind}`, { name }),
+      detail: describeNoVerdict(verdict, change),
+      presets: reason.kind === 'fewLately' ? 0 : presets,
+    };
+  }
+
+  const rates = perWalk && {
+    earlier: formatRate(perWalk.earlier.rate),
+    recent: formatRate(perWalk.recent.rate),
+  };
+  const sentences = [
+    t('home.status.averages', {
+      earlier: formatAverage(earlier.average),
+      recent: formatAverage(recent.average),
+    }),
+    verdict.kind === 'steady'
+      ? rates && rates.earlier !== rates.recent && t('home.status.perWalk', rates)
+      : describeOnlyFrom(verdict),
+    verdict.kind === 'worsening' && !verdict.onlyFrom && t('home.status.setbacks'),
+  ];
+  return {
+    ...LOOKS[verdict.kind],
+    sentence: t(`home.status.${verdict.kind}`, { name }),
+    detail: sentences.filter(Boolean).join(' '),
+    strength: verdict.kind === 'steady' ? undefined : t(`change.strength.${verdict.strength}`),
+    presets,
+  };
+}
+
+export function describeStatus(status: Status, name: string, today: Day): StatusText {
+  if (status.kind === 'change') return describeChange(status.change, name);
+  const common = {
+    accent: 'moderate',
+    sentence: t(`home.status.${status.kind}`, { name }),
+  } as const;
+  switch (status.kind) {
+    case 'recovering':
+      return { ...common, icon: 'timer-sand', detail: t('home.status.recoveringDetail') };
+    case 'rest': {
+      const figures = {
+        day: formatDay(status.day, today),
+        recovery: formatRecovery(status.minutes),
+      };
+      return { ...common, icon: 'sleep', detail: t('home.status.restDetail', figures) };
+    }
+    case 'hardDay':
+      return {
+        ...common,
+        icon: 'heart',
+        detail: t('home.status.hardDayDetail', { count: status.count }),
+      };
+  }
+}

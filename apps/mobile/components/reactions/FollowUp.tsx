@@ -1,0 +1,57 @@
+import { CATEGORY_TRAITS, type KnownDistance, KNOWN_DISTANCES, type Reaction } from '@rdt/core';
+import { StyleSheet } from 'react-native';
+
+import { Choice, Stack, Text } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useDog } from '@/hooks/use-dogs';
+import { useLogWrite } from '@/hooks/use-log';
+import { useReaction } from '@/hooks/use-reaction';
+import { updateReaction } from '@/lib/db/reactions';
+import { t } from '@/lib/i18n';
+import { phoneStamp } from '@/lib/time/phone-clock';
+import { space } from '@/theme';
+
+import { RecoveryButton } from './RecoveryButton';
+import { ReactionTips } from './Tips';
+
+function HowClose({ reaction }: { reaction: Reaction }) {
+  const write = useLogWrite();
+  const answer = useAction((distanceBand: KnownDistance) =>
+    write((db) => updateReaction(db, reaction.id, { distanceBand }, phoneStamp())),
+  );
+  return (
+    <Stack gap="xs" style={styles.body}>
+      <Text variant="footnote" tone="secondary">
+        {t('reactions.howClose')}
+      </Text>
+      <Choice
+        grow
+        label={t('reactions.distance')}
+        options={KNOWN_DISTANCES}
+        value={reaction.distanceBand === 'unknown' ? null : reaction.distanceBand}
+        labelOf={(distance) => t(`vocabulary.distance.${distance}`)}
+        onChange={answer.run}
+      />
+    </Stack>
+  );
+}
+
+/** What goes with a save's confirmation: guidance for a recovery time, or a calm tap's distance. */
+export function FollowUp({ reactionId }: { reactionId: string }) {
+  const { reaction, guidance } = useReaction(reactionId).data ?? {};
+  const { name } = useDog(reaction?.dogId ?? null);
+  if (!reaction) return null;
+  const category = reaction.triggerCategory;
+  if (!guidance)
+    return CATEGORY_TRAITS[category].distanceMatters && <HowClose reaction={reaction} />;
+  return (
+    <Stack gap="md" style={styles.body}>
+      <ReactionTips name={name} category={category} guidance={guidance} />
+      <RecoveryButton reaction={reaction} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingHorizontal: space.md, paddingBottom: space.md },
+});

@@ -1,0 +1,34 @@
+import type { Reaction } from '@rdt/core';
+import { useNavigation } from '@react-navigation/native';
+
+import { Row, RowGroup } from '@/components/ui';
+import { useDog } from '@/hooks/use-dogs';
+import { useToday } from '@/hooks/use-today';
+import { t } from '@/lib/i18n';
+import { formatBehaviour, formatDayAndTime, formatPosition } from '@/lib/i18n/format';
+
+/** The fields of a reaction that fit on a row. Empty ones are left out. */
+export function ReactionFacts({ reaction }: { reaction: Reaction }) {
+  const navigation = useNavigation();
+  const { walkId } = reaction;
+  const facts = [
+    [t('reactions.dog'), useDog(reaction.dogId).name],
+    [t('reactions.when.label'), formatDayAndTime(reaction.occurredAt, useToday())],
+    [t('reactions.detail'), reaction.triggerDetail],
+    [t('reactions.distance'), t(`vocabulary.distance.${reaction.distanceBand}`)],
+    [t('reactions.behaviours'), reaction.behaviours.map(formatBehaviour).join(', ')],
+    [t('reactions.location'), formatPosition(reaction)],
+  ] as const;
+  return (
+    <RowGroup>
+      {facts
+        .map(([title, value]) => value && <Row key={title} title={title} value={value} />)
+        .filter(Boolean)}
+      <Row
+        title={t('reactions.walk')}
+        value={t(walkId ? 'reactions.onWalk' : 'reactions.noWalk')}
+        onPress={walkId ? () => navigation.navigate('Walk', { walkId }) : undefined}
+      />
+    </RowGroup>
+  );
+}

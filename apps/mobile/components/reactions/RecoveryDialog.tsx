@@ -1,0 +1,51 @@
+import { type Reaction, reactionSchema } from '@rdt/core';
+import { useState } from 'react';
+
+import { Dialog, SaveButton } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useDog } from '@/hooks/use-dogs';
+import { useReactionWrites } from '@/hooks/use-reaction-writes';
+import { t } from '@/lib/i18n';
+import { formatRecovery } from '@/lib/i18n/format';
+
+import { RecoveryField } from './RecoveryField';
+
+const minutesSchema = reactionSchema.shape.recoveryMinutes;
+
+interface Props {
+  reaction: Reaction;
+  /** What a timer that ran long shows, for the owner to confirm or correct. */
+  timed?: number;
+  onClose: () => void;
+}
+
+export function RecoveryDialog({ reaction, timed, onClose }: Props) {
+  const { name } = useDog(reaction.dogId);
+  const { setRecovery } = useReactionWrites();
+  const [minutes, setMinutes] = useState(timed ?? reaction.recoveryMinutes);
+  const [tried, setTried] = useState(false);
+  const valid = minutesSchema.safeParse(minutes).data ?? null;
+  const save = useAction(
+    async () => {
+      if (valid === null) return setTried(true);
+      await setRecovery(reaction.id, valid);
+      onClose();
+    },
+    { inline: true },
+  );
+
+  return (
+    <Dialog
+      title={
+        timed
+          ? t('reactions.timer.lateTitle', { recovery: formatRecovery(timed) })
+          : t('reactions.recovery.question', { name })
+      }
+      message={timed ? t('reactions.timer.lateMessage', { name }) : undefined}
+      onClose={onClose}
+    >
+      <RecoveryField value={minutes} invalid={tried && valid === null} onChange={setMinutes} />
+      <SaveButton onPress={save.run} failure={save.error} errors={{}} />
+    </Dialog>
+  );
+}

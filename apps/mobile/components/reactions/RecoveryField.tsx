@@ -1,0 +1,60 @@
+import { MAX_RECOVERY_MINUTES } from '@rdt/core';
+import { useState } from 'react';
+
+import { Choice, Field } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { formatRecovery } from '@/lib/i18n/format';
+
+const PRESETS = [0, 2, 5, 10, 20, 30, 60, 120, MAX_RECOVERY_MINUTES];
+
+export function RecoveryPresets(props: {
+  value: number | null;
+  onChange: (minutes: number) => void;
+}) {
+  return (
+    <Choice
+      label={t('reactions.recovery.presets')}
+      options={PRESETS}
+      labelOf={formatRecovery}
+      {...props}
+    />
+  );
+}
+
+/** Null for nothing, and NaN, which the record's schema refuses, for anything but a whole number. */
+function readMinutes(text: string): number | null {
+  if (text.trim() === '') return null;
+  return Number(/^\s*(\d+)\s*(m|mins?|minutes?)?\s*$/i.exec(text)?.[1]);
+}
+
+interface Props {
+  value: number | null;
+  invalid: boolean;
+  hint?: string;
+  onChange: (minutes: number | null) => void;
+}
+
+export function RecoveryField({ value, invalid, hint, onChange }: Props) {
+  const [text, setText] = useState(String(value ?? ''));
+  function enter(next: string) {
+    setText(next);
+    onChange(readMinutes(next));
+  }
+  return (
+    <Field
+      label={t('reactions.recovery.label')}
+      placeholder={t('reactions.recovery.placeholder')}
+      inputMode="numeric"
+      value={text}
+      hint={hint}
+      error={invalid ? t('reactions.recovery.invalid') : undefined}
+      onChangeText={enter}
+      shortcuts={
+        <RecoveryPresets
+          value={value}
+          onChange={(minutes) => enter(minutes === value ? '' : String(minutes))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { type Score, scoreBand, SCORES } from '@rdt/core';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable, Text } from '@/components/ui';
+import { groundOf, radius, space, useColors } from '@/theme';
+
+interface Props {
+  label: string;
+  value: number | null;
+  spokenLabel: (score: Score) => string;
+  onPress: (score: Score) => void;
+}
+
+const ROWS = [SCORES.slice(0, 5), SCORES.slice(5)];
+
+/** Two rows of five, so that each number is wide enough for a thumb on the smallest phone. */
+export function ScoreButtons({ label, value, spokenLabel, onPress }: Props) {
+  const colors = useColors();
+
+  function button(score: Score) {
+    const band = scoreBand(score);
+    const selected = score === value;
+    return (
+      <Tappable
+        key={score}
+        label={spokenLabel(score)}
+        selected={selected}
+        onPress={() => onPress(score)}
+        style={[styles.button, { backgroundColor: colors[selected ? band : groundOf(band)] }]}
+      >
+        <Text variant="bodyStrong" tone={selected ? 'onSolid' : band}>
+          {score}
+        </Text>
+      </Tappable>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={label} style={styles.rows}>
+      {ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map(button)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { gap: space.sm - 2 },
+  row: { flexDirection: 'row', gap: space.sm - 2 },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
+});

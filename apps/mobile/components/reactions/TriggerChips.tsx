@@ -1,0 +1,34 @@
+import { CATEGORIES, type Category } from '@rdt/core';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Chip, Inline } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { categoryIcons, space } from '@/theme';
+
+const ROWS = [CATEGORIES.slice(0, 3), CATEGORIES.slice(3)];
+const ROOM_FOR_ICONS = 360;
+
+/** Always in the same places, so that a thumb can learn them. */
+export function TriggerChips(props: { value: Category; onChange: (category: Category) => void }) {
+  const showIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  return (
+    <View role="group" aria-label={t('reactions.trigger')} style={styles.gap}>
+      {ROWS.map((row) => (
+        <Inline key={row[0]} wrap style={styles.gap}>
+          {row.map((category) => (
+            <Chip
+              key={category}
+              grow
+              icon={showIcons ? categoryIcons[category] : undefined}
+              label={t(`vocabulary.category.${category}`)}
+              selected={category === props.value}
+              onPress={() => props.onChange(category)}
+            />
+          ))}
+        </Inline>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ gap: { gap: space.sm - 2 } });

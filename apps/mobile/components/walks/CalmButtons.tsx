@@ -1,0 +1,54 @@
+import { CATEGORIES, type Category } from '@rdt/core';
+import { StyleSheet } from 'react-native';
+
+import { Inline, Tappable, Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { radius, size, space, useColors } from '@/theme';
+
+const MOST_BUTTONS = 3;
+
+interface Props {
+  /** The dog's likeliest categories, the likeliest first. */
+  likely: readonly Category[];
+  onPress: (category: Category) => void;
+}
+
+/** In the categories' own order, so that a tap does not shuffle them under the thumb. */
+export function CalmButtons({ likely, onPress }: Props) {
+  const colors = useColors();
+  const main = likely.slice(0, MOST_BUTTONS);
+  return (
+    <Inline wrap style={styles.row}>
+      {CATEGORIES.filter((category) => main.includes(category)).map((category) => {
+        const trigger = t(`vocabulary.category.${category}`);
+        return (
+          <Tappable
+            key={category}
+            label={t('reactions.stayedCalmAt', { trigger })}
+            onPress={() => onPress(category)}
+            style={[styles.button, { backgroundColor: colors.calmGround }]}
+          >
+            <Text variant="caption" tone="calm">
+              {t('reactions.stayedCalm')}
+            </Text>
+            <Text variant="detailStrong" tone="calm">
+              {trigger}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm - 2 },
+  button: {
+    flexGrow: 1,
+    minHeight: size.button + space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.card,
+  },
+});

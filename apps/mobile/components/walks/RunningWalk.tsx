@@ -1,0 +1,64 @@
+import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
+import { BackButton } from '@/components/shell/BarButtons';
+import { Button, NoteCard, Screen, Stack, Text } from '@/components/ui';
+import { queryKeys } from '@/hooks/query-keys';
+import { useDog } from '@/hooks/use-dogs';
+import { useLargeText } from '@/hooks/use-large-text';
+import { useLogQuery } from '@/hooks/use-log';
+import { useLogReaction } from '@/hooks/use-log-reaction';
+import { useEndWalk } from '@/hooks/use-walk-actions';
+import { timedReaction } from '@/lib/db/recoveries';
+import { t } from '@/lib/i18n';
+import { space } from '@/theme';
+
+import { CalmButtons } from './CalmButtons';
+import { ReactionButton } from './ReactionButton';
+import { RecordingNote } from './RecordingNote';
+import { RunningWalkFigures, type WalkWithReactions } from './WalkFigures';
+import { WalkReactions } from './WalkReactions';
+
+export function RunningWalk({ walk, reactions }: WalkWithReactions) {
+  const dog = useDog(walk.dogId);
+  const { likelyCategories, openSheet, logCalm } = useLogReaction(dog);
+  const timed = useLogQuery(queryKeys.timer(dog.id), (db) => timedReaction(db, dog.id)).data;
+  const end = useEndWalk(walk);
+  // Large text would leave the page no room, so then only "Reaction!" stays pinned.
+  const largeText = useLargeText();
+
+  const controls = (
+    <Stack>
+      {timed && <RecoveryTimer reaction={timed} />}
+      {likelyCategories && <CalmButtons likely={likelyCategories} onPress={logCalm} />}
+    </Stack>
+  );
+  return (
+    <Screen
+      leading={<BackButton />}
+      // Far from "Reaction!", where a hurried thumb cannot end the walk by mistake.
+      trailing={
+        <Button
+          variant="soft"
+          small
+          label={t('walks.end')}
+          onPress={end}
+          style={{ marginRight: space.sm + 2 }}
+        />
+      }
+      footer={
+        <>
+          {!largeText && controls}
+          <ReactionButton onPress={openSheet} />
+        </>
+      }
+    >
+      <Text variant="title" heading={1}>
+        {t('walks.activeTitle', { name: dog.name })}
+      </Text>
+      {largeText && controls}
+      <RunningWalkFigures walk={walk} reactions={reactions} />
+      <NoteCard title={t('dogs.thresholdNotes')} text={dog.thresholdNotes} />
+      <RecordingNote />
+      <WalkReactions reactions={[...reactions].reverse()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { instantOf, MINUTE, timerPhase } from '@rdt/core';
+import { useEffect } from 'react';
+
+import { loadHome } from '@/lib/db/home';
+import { phoneClock } from '@/lib/time/phone-clock';
+
+import { queryKeys } from './query-keys';
+import { useLogQuery } from './use-log';
+import { useNow } from './use-now';
+import { useToday } from './use-today';
+
+export function useHome(dogId: string) {
+  const query = useLogQuery(queryKeys.home(dogId, useToday()), (db) =>
+    loadHome(db, dogId, phoneClock()),
+  );
+
+  // The one thing on Home that changes with time alone, midnight aside.
+  const now = useNow(MINUTE);
+  const { data, refetch } = query;
+  const timerLapsed =
+    data?.status.kind === 'recovering' &&
+    data.timed !== null &&
+    timerPhase(instantOf(data.timed.occurredAt), now).kind === 'lapsed';
+  useEffect(() => {
+    if (timerLapsed) void refetch();
+  }, [timerLapsed, refetch]);
+
+  return query;
+}

@@ -1,0 +1,55 @@
+import {
+  type Category,
+  CATEGORY_TRAITS,
+  distinctDetails,
+  type Dog,
+  knownDetails,
+  lastDaysStart,
+  likelyCategories,
+  mainTriggers,
+  TRIGGER_DAYS,
+} from '@rdt/core';
+
+import { loadHistory } from '@/lib/db/dog-history';
+import { usualDetails } from '@/lib/db/usual-details';
+import { t } from '@/lib/i18n';
+import { phoneClock } from '@/lib/time/phone-clock';
+
+import { queryKeys } from './query-keys';
+import { useLogQuery } from './use-log';
+import { useToday } from './use-today';
+
+const OWN_DETAILS_OFFERED = 5;
+
+/** The dog's likeliest categories, the likeliest first. */
+export function useLikelyCategories(dog: Dog) {
+  const query = useLogQuery(queryKeys.mainTriggers(dog.id, useToday()), async (db) => {
+    const clock = phoneClock();
+    const history = await loadHistory(db, dog.id, lastDaysStart(clock, TRIGGER_DAYS));
+    return mainTriggers(history, clock).map(({ category }) => category);
+  });
+  return {
+    categories: query.data && likelyCategories(query.data, dog.knownTriggers),
+    /** Waits for the log only if it has not been read yet. A failed read still gives an answer. */
+    async first(): Promise<Category> {
+      const loggedLately = query.data ?? (await query.refetch()).data ?? [];
+      return likelyCategories(loggedLately, dog.knownTriggers)[0];
+    },
+  };
+}
+
+/** One-tap details for a category: this dog's own, then the profile's, then the usual ones. */
+export function useDetailSuggestions(dog: Dog): (category: Category) => string[] {
+  const { data: used = [] } = useLogQuery(queryKeys.details(dog.id), (db) =>
+    usualDetails(db, dog.id),
+  );
+  return (category) =>
+    distinctDetails([
+      ...used
+        .filter((each) => each.category === category)
+        .slice(0, OWN_DETAILS_OFFERED)
+        .map(({ detail }) => detail),
+      ...knownDetails(dog.knownTriggers, category),
+      ...CATEGORY_TRAITS[category].details.map((key) => t(`vocabulary.detail.${key}`)),
+    ]);
+}

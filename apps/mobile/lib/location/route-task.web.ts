@@ -1,0 +1,2 @@
+// A browser has no background location. Its foreground watcher feeds the route.
+export {};

@@ -1,0 +1,69 @@
+import type { Fix } from '@rdt/core';
+import { AppState } from 'react-native';
+
+import { useWalkStore } from '@/stores/walk-store';
+
+import type { Database } from '../db/database';
+import { recordFixes } from '../db/routes';
+import { reportError } from '../diagnostics/report-error';
+import { phoneStamp } from '../time/phone-clock';
+import { locationSource } from './source';
+
+// One stream of fixes feeds every active walk. Starts and stops take turns, so that a slow start
+// cannot finish after the stop that followed it.
+
+let turn: Promise<unknown> = Promise.resolve();
+let stopWatcher: (() => void) | null = null;
+
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const result = turn.then(change);
+  turn = result.catch(() => undefined);
+  return result;
+}
+
+async function stop() {
+  stopWatcher?.();
+  stopWatcher = null;
+  useWalkStore.setState({ recording: 'off', lastFix: null });
+  await locationSource.stopBackground();
+}
+
+async function start(db: Database) {
+  const { recording } = useWalkStore.getState();
+  // Android refuses to start from the background. The return to the front syncs again.
+  if (recording === 'foreground' || recording === 'background') return;
+  if (AppState.currentState === 'background') return;
+  try {
+    if (!(await locationSource.startBackground())) {
+      stopWatcher = await locationSource.watch((fix) => {
+        receiveFixes(db, [fix]).catch(reportError);
+      });
+    }
+    useWalkStore.setState({ recording: stopWatcher ? 'foreground' : 'background' });
+  } catch (error) {
+    // Location is switched off for the whole phone, for one. The walk goes on without a route.
+    reportError(error);
+    useWalkStore.setState({ recording: 'failed' });
+  }
+}
+
+export const stopTracking = (): Promise<void> => inTurn(stop);
+
+/** Starts or stops recording to match the active walks, the settings and the permission. */
+export const syncTracking = (db: Database): Promise<void> =>
+  inTurn(async () => {
+    const permission = await locationSource.permission();
+    useWalkStore.setState({ permission });
+    const { wanted } = await recordFixes(db, [], phoneStamp());
+    await (wanted && permission === 'granted' ? start(db) : stop());
+  });
+
+/** Stores what is due at once, and stops the stream when no walk wants it any more. */
+export async function receiveFixes(db: Database, fixes: readonly Fix[]): Promise<void> {
+  const { stored, wanted } = await recordFixes(db, fixes, phoneStamp());
+  if (!wanted) return syncTracking(db);
+  useWalkStore.setState(({ lastFix, routeRevision }) => ({
+    lastFix: fixes.reduce((last, fix) => (last && last.at > fix.at ? last : fix), lastFix),
+    routeRevision: routeRevision + Math.min(stored, 1),
+  }));
+}

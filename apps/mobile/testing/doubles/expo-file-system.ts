@@ -1,0 +1,80 @@
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+/** The app's folder on a phone, as a real temporary one. The space is there to catch bad URIs. */
+export const sandbox = fs.mkdtempSync(path.join(tmpdir(), 'tracker phone-'));
+
+type Part = string | { uri: string };
+
+abstract class Entry {
+  readonly path: string;
+
+  /** Like the real ones, it takes a file URI and never a bare path. */
+  constructor(first: Part, ...rest: string[]) {
+    this.path = path.join(fileURLToPath(typeof first === 'string' ? first : first.uri), ...rest);
+  }
+
+  get uri() {
+    return pathToFileURL(this.path).href;
+  }
+  get name() {
+    return path.basename(this.path);
+  }
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+  /** Throws if there is nothing to delete. */
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class File extends Entry {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+  create({ overwrite = false } = {}) {
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+  write(content: string | Uint8Array, { append = false } = {}) {
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+}
+
+export class Directory extends Entry {
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error('Destination already exists');
+    if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, entry.name));
+  }
+}
+
+export const Paths = {
+  document: new Directory(pathToFileURL(sandbox).href, 'documents'),
+  cache: new Directory(pathToFileURL(sandbox).href, 'cache'),
+};
+
+export function emptySandbox() {
+  for (const folder of Object.values(Paths)) {
+    fs.rmSync(folder.path, { recursive: true, force: true });
+    folder.create();
+  }
+}
+
+/** The files in the app's folder whose bytes hold the text. With no text, all of them. */
+export const filesHolding = (text = ''): string[] =>
+  fs
+    .readdirSync(sandbox, { recursive: true, encoding: 'utf8' })
+    .filter((name) => fs.statSync(path.join(sandbox, name)).isFile())
+    .filter((name) => fs.readFileSync(path.join(sandbox, name)).includes(text));
+
+emptySandbox();

@@ -1,0 +1,56 @@
+import type { LocationObject } from 'expo-location';
+
+export const Accuracy = { High: 4 };
+export const ActivityType = { Fitness: 3 };
+
+const fresh = () => ({
+  status: 'undetermined',
+  /** What the owner answers when asked. */
+  answer: 'granted',
+  timesAsked: 0,
+  servicesOn: true,
+  lastKnown: null as LocationObject | null,
+  watchers: new Set<(location: LocationObject) => void>(),
+  /** The options of the registered task. It outlives the app. */
+  task: null as Record<string, unknown> | null,
+});
+
+export const gps = fresh();
+export const resetGps = () => void Object.assign(gps, fresh());
+
+function requireAccess() {
+  if (gps.status !== 'granted') throw new Error('Not authorized to use location services');
+  if (!gps.servicesOn) throw new Error('Location services are disabled');
+}
+
+export const getForegroundPermissionsAsync = async () => ({ status: gps.status });
+
+export async function requestForegroundPermissionsAsync() {
+  gps.timesAsked++;
+  gps.status = gps.answer;
+  return { status: gps.status };
+}
+
+export async function getLastKnownPositionAsync({ maxAge = Infinity }) {
+  requireAccess();
+  return gps.lastKnown && Date.now() - gps.lastKnown.timestamp <= maxAge ? gps.lastKnown : null;
+}
+
+export async function watchPositionAsync(_: object, watcher: (location: LocationObject) => void) {
+  requireAccess();
+  gps.watchers.add(watcher);
+  return { remove: () => gps.watchers.delete(watcher) };
+}
+
+export async function startLocationUpdatesAsync(_: string, options: Record<string, unknown>) {
+  requireAccess();
+  if (!options.foregroundService) throw new Error('Not authorized to use background location');
+  gps.task = options;
+}
+
+export const hasStartedLocationUpdatesAsync = async () => gps.task !== null;
+
+export async function stopLocationUpdatesAsync(name: string) {
+  if (!gps.task) throw new Error(`Task '${name}' not found`);
+  gps.task = null;
+}

@@ -27,10 +27,13 @@ const service = fork(fromRoot('apps/api/src/main.ts'), {
 await Promise.race([once(service, 'message'), once(service, 'exit')]);
 if (!service.connected) throw new Error('The sign-in service did not start.');
 
+const interactive = process.stdout.isTTY && !env.CI;
+// Without a terminal nobody can open the debugger, so Expo need not download it.
+const headless = interactive ? {} : { EXPO_UNSTABLE_HEADLESS: '1' };
 const expo = spawn(
   process.execPath,
   [expoCli, 'start', '--port', String(appPort), ...process.argv.slice(2)],
-  { cwd: mobileDir, env: { ...env, ...expoEnv, API_PORT: apiPort }, stdio: 'inherit' },
+  { cwd: mobileDir, env: { ...headless, ...env, ...expoEnv, API_PORT: apiPort }, stdio: 'inherit' },
 );
 
 /** Stops both. This process ends once they have. */
@@ -48,4 +51,4 @@ for (const child of [service, expo]) {
 }
 
 // Expo shows the addresses and the QR code itself, but only in a terminal.
-if (!process.stdout.isTTY || env.CI) await printAddresses(appPort, () => service.connected);
+if (!interactive) await printAddresses(appPort, () => service.connected);

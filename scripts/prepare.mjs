@@ -3,9 +3,10 @@
 import { spawnSync } from 'node:child_process';
 
 import { fromRoot } from './lib/commands.mjs';
-import { isMakingPackage } from './lib/packing.mjs';
+import { isMakingPackage, undoCloneLink } from './lib/packing.mjs';
 
-if (isMakingPackage(process.env, fromRoot())) {
+// Where there was a link to undo, npm runs this once more, to pack.
+if (!undoCloneLink(process.env, fromRoot()) && isMakingPackage(process.env, fromRoot())) {
   const { status } = spawnSync(process.execPath, [fromRoot('scripts/run.mjs'), 'build', 'web'], {
     // Standard output is kept for the tarball's name, which scripts read.
     stdio: ['ignore', process.stderr, process.stderr],

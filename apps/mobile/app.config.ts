@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const APP_ID = process.env.APP_ID ?? 'app.reactivedogtracker';
+const { API_URL, API_PORT, APP_ID = 'app.reactivedogtracker', GOOGLE_MAPS_API_KEY } = process.env;
 
 const config: ExpoConfig = {
   name: 'Reactive Dog Tracker',
@@ -10,14 +10,68 @@ const config: ExpoConfig = {
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single', lang: 'en' },
-  experiments: { reactCompiler: true },
-  extra: {
-    apiUrl: process.env.API_URL,
-    apiPort: process.env.API_PORT ?? '3000',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/paw-white.png',
+      monochromeImage: './assets/paw-white.png',
+      backgroundColor: '#0063c8',
+    },
+    // The route task hands over its fixes as persisted jobs, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // The system's pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
+  web: { output: 'single', lang: 'en', favicon: './assets/tile.png' },
+  plugins: [
+    // Plugins' changes apply from last to first, so these two have the final word.
+    './plugins/with-no-backup',
+    './plugins/with-location-mode-only',
+    'expo-task-manager',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location records the route of a walk and where reactions happen. It stays on this phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a photo for your dog’s profile. It stays on this phone.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'react-native-maps',
+      { iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/tile.png',
+        imageWidth: 96,
+        backgroundColor: '#f2f2f7',
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: API_URL, apiPort: API_PORT ?? '3000', googleMapsKey: GOOGLE_MAPS_API_KEY },
 };
 
 export default config;

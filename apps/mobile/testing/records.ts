@@ -40,5 +40,5 @@ export async function openTestLog({ path = ':memory:', dogs = [aDog()] } = {}) {
   const db = await openDatabase(connection);
   await ensureUser(db, OWNER);
   for (const dog of dogs) await saveDog(db, dog);
-  return { db, raw: connection.raw };
+  return { db, connection, raw: connection.raw };
 }

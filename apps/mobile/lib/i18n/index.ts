@@ -26,9 +26,10 @@ void i18n.init({
   fallbackLng: 'en',
   initAsync: false,
   showSupportNotice: false,
-  // React Native draws text as text.
-  interpolation: { escapeValue: false },
 });
 
-export const t = (key: TextKey, values?: Record<string, string | number | null>): string =>
-  i18n.t(key, { ...values });
+/** Fills the gaps in one pass. i18next's own way would also fill any in the owner's words. */
+export const t = (key: TextKey, values: Record<string, string | number | null> = {}): string =>
+  i18n
+    .t(key, { count: values.count as number | undefined, skipInterpolation: true })
+    .replace(/{{(\w+)}}/g, (_, name: string) => String(values[name] ?? ''));

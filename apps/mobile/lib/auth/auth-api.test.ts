@@ -1,0 +1,93 @@
+import Constants from 'expo-constants';
+
+import { NOW } from '@/testing/records';
+
+import { authApi } from './auth-api';
+import { serviceAddress } from './service-address';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
+
+function build({ apiUrl, release = false }) {
+  Constants.expoConfig = { hostUri: 'laptop.test:8081', extra: { apiUrl, apiPort: '3000' } };
+  globalThis.__DEV__ = !release;
+}
+
+const replyWith = (status, body = '', headers = {}) =>
+  (globalThis.fetch = jest.fn(async () => ({
+    status,
+    ok: status < 300,
+    text: async () => body,
+    headers: { get: (name) => headers[name] },
+  })));
+
+beforeEach(() => build({ apiUrl: 'https://sign-in.example.com/' }));
+afterEach(() => {
+  jest.useRealTimers();
+  globalThis.__DEV__ = true;
+});
+
+describe('the service address', () => {
+  test('is Metro’s host in development', () => {
+    build({});
+    expect(serviceAddress()).toBe('http://laptop.test:3000');
+  });
+
+  test.each([
+    'https://example.com',
+    'http://localhost:3000',
+    'http://127.0.0.1',
+    'http://[::1]:80',
+  ])('may be %s in a release', (apiUrl) => {
+    build({ apiUrl, release: true });
+    expect(serviceAddress()).toBe(apiUrl);
+  });
+
+  test.each([
+    undefined,
+    'http://example.com',
+    'http://localhost.example.com',
+    'http://localhost@example.com',
+  ])('may not be %s in a release, and nothing is sent', async (apiUrl) => {
+    build({ apiUrl, release: true });
+    const fetch = replyWith(204);
+    await expect(authApi.requestCode('a@example.com')).rejects.toMatchObject({
+      code: 'serviceAddress',
+    });
+    expect(fetch).not.toHaveBeenCalled();
+  });
+});
+
+test('a right code gives the token', async () => {
+  const reply = { token: 't', user: { id: 'u', email: 'a@example.com', createdAt: NOW } };
+  const fetch = replyWith(200, JSON.stringify(reply));
+  expect(await authApi.verify('a@example.com', '123456')).toEqual(reply);
+  expect(fetch.mock.calls[0][0]).toBe('https://sign-in.example.com/auth/verify');
+});
+
+test.each([
+  [401, '', { code: 'invalidCode' }],
+  [429, '', { code: 'rateLimited', figures: { count: 3 } }],
+  [503, '', { code: 'serviceUnavailable' }],
+  [200, '<html>Accept the Wi-Fi terms</html>', { code: 'offline' }],
+])('a %i reply to a code is told apart', async (status, body, failure) => {
+  replyWith(status, body, { 'Retry-After': '130' });
+  await expect(authApi.verify('a@example.com', '123456')).rejects.toMatchObject(failure);
+});
+
+test('an account that is gone already counts as deleted', async () => {
+  replyWith(401);
+  await expect(authApi.deleteAccount('old')).resolves.toBeUndefined();
+});
+
+test('a silent server counts as offline after 10 seconds', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = (_, { signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', reject));
+  const failed = jest.fn();
+  authApi.requestCode('a@example.com').catch(failed);
+
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(failed).toHaveBeenCalledWith(expect.objectContaining({ code: 'offline' }));
+});

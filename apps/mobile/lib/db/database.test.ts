@@ -1,0 +1,44 @@
+import { sql } from 'drizzle-orm';
+
+import { aReaction, openTestLog } from '@/testing/records';
+
+import { addReaction, readReaction } from './reactions';
+
+test('a read never sees a write that is still under way, or one that failed', async () => {
+  const { db } = await openTestLog();
+  const failing = db.write(async (tx) => {
+    await tx.run(sql`UPDATE dogs SET name = 'Half'`);
+    await new Promise((resolve) => setTimeout(resolve, 10));
+    throw new Error('interrupted');
+  });
+  const reading = db.read((tx) => tx.get(sql`SELECT name FROM dogs`));
+
+  await expect(failing).rejects.toThrow('interrupted');
+  expect(await reading).toEqual(['Biscuit']);
+});
+
+test('a full disk is named without quoting the note, and the next save works', async () => {
+  const { db, raw } = await openTestLog();
+  const reaction = aReaction({ note: '🐕'.repeat(1000) });
+  raw.pragma(`max_page_count = ${raw.pragma('page_count', { simple: true })}`);
+
+  await expect(addReaction(db, reaction)).rejects.toThrow(/^database or disk is full$/);
+  expect(await readReaction(db, reaction.id)).toBeNull();
+
+  raw.pragma('max_page_count = 1000');
+  await addReaction(db, reaction);
+  expect(await readReaction(db, reaction.id)).toEqual(reaction);
+});
+
+test.each([
+  'score = 11',
+  'recoveryMinutes = 241',
+  "triggerCategory = 'cat'",
+  "dogId = 'nobody'",
+  'lat = 91',
+])('the database itself refuses %s', async (change) => {
+  const { db } = await openTestLog();
+  await addReaction(db, aReaction());
+  const breaking = db.write((tx) => tx.run(sql.raw(`UPDATE reactions SET ${change}`)));
+  await expect(breaking).rejects.toThrow('constraint failed');
+});

@@ -1,0 +1,53 @@
+import { getTableColumns, getTableName } from 'drizzle-orm';
+
+import { aReaction, openTestLog } from '@/testing/records';
+import { connectToFile } from '@/testing/sqlite';
+
+import { openDatabase } from './database';
+import { migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+import { addReaction } from './reactions';
+import * as tables from './tables';
+
+async function logOfFifty() {
+  const log = await openTestLog();
+  for (let count = 0; count < 50; count++) await addReaction(log.db, aReaction());
+  return log;
+}
+
+test('a migration that fails halfway changes nothing', async () => {
+  const { connection, raw } = await logOfFifty();
+  const faulty = 'DELETE FROM reactions WHERE rowid > 25; ALTER TABLE missing ADD COLUMN x';
+
+  await expect(migrate(connection, [...MIGRATIONS, faulty])).rejects.toThrow('no such table');
+
+  expect(raw.prepare('SELECT count(*) FROM reactions').pluck().get()).toBe(50);
+  expect(raw.pragma('user_version', { simple: true })).toBe(MIGRATIONS.length);
+});
+
+test('each migration runs once', async () => {
+  const { connection, raw } = await logOfFifty();
+  const next = [...MIGRATIONS, 'UPDATE reactions SET score = score + 1'];
+
+  await migrate(connection, next);
+  await migrate(connection, next);
+
+  expect(raw.prepare('SELECT DISTINCT score FROM reactions').pluck().all()).toEqual([8]);
+});
+
+test('a log from a newer app is refused and closed', async () => {
+  const connection = connectToFile();
+  connection.raw.pragma(`user_version = ${MIGRATIONS.length + 1}`);
+
+  await expect(openDatabase(connection)).rejects.toMatchObject({ code: 'newerDatabase' });
+  expect(connection.raw.open).toBe(false);
+});
+
+test.each(Object.values(tables).map((table) => [getTableName(table), table]))(
+  'queries and migrations agree on the columns of %s',
+  async (name, table) => {
+    const { raw } = await openTestLog();
+    const created = raw.prepare(`SELECT name FROM pragma_table_info('${name}')`).pluck().all();
+    expect(Object.keys(getTableColumns(table)).sort()).toEqual([...created].sort());
+  },
+);

@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+
+import { aDog, aReaction, NOW, openTestLog } from '@/testing/records';
+
+import { discardDraft, keepDraft, listDrafts } from './drafts';
+import {
+  addReaction,
+  attachPosition,
+  deleteReaction,
+  readReaction,
+  unfinishedReactions,
+  updateReaction,
+} from './reactions';
+import { usualDetails } from './usual-details';
+
+const LATER = '2026-06-15T13:00:00+02:00';
+const HERE = { lat: 51.5, lng: -0.12 };
+
+test('any note comes back as it was typed', async () => {
+  const { db } = await openTestLog();
+  const typed = fc
+    .string({ unit: 'grapheme', maxLength: 40 })
+    .map((text) => ` ${text}'); DROP TABLE dogs;--\r\n`);
+  await fc.assert(
+    fc.asyncProperty(typed, async (note) => {
+      const reaction = aReaction({ note });
+      await addReaction(db, reaction);
+      expect((await readReaction(db, reaction.id)).note).toBe(note.replace(/\0/g, ''));
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+});
+
+test('saving twice stores one reaction', async () => {
+  const { db, raw } = await openTestLog();
+  const reaction = aReaction();
+  await Promise.all([addReaction(db, reaction), addReaction(db, reaction)]);
+  expect(raw.prepare('SELECT count(*) FROM reactions').pluck().get()).toBe(1);
+});
+
+test('an edit changes only its own fields, so a position that came meanwhile stays', async () => {
+  const { db } = await openTestLog();
+  const reaction = aReaction();
+  await addReaction(db, reaction);
+  await attachPosition(db, reaction, HERE, NOW);
+
+  await updateReaction(db, reaction.id, { score: 2 }, LATER);
+
+  expect(await readReaction(db, reaction.id)).toEqual({
+    ...reaction,
+    ...HERE,
+    score: 2,
+    updatedAt: LATER,
+  });
+});
+
+test('a late fix is not attached to a reaction that was moved in time', async () => {
+  const { db } = await openTestLog();
+  const reaction = aReaction({ occurredAt: LATER });
+  await addReaction(db, reaction);
+  await updateReaction(db, reaction.id, { occurredAt: NOW }, LATER);
+
+  await attachPosition(db, reaction, HERE, LATER);
+
+  expect((await readReaction(db, reaction.id)).lat).toBeNull();
+});
+
+test('a deleted reaction can be put back whole, and cannot be edited meanwhile', async () => {
+  const { db } = await openTestLog();
+  const reaction = aReaction({
+    ...HERE,
+    behaviours: ['bark'],
+    note: 'Bin day',
+    detailPending: true,
+  });
+  await addReaction(db, reaction);
+
+  const removed = await deleteReaction(db, reaction.id);
+  await expect(updateReaction(db, reaction.id, { score: 1 }, NOW)).rejects.toMatchObject({
+    code: 'recordGone',
+  });
+  await addReaction(db, removed.reaction, removed.timerOff);
+
+  expect(await readReaction(db, reaction.id)).toEqual(reaction);
+});
+
+test('unfinished reactions are those with a preset score or pending detail', async () => {
+  const { db } = await openTestLog();
+  const preset = aReaction({ scoreSource: 'preset' });
+  const pending = aReaction({ detailPending: true, occurredAt: LATER });
+  for (const reaction of [preset, pending, aReaction(), aReaction({ scoreSource: 'calmTap' })]) {
+    await addReaction(db, reaction);
+  }
+  expect(await unfinishedReactions(db, 'dog', 5)).toEqual([pending, preset]);
+});
+
+test('details that differ in case or spacing are one, under the latest spelling', async () => {
+  const { db } = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
+  await addReaction(db, aReaction({ triggerDetail: ' off  LEAD' }));
+  await addReaction(db, aReaction({ triggerDetail: 'Staring', occurredAt: LATER }));
+  await addReaction(db, aReaction({ triggerDetail: 'Off lead', occurredAt: LATER }));
+  await addReaction(db, aReaction({ triggerDetail: 'Large', dogId: 'other' }));
+
+  expect((await usualDetails(db, 'dog')).map(({ detail }) => detail)).toEqual([
+    'Off lead',
+    'Staring',
+  ]);
+});
+
+describe('a draft', () => {
+  test('keeps text that is too long to save, until it is discarded', async () => {
+    const { db } = await openTestLog();
+    const draft = { ...aReaction(), note: 'x'.repeat(3000), recoveryMinutes: 999 };
+    await keepDraft(db, draft);
+    expect(await listDrafts(db)).toEqual([draft]);
+
+    await discardDraft(db, draft.id);
+    expect(await listDrafts(db)).toEqual([]);
+  });
+
+  test('goes with the save, and a late keystroke does not bring it back', async () => {
+    const { db } = await openTestLog();
+    const reaction = aReaction({ note: 'Bin day' });
+    await keepDraft(db, reaction);
+    await addReaction(db, reaction);
+    await keepDraft(db, reaction);
+    expect(await listDrafts(db)).toEqual([]);
+  });
+});

@@ -1,0 +1,180 @@
+import { HOUR, SECOND } from '@rdt/core';
+import { isRunningInExpoGo } from 'expo';
+import { defineTask } from 'expo-task-manager';
+import { AppState } from 'react-native';
+
+import { useWalkStore } from '@/stores/walk-store';
+import { gps } from '@/testing/doubles/expo-location';
+import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
+import { aDog, NOW, OWNER } from '@/testing/records';
+
+import { closeAccountLog } from '../auth/account-log';
+import { resumeSession, signIn, signOut } from '../auth/session';
+import { saveDog } from '../db/dogs';
+import { readRoute } from '../db/routes';
+import { updateSettings } from '../db/users';
+import { endWalk, startWalk } from '../db/walks';
+import { positionAtPress } from './position-at-press';
+import './route-task';
+import { stopTracking, syncTracking } from './tracking';
+
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+const START = Date.parse(NOW);
+const [[, runTask]] = defineTask.mock.calls;
+
+const location = (seconds, latitude = 51.5, longitude = -0.12, accuracy = 5) => ({
+  // iOS reports fractions of a millisecond.
+  timestamp: START + seconds * SECOND + 0.25,
+  coords: { latitude, longitude, accuracy },
+});
+const report = (fix) => gps.watchers.forEach((watcher) => watcher(fix));
+
+let db, walk;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: START });
+  isRunningInExpoGo.mockReturnValue(false);
+  AppState.currentState = 'active';
+  gps.status = 'granted';
+  ({ db } = await signIn(fakeAuthApi().api, OWNER.email, RIGHT_CODE));
+  await saveDog(db, aDog());
+  walk = await startWalk(db, { id: 'walk', dogId: 'dog', now: NOW });
+});
+
+afterEach(async () => {
+  await stopTracking();
+  await closeAccountLog(OWNER.email);
+  jest.useRealTimers();
+});
+
+describe('recording', () => {
+  test('asks for unfiltered fixes that survive the screen going off', async () => {
+    await syncTracking(db);
+    expect(gps.task).toMatchObject({ distanceInterval: 0, pausesUpdatesAutomatically: false });
+    expect(gps.timesAsked).toBe(0);
+  });
+
+  test('stores points with no screen mounted, without stale fixes or (0, 0)', async () => {
+    await syncTracking(db);
+    await closeAccountLog(OWNER.email);
+
+    const locations = [location(10, 51.5002), location(-600, 40), location(0), location(5, 0, 0)];
+    await runTask({ data: { locations }, error: null });
+
+    expect(await readRoute((await resumeSession()).db, 'walk')).toEqual([
+      { lat: 51.5, lng: -0.12 },
+      { lat: 51.5002, lng: -0.12 },
+    ]);
+  });
+
+  test('goes on after a batch with only an error, and stops itself after 6 hours', async () => {
+    await syncTracking(db);
+    await runTask({ data: null, error: { message: 'No signal' } });
+    expect(gps.task).not.toBeNull();
+
+    jest.setSystemTime(START + 6 * HOUR + SECOND);
+    await runTask({ data: { locations: [location(6 * 3600 + 1)] } });
+    expect(gps.task).toBeNull();
+    expect(await readRoute(db, 'walk')).toEqual([]);
+  });
+
+  test('runs until the last of two walks ends', async () => {
+    await saveDog(db, aDog({ id: 'other' }));
+    const theirs = await startWalk(db, { id: 'theirs', dogId: 'other', now: NOW });
+    await endWalk(db, walk, NOW);
+    await syncTracking(db);
+    expect(gps.task).not.toBeNull();
+
+    await endWalk(db, theirs, NOW);
+    await syncTracking(db);
+    expect(gps.task).toBeNull();
+  });
+
+  test('a registration left from before is stopped at launch, or when it wakes to no account', async () => {
+    await updateSettings(db, { recordRoutes: false });
+    gps.task = {};
+    await syncTracking(db);
+    expect(gps.task).toBeNull();
+
+    await signOut(OWNER.email);
+    gps.task = {};
+    await runTask({ data: { locations: [location(1)] } });
+    expect(gps.task).toBeNull();
+  });
+
+  test('a stop that follows a start wins', async () => {
+    await Promise.all([syncTracking(db), stopTracking()]);
+    expect(gps.task).toBeNull();
+  });
+
+  test('starts only once the app is in front and location is on', async () => {
+    AppState.currentState = 'background';
+    await syncTracking(db);
+    expect(gps.task).toBeNull();
+
+    AppState.currentState = 'active';
+    gps.servicesOn = false;
+    await syncTracking(db);
+    expect(useWalkStore.getState().recording).toBe('failed');
+
+    gps.servicesOn = true;
+    await syncTracking(db);
+    expect(useWalkStore.getState().recording).toBe('background');
+  });
+
+  test('falls back to a foreground watcher in Expo Go', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+    await syncTracking(db);
+    report(location(1));
+
+    expect(await readRoute(db, 'walk')).toHaveLength(1);
+    expect([gps.task, useWalkStore.getState().recording]).toEqual([null, 'foreground']);
+    await stopTracking();
+    expect(gps.watchers.size).toBe(0);
+  });
+});
+
+describe('the position at a press', () => {
+  test('is the walk’s latest fix, or a recent one that the phone has', async () => {
+    gps.lastKnown = location(-29, 50);
+    expect(await positionAtPress(db, START)).toEqual({ lat: 50, lng: -0.12 });
+
+    await runTask({ data: { locations: [location(0)] } });
+    expect(await positionAtPress(db, START)).toEqual({ lat: 51.5, lng: -0.12 });
+  });
+
+  test('waits for a fix that is accurate enough, then stops looking', async () => {
+    const position = positionAtPress(db, START);
+    await jest.advanceTimersByTimeAsync(20 * SECOND);
+    report(location(19, 50, -0.12, 2000));
+    report(location(20));
+
+    expect(await position).toEqual({ lat: 51.5, lng: -0.12 });
+    expect(gps.watchers.size).toBe(0);
+  });
+
+  test('is null after 30 seconds with only an old fix', async () => {
+    gps.lastKnown = location(-600);
+    const position = positionAtPress(db, START);
+    await jest.advanceTimersByTimeAsync(SECOND);
+    report(location(-600));
+    await jest.advanceTimersByTimeAsync(29 * SECOND);
+
+    expect(await position).toBeNull();
+    expect(gps.watchers.size).toBe(0);
+  });
+
+  test.each([
+    ['not asked for yet', () => (gps.status = 'undetermined')],
+    ['denied', () => (gps.status = 'denied')],
+    ['off for the phone', () => (gps.servicesOn = false)],
+    ['off in Settings', () => updateSettings(db, { locationEnabled: false })],
+  ])('is null, with no question, when location is %s', async (_, arrange) => {
+    gps.lastKnown = location(0);
+    await arrange();
+    expect(await positionAtPress(db, START)).toBeNull();
+    expect(gps.timesAsked).toBe(0);
+  });
+});

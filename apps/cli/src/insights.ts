@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { clockAt, groupBy, historyOf } from '@rdt/core';
 
 import { fromCaller, readNow, runCommand } from './command';
-import { readExports } from './read-exports';
+import { readRecords } from './read-exports';
 import { reportOf } from './report';
 
 const USAGE = 'Usage: npm run -s insights -- [--now 2026-11-29T20:00:00+01:00] FILE...';
@@ -17,7 +17,7 @@ await runCommand(async () => {
   if (positionals.length === 0) throw new Error(`Name at least one export file. ${USAGE}`);
 
   const clock = clockAt(readNow(values.now));
-  const records = await readExports(positionals.map(fromCaller));
+  const records = await readRecords(positionals.map(fromCaller));
   const reactions = groupBy(records.reactions, ({ dogId }) => dogId);
   const walks = groupBy(records.walks, ({ dogId }) => dogId);
   for (const { id } of records.dogs) {

@@ -1,0 +1,5 @@
+export { ArchiveError } from './archive-error';
+export { LIMITS, MEGABYTE } from './limits';
+export { newerRecords, type Records, type Versioned } from './merge';
+export { type Batch, readExports } from './read-exports';
+export type { Source } from './unpack';

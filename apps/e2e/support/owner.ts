@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
+import type { ExportFile } from '@rdt/core';
 
 import type { Service } from './service';
 
@@ -11,6 +12,11 @@ interface LogEntry {
   chips?: string[];
   recovery?: number;
   note?: string;
+}
+
+export interface Upload {
+  name: string;
+  buffer: Buffer;
 }
 
 /** Uses the app as an owner does, finding controls by their names. */
@@ -78,6 +84,27 @@ export class Owner {
     await this.tap(/, switch dog$/, 'Add a dog');
     await this.saveDog(name, triggers);
     await expect(this.button(`${name}, switch dog`)).toBeVisible();
+  }
+
+  /** Picks a file for "Restore from export", at the first-dog step or from a screen with the menu. */
+  async pickExport(file: ExportFile | Upload) {
+    const restore = this.button('Restore from export');
+    await expect(restore.or(this.button('Open menu')).first()).toBeVisible();
+    if (!(await restore.isVisible())) await this.open('Settings');
+    const chooser = this.page.waitForEvent('filechooser');
+    await restore.click();
+    const upload =
+      'buffer' in file ? file : { name: 'log.json', buffer: Buffer.from(JSON.stringify(file)) };
+    await (await chooser).setFiles({ ...upload, mimeType: 'application/octet-stream' });
+  }
+
+  /** Ends on Home, with the file's first dog active. */
+  async restore(file: ExportFile | Upload) {
+    await this.pickExport(file);
+    await expect(this.button('Log reaction')).toBeVisible({ timeout: 80_000 });
+    await expect(this.text(/^(Restored |Nothing new)/)).toBeVisible();
+    await this.page.getByRole('status').getByRole('button', { name: 'Close' }).click();
+    this.taps = 0;
   }
 
   async switchTo(name: string) {

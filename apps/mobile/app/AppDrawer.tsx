@@ -12,6 +12,7 @@ import { HomeScreen } from './HomeScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
 import type { Routes } from './routes';
+import { SettingsScreen } from './SettingsScreen';
 import { TrainersScreen } from './TrainersScreen';
 import { WalkFormScreen } from './WalkFormScreen';
 import { WalkScreen } from './WalkScreen';
@@ -47,6 +48,7 @@ export function AppDrawer() {
         <Drawer.Screen name="Dogs" component={DogsScreen} />
         <Drawer.Screen name="DogForm" component={DogFormScreen} />
         <Drawer.Screen name="Trainers" component={TrainersScreen} />
+        <Drawer.Screen name="Settings" component={SettingsScreen} />
         <Drawer.Screen name="ReactionDetail" component={ReactionDetailScreen} />
         <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
         <Drawer.Screen name="Walk" component={WalkScreen} />

@@ -1,15 +1,20 @@
 import { StepLabel } from '@/components/auth/StepLabel';
 import { DogFields } from '@/components/dogs/DogFields';
-import { SaveButton, Screen } from '@/components/ui';
+import { Button, SaveButton, Screen } from '@/components/ui';
 import { useDogForm } from '@/hooks/use-dog-form';
+import { useRestore } from '@/hooks/use-restore';
 import { t } from '@/lib/i18n';
 
 /** Shown whenever the account has no dog. */
 export function FirstDogScreen() {
   const { form, save } = useDogForm(null);
+  const restore = useRestore();
   return (
     <Screen
       title={t('dogs.firstTitle')}
+      leading={
+        <Button variant="plain" small label={t('settings.restore.action')} onPress={restore} />
+      }
       trailing={<StepLabel step={3} />}
       footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
     >

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { FollowUp } from '@/components/reactions/FollowUp';
 import { QuickReactionSheet } from '@/components/reactions/QuickReactionSheet';
+import { TransferCover } from '@/components/settings/TransferCover';
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { Covered, FollowUpContext } from '@/components/ui';
 import { queryKeys } from '@/hooks/query-keys';
@@ -57,7 +58,9 @@ export function SignedIn({ log }: { log: AccountLog }) {
     <AccountContext value={log}>
       <QueryClientProvider client={client}>
         <TodayProvider>
-          <Screens />
+          <TransferCover>
+            <Screens />
+          </TransferCover>
         </TodayProvider>
       </QueryClientProvider>
     </AccountContext>

@@ -6,7 +6,10 @@ import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 
 /** Runs queries. It exists only inside a job, which has the connection to itself. */
-export type Tx = SqliteRemoteDatabase;
+export type Tx = SqliteRemoteDatabase & {
+  /** Plain SQL, for thousands of rows at a time: without a JIT, Drizzle is too slow for those. */
+  plain(source: string, params?: SqlValue[]): Promise<SqlValue[][]>;
+};
 
 type Job = <T>(work: (tx: Tx) => PromiseLike<T>) => Promise<T>;
 
@@ -46,10 +49,13 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     throw error;
   }
 
-  const tx = drizzle(async (source, params: SqlValue[], method) => {
+  const builder = drizzle(async (source, params: SqlValue[], method) => {
     const rows = await queryRows(connection, source, params);
     // For `get`, Drizzle wants the row itself, or undefined.
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+  });
+  const tx: Tx = Object.assign(builder, {
+    plain: (source: string, params?: SqlValue[]) => queryRows(connection, source, params),
   });
 
   let queue: Promise<unknown> = Promise.resolve();

@@ -1,0 +1,117 @@
+import { type Batch, newerRecords, type Versioned } from '@rdt/archive';
+import { instantOf, type Reaction, readStamp, type RoutedWalk } from '@rdt/core';
+import { eq } from 'drizzle-orm';
+
+import type { PhotoStore } from '../photos/types';
+import { placeholders, upsertRows } from './bulk';
+import type { Database, Tx } from './database';
+import { dogRow, reactionRow, walkRow } from './rows';
+import { dogs, reactions, routePoints, users, walks } from './tables';
+
+export interface Restored {
+  /** How many records were added or replaced. */
+  counts: Record<'dogs' | 'walks' | 'reactions', number>;
+  /** The dog that is now the active one, or null if the files had none. */
+  dogId: string | null;
+}
+
+const idsOf = (records: readonly Versioned[]) => records.map(({ id }) => id);
+
+async function newerThanStored<Item extends Versioned>(
+  tx: Tx,
+  table: 'dogs' | 'walks' | 'reactions',
+  records: readonly Item[],
+): Promise<Item[]> {
+  if (records.length === 0) return [];
+  const rows = await tx.plain(
+    `SELECT id, updatedAt FROM ${table} WHERE id IN ${placeholders(records.length)}`,
+    idsOf(records),
+  );
+  const stored = rows.map(([id, updatedAt]) => ({ id: String(id), updatedAt: String(updatedAt) }));
+  return newerRecords(records, stored);
+}
+
+async function mergeDogs(tx: Tx, batch: Batch, photos: PhotoStore) {
+  const merged = [];
+  for (const dog of batch.dogs) {
+    const stored = await tx.select().from(dogs).where(eq(dogs.id, dog.id)).get();
+    const lead = instantOf(dog.updatedAt) - (stored ? instantOf(stored.updatedAt) : -Infinity);
+    // The same version lacks its photo here if it was restored from a JSON file alone.
+    const jpeg = lead > 0 || (lead === 0 && !stored?.photoUri) ? await batch.readPhoto(dog) : null;
+    if (lead <= 0 && !jpeg) continue;
+    // A photo that did not come with the file is no reason to lose the one that is here.
+    const photoUri = jpeg ? await photos.add(jpeg) : dog.photoUri && (stored?.photoUri ?? null);
+    const row = dogRow({ ...(lead > 0 ? dog : (stored ?? dog)), photoUri });
+    await tx.insert(dogs).values(row).onConflictDoUpdate({ target: dogs.id, set: row });
+    merged.push(dog);
+  }
+  return merged;
+}
+
+async function mergeWalks(tx: Tx, records: readonly RoutedWalk[]) {
+  const newer = await newerThanStored(tx, 'walks', records);
+  if (newer.length === 0) return newer;
+  await upsertRows(tx, walks, newer.map(walkRow));
+  await tx.plain(
+    `DELETE FROM routePoints WHERE walkId IN ${placeholders(newer.length)}`,
+    idsOf(newer),
+  );
+  const points = newer.flatMap(({ id: walkId, route }) =>
+    route.map(({ lat, lng, t }) => {
+      const { at, offset } = readStamp(t);
+      return { walkId, at, utcOffset: offset, lat, lng };
+    }),
+  );
+  await upsertRows(tx, routePoints, points);
+  return newer;
+}
+
+async function mergeReactions(tx: Tx, records: readonly Reaction[]) {
+  const newer = await newerThanStored(tx, 'reactions', records);
+  const rows = newer.map((reaction) => Object.assign(reactionRow(reaction), { timerOff: true }));
+  await upsertRows(tx, reactions, rows);
+  return newer;
+}
+
+const UNLINK_FROM_MISSING_WALKS = `
+  UPDATE reactions SET walkId = NULL
+  WHERE walkId IS NOT NULL AND NOT EXISTS (
+    SELECT 1 FROM walks WHERE walks.id = reactions.walkId AND walks.dogId = reactions.dogId
+  )`;
+
+/**
+ * Merges records into the log by id, keeping the newer of two versions, all or nothing.
+ * `read` is given the ids of the dogs that are in the log already.
+ */
+export const restoreRecords = (
+  db: Database,
+  photos: PhotoStore,
+  read: (dogIds: string[]) => AsyncIterable<Batch>,
+  onProgress: (progress: number) => void,
+): Promise<Restored> =>
+  db.erase(async (tx) => {
+    // A record's dog or walk may be in a later file.
+    await tx.plain('PRAGMA defer_foreign_keys = ON');
+    const dogIds = (await tx.select({ id: dogs.id }).from(dogs)).map(({ id }) => id);
+    const ids = { dogs: new Set<string>(), walks: new Set<string>(), reactions: new Set<string>() };
+    let firstDogId: string | undefined;
+    let changedDogId: string | undefined;
+
+    for await (const batch of read(dogIds)) {
+      const newDogs = await mergeDogs(tx, batch, photos);
+      const newWalks = await mergeWalks(tx, batch.walks);
+      const newReactions = await mergeReactions(tx, batch.reactions);
+      for (const { id } of newDogs) ids.dogs.add(id);
+      for (const { id } of newWalks) ids.walks.add(id);
+      for (const { id } of newReactions) ids.reactions.add(id);
+      firstDogId ??= batch.dogs[0]?.id;
+      changedDogId ??= newDogs[0]?.id ?? (newWalks[0] ?? newReactions[0])?.dogId;
+      onProgress(batch.progress);
+    }
+
+    await tx.plain(UNLINK_FROM_MISSING_WALKS);
+    const dogId = changedDogId ?? firstDogId ?? null;
+    if (dogId !== null) await tx.update(users).set({ activeDogId: dogId });
+    const counts = { dogs: ids.dogs.size, walks: ids.walks.size, reactions: ids.reactions.size };
+    return { counts, dogId };
+  });

@@ -8,6 +8,7 @@ import { useColors } from '@/theme';
 
 import { DogFormScreen } from './DogFormScreen';
 import { DogsScreen } from './DogsScreen';
+import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
@@ -45,6 +46,7 @@ export function AppDrawer() {
         )}
       >
         <Drawer.Screen name="Home" component={HomeScreen} />
+        <Drawer.Screen name="History" component={HistoryScreen} />
         <Drawer.Screen name="Dogs" component={DogsScreen} />
         <Drawer.Screen name="DogForm" component={DogFormScreen} />
         <Drawer.Screen name="Trainers" component={TrainersScreen} />

@@ -1,4 +1,4 @@
-import type { Day } from '@rdt/core';
+import type { Day, LogFilter } from '@rdt/core';
 
 /** A key names everything that its result depends on, apart from the log's contents. */
 export const queryKeys = {
@@ -10,6 +10,8 @@ export const queryKeys = {
   mainTriggers: (dogId: string, today: Day) => ['mainTriggers', dogId, today],
   details: (dogId: string) => ['details', dogId],
   drafts: ['drafts'],
+  history: (dogId: string, filter: LogFilter, today: Day) => ['history', dogId, filter, today],
+  hasLogs: (dogId: string) => ['hasLogs', dogId],
   reaction: (id: string) => ['reaction', id],
   walk: (id: string) => ['walk', id],
   route: (walkId: string) => ['route', walkId],

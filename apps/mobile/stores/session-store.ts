@@ -7,6 +7,7 @@ import { readUser } from '@/lib/db/users';
 import { stopTracking } from '@/lib/location/tracking';
 
 import { useDogStore } from './dog-store';
+import { clearFilter } from './filter-store';
 import { clearNotice } from './notice-store';
 import { closeSheet } from './sheet-store';
 
@@ -57,6 +58,7 @@ export const signIn = async (email: string, code: string): Promise<void> =>
 async function endSession(end: () => Promise<void>) {
   clearNotice();
   closeSheet();
+  clearFilter();
   become({ status: 'opening' });
   try {
     await stopTracking();

@@ -7,6 +7,8 @@ import { groundOf, radius, space, useColors } from '@/theme';
 interface Props {
   label: string;
   value: number | null;
+  /** Marks every score from `value` up to this one. */
+  upTo?: number;
   spokenLabel: (score: Score) => string;
   onPress: (score: Score) => void;
 }
@@ -14,12 +16,12 @@ interface Props {
 const ROWS = [SCORES.slice(0, 5), SCORES.slice(5)];
 
 /** Two rows of five, so that each number is wide enough for a thumb on the smallest phone. */
-export function ScoreButtons({ label, value, spokenLabel, onPress }: Props) {
+export function ScoreButtons({ label, value, upTo, spokenLabel, onPress }: Props) {
   const colors = useColors();
 
   function button(score: Score) {
     const band = scoreBand(score);
-    const selected = score === value;
+    const selected = value !== null && score >= value && score <= (upTo ?? value);
     return (
       <Tappable
         key={score}

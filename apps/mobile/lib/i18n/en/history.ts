@@ -1,1 +1,24 @@
-export const history = {} as const;
+export const history = {
+  empty: 'No logs yet',
+  emptyHint: '{{name}}’s walks and reactions will be listed here by day.',
+  showAll: 'Show everything',
+  running: 'In progress',
+  filter: {
+    open: 'Filter',
+    title: 'Filters',
+    apply: 'Show results',
+    clear: 'Clear filters',
+    inForce: 'Filtered: {{filter}}',
+    noMatches: 'Nothing matches these filters',
+    from: 'From',
+    to: 'To',
+    category: 'Trigger',
+    anyCategory: 'All',
+    scores: 'Score',
+    scoresHint: 'Tap one score, or the two ends of a range.',
+    scoreRange: 'Scores {{lowest}}–{{highest}}',
+    dateRange: '{{from}} – {{to}}',
+    since: 'From {{from}}',
+    until: 'Up to {{to}}',
+  },
+} as const;

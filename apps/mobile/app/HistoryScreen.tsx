@@ -1,0 +1,47 @@
+import { filterOfDay, isFiltered, type LogFilter } from '@rdt/core';
+import type { DrawerScreenProps } from '@react-navigation/drawer';
+
+import { DogSwitcher } from '@/components/dogs/DogSwitcher';
+import { FilterInForce } from '@/components/filters/FilterInForce';
+import { FilterTitle } from '@/components/filters/FilterTitle';
+import { EmptyHistory } from '@/components/history/EmptyHistory';
+import { HistoryList } from '@/components/history/HistoryList';
+import { BackButton, MenuButton } from '@/components/shell/BarButtons';
+import { Screen } from '@/components/ui';
+import { useActiveDog } from '@/hooks/use-dogs';
+import { useToday } from '@/hooks/use-today';
+import { t } from '@/lib/i18n';
+import { setFilter, useFilterStore } from '@/stores/filter-store';
+
+import type { Routes } from './routes';
+
+export function HistoryScreen({
+  route: { params },
+  navigation,
+}: DrawerScreenProps<Routes, 'History'>) {
+  const chosen = useFilterStore();
+  // The day lasts for this visit only, so it never enters the shared filter by itself.
+  const filter = params ? filterOfDay(params.day) : chosen;
+  const search = { dogId: useActiveDog().id, filter, today: useToday() };
+
+  function change(next: LogFilter) {
+    setFilter(next);
+    if (params) navigation.replaceParams(undefined);
+  }
+
+  return (
+    <Screen
+      scrolls={false}
+      leading={params ? <BackButton /> : <MenuButton />}
+      trailing={<DogSwitcher />}
+      footer={isFiltered(filter) && <FilterInForce filter={filter} onChange={change} />}
+    >
+      <HistoryList
+        key={JSON.stringify(search)}
+        search={search}
+        header={<FilterTitle title={t('menu.History')} filter={filter} onChange={change} />}
+        empty={<EmptyHistory onChange={change} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { CATEGORIES, type LogFilter, logFilterSchema } from '@rdt/core';
+import { useState } from 'react';
+
+import { Button, Choice, DateField, Dialog, Labelled } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { checkForm } from '@/lib/i18n/describe-error';
+import { shieldTaps } from '@/stores/tap-shield-store';
+
+import { ScoreRangeField } from './ScoreRangeField';
+
+export interface FilterProps {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+}
+
+const ANY = 'any';
+
+export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onClose: () => void }) {
+  const [draft, setDraft] = useState(filter);
+  const set = (changes: Partial<LogFilter>) => setDraft({ ...draft, ...changes });
+  const { record, errors } = checkForm(logFilterSchema, draft);
+
+  function apply() {
+    if (!record) return;
+    shieldTaps();
+    onClose();
+    onChange(record);
+  }
+
+  return (
+    <Dialog title={t('history.filter.title')} onClose={onClose}>
+      <Labelled label={t('history.filter.category')}>
+        <Choice
+          grow
+          label={t('history.filter.category')}
+          options={[ANY, ...CATEGORIES]}
+          value={draft.category ?? ANY}
+          labelOf={(option) =>
+            t(option === ANY ? 'history.filter.anyCategory' : `vocabulary.category.${option}`)
+          }
+          onChange={(option) => set({ category: option === ANY ? null : option })}
+        />
+      </Labelled>
+      <ScoreRangeField value={draft.scores} onChange={(scores) => set({ scores })} />
+      <DateField
+        label={t('history.filter.from')}
+        value={draft.from}
+        error={errors.from}
+        onChange={(from) => set({ from })}
+      />
+      <DateField
+        label={t('history.filter.to')}
+        value={draft.to}
+        error={errors.to}
+        onChange={(to) => set({ to })}
+      />
+      <Button label={t('history.filter.apply')} disabled={!record} onPress={apply} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Walk } from '@rdt/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Inline, Row, ScoreBadge, Stack } from '@/components/ui';
+import { useLargeText } from '@/hooks/use-large-text';
+import { t } from '@/lib/i18n';
+import { formatTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
+
+export function WalkRow({ walk }: { walk: Walk }) {
+  const navigation = useNavigation();
+  const Badges = useLargeText() ? Stack : Inline;
+  return (
+    <Row
+      icon="walk"
+      title={t('walks.title')}
+      detail={joinFacts(
+        formatTime(walk.startedAt),
+        walk.state === 'active' ? t('history.running') : formatWalkLength(walk),
+      )}
+      trailing={
+        <Badges style={styles.badges}>
+          {walk.isWin && <Badge label={t('walks.win')} accent="calm" />}
+          {walk.overallScore !== null && <ScoreBadge score={walk.overallScore} />}
+        </Badges>
+      }
+      onPress={() => navigation.navigate('Walk', { walkId: walk.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ badges: { alignItems: 'center' } });

@@ -1,0 +1,57 @@
+import {
+  asksForReactions,
+  CATEGORIES,
+  type Day,
+  dayOfDate,
+  type LogFilter,
+  SCORES,
+} from '@rdt/core';
+import { type SQL, sql } from 'drizzle-orm';
+
+import { earliestInstantOf } from './dog-history';
+
+/** Whose records to find, and which. */
+export interface Search {
+  dogId: string;
+  filter: LogFilter;
+  today: Day;
+}
+
+/** Instants, both included. */
+export interface Span {
+  earliest?: number;
+  latest?: number;
+}
+
+const FAR = Number.MAX_SAFE_INTEGER;
+
+/**
+ * The days decide, with one after today counted as today. An index finds only instants, and takes
+ * one bound at each end, so the dates and the span are folded into a single range around them.
+ */
+function inDates({ dogId, filter, today }: Search, { earliest = -FAR, latest = FAR }: Span): SQL {
+  const first = filter.from === null ? -FAR : dayOfDate(filter.from);
+  const last = filter.to === null ? FAR : dayOfDate(filter.to);
+  const start = Math.max(earliest, earliestInstantOf(first));
+  // No time zone ends a day as much as a day after UTC does.
+  const end = last >= today ? latest : Math.min(latest, earliestInstantOf(last + 3));
+  return sql`dogId = ${dogId} AND at BETWEEN ${start} AND ${end}
+    AND min(day, ${today}) BETWEEN ${first} AND ${last}`;
+}
+
+/** The FROM and WHERE of the walks that match. */
+export const matchingWalks = (search: Search, span: Span): SQL =>
+  sql`FROM walks INDEXED BY walks_by_start WHERE ${inDates(search, span)}`;
+
+/** The FROM and WHERE of the reactions that match. */
+export function matchingReactions(search: Search, span: Span = {}): SQL {
+  if (!asksForReactions(search.filter)) {
+    return sql`FROM reactions INDEXED BY reactions_by_time WHERE ${inDates(search, span)}`;
+  }
+  // Each pair of category and score is a run of the index in time order. Given them as lists, SQLite
+  // leaves a run as soon as it has nothing for the page, so a rare match costs no scan.
+  const { category, scores } = search.filter;
+  const wanted = SCORES.filter((it) => !scores || (it >= scores.lowest && it <= scores.highest));
+  return sql`FROM reactions INDEXED BY reactions_by_kind WHERE ${inDates(search, span)}
+    AND triggerCategory IN ${category ? [category] : [...CATEGORIES]} AND score IN ${wanted}`;
+}

@@ -8,6 +8,7 @@ import { useColors } from '@/theme';
 
 import { DogFormScreen } from './DogFormScreen';
 import { DogsScreen } from './DogsScreen';
+import { EvidenceScreen } from './EvidenceScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
@@ -22,6 +23,14 @@ const Drawer = createDrawerNavigator<Routes>();
 
 /** These keep their place while something is opened from them. Others start afresh at each visit. */
 const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Evidence']);
+
+// Required at the first visit, so that the launch does not pay for the chart library.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const insightsScreen = () =>
+  (require('./InsightsScreen') as typeof import('./InsightsScreen')).InsightsScreen;
+const categoryScreen = () =>
+  (require('./CategoryScreen') as typeof import('./CategoryScreen')).CategoryScreen;
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 export function AppDrawer() {
   const colors = useColors();
@@ -47,6 +56,9 @@ export function AppDrawer() {
       >
         <Drawer.Screen name="Home" component={HomeScreen} />
         <Drawer.Screen name="History" component={HistoryScreen} />
+        <Drawer.Screen name="Insights" getComponent={insightsScreen} />
+        <Drawer.Screen name="Category" getComponent={categoryScreen} />
+        <Drawer.Screen name="Evidence" component={EvidenceScreen} />
         <Drawer.Screen name="Dogs" component={DogsScreen} />
         <Drawer.Screen name="DogForm" component={DogFormScreen} />
         <Drawer.Screen name="Trainers" component={TrainersScreen} />

@@ -10,8 +10,8 @@ export type Routes = {
   Trainers: undefined;
   Settings: undefined;
   Category: { category: Category; weeks?: number };
-  /** The reactions behind a figure. */
-  Evidence: { title: string; selection: Selection };
+  /** The reactions behind a figure. With `behaviour`, only those that showed it. */
+  Evidence: { title: string; selection: Selection; behaviour?: string };
   DogForm: { dogId: string | null };
   ReactionDetail: { reactionId: string };
   ReactionForm: { reactionId: string };

@@ -1,4 +1,4 @@
-import type { Day, LogFilter } from '@rdt/core';
+import type { Category, Day, LogFilter, Selection } from '@rdt/core';
 
 /** A key names everything that its result depends on, apart from the log's contents. */
 export const queryKeys = {
@@ -6,6 +6,21 @@ export const queryKeys = {
   dogs: ['dogs'],
   activeWalks: ['activeWalks'],
   home: (dogId: string, today: Day) => ['home', dogId, today],
+  insights: (dogId: string, today: Day, weeks: number) => ['insights', dogId, today, weeks],
+  category: (dogId: string, category: Category, today: Day, weeks: number) => [
+    'category',
+    dogId,
+    category,
+    today,
+    weeks,
+  ],
+  evidence: (dogId: string, today: Day, selection: Selection, behaviour?: string) => [
+    'evidence',
+    dogId,
+    today,
+    selection,
+    behaviour,
+  ],
   timer: (dogId: string) => ['timer', dogId],
   mainTriggers: (dogId: string, today: Day) => ['mainTriggers', dogId, today],
   details: (dogId: string) => ['details', dogId],

@@ -1,4 +1,9 @@
-import { type QueryKey, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import type { Database } from '@/lib/db/database';
 
@@ -6,10 +11,14 @@ import { useAccount } from './use-account';
 import { useVisible } from './use-visible';
 
 /** Reads from the log, and again after each write. A hidden screen catches up when it shows. */
-export function useLogQuery<T>(queryKey: QueryKey, read: (db: Database) => Promise<T>) {
+export function useLogQuery<T>(
+  queryKey: QueryKey,
+  read: (db: Database) => Promise<T>,
+  options?: Pick<UseQueryOptions<T>, 'placeholderData'>,
+) {
   const { db } = useAccount();
   const visible = useVisible();
-  return useQuery({ queryKey, queryFn: () => read(db), subscribed: visible });
+  return useQuery({ queryKey, queryFn: () => read(db), subscribed: visible, ...options });
 }
 
 /** Returns a function that changes the log, and resolves once the screen shows the change. */

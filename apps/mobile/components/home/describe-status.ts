@@ -21,7 +21,7 @@ const LOOKS = {
   steady: { icon: 'trending-neutral', accent: 'tint' },
 } as const;
 
-function describeChange(change: Change, name: string): StatusText {
+export function describeChange(change: Change, name: string): StatusText {
   const { verdict, earlier, recent, perWalk } = change;
   const presets = earlier.presets + recent.presets;
 

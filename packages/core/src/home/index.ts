@@ -2,4 +2,4 @@ export type { StripDay } from './day-strip';
 export * from './home';
 export * from './main-triggers';
 export type { Status } from './status';
-export type { AboveMedianTip, GeneralTip, RestTip, Tip } from './tips';
+export { type AboveMedianTip, type GeneralTip, homeTips, type RestTip, type Tip } from './tips';

@@ -12,3 +12,9 @@ export function hourFigures(logs: readonly Log[], scope: DaySelection): HourFigu
   logs.forEach((log) => hours[log.hour]?.push(log));
   return hours.map((group, hour) => ({ hour, ...figuresOf(group, { ...scope, hour }) }));
 }
+
+/** The hour with more logs than any other. Null for a tie. */
+export function busiestHour(hours: readonly HourFigures[]): HourFigures | null {
+  const [first, second] = [...hours].sort((a, b) => b.count - a.count);
+  return first && first.count > (second?.count ?? 0) ? first : null;
+}

@@ -1,3 +1,4 @@
+export type { CalmDistance } from './calm-distances';
 export type { CategoryFigures } from './category-figures';
 export * from './category-insights';
 export type { CategoryChange, Change, WalkRate, WindowFigures } from './change/change';
@@ -5,9 +6,9 @@ export type { NoVerdictReason } from './change/no-verdict';
 export { type ChangeVerdict, isClear, type NoVerdict, type Verdict } from './change/verdict';
 export type { RankedDetail } from './detail-ranking';
 export type { DistanceFigures } from './distance-figures';
-export type { Figures } from './figures';
+export { type Figures, figuresOf } from './figures';
 export { groupBy } from './group';
-export type { HourFigures } from './hours';
+export { busiestHour, type HourFigures } from './hours';
 export * from './insights';
 export {
   type DataState,

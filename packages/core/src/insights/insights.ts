@@ -3,6 +3,7 @@ import type { Category } from '../categories';
 import type { DogHistory } from '../history';
 import { recoverySummary, type RecoverySummary } from '../recovery/recovery-summary';
 import type { Day } from '../stamp';
+import { type CalmDistance, calmDistances } from './calm-distances';
 import { type CategoryFigures, categoryFigures } from './category-figures';
 import { type CategoryChange, categoryChanges, type Change, overallChange } from './change/change';
 import { changeStart, changeWindows } from './change/windows';
@@ -24,6 +25,8 @@ export interface Insights extends Overview {
   /** The categories with logs in the range, most challenging first. */
   categories: RankedCategory[];
   mostChallenging: Category | null;
+  /** In the categories' order. */
+  calmDistances: CalmDistance[];
   recovery: RecoverySummary;
   /** Strongest first. */
   patterns: Pattern[];
@@ -48,6 +51,7 @@ export function computeInsights(history: DogHistory, clock: Clock, weeks: number
     categoryChanges: categoryChanges(windows, change),
     categories,
     mostChallenging: categories.find(({ tooFewToRank }) => !tooFewToRank)?.category ?? null,
+    calmDistances: calmDistances(logs, range),
     recovery: recoverySummary(history, logs, range),
     patterns,
     worthLogging: patterns.length > 0 ? [] : worthLogging(logs),

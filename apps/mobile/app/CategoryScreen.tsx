@@ -1,0 +1,52 @@
+import { DEFAULT_INSIGHT_RANGE } from '@rdt/core';
+import { useState } from 'react';
+
+import { DogSwitcher } from '@/components/dogs/DogSwitcher';
+import { AdviceCard } from '@/components/insights/AdviceCard';
+import { CategoryCards } from '@/components/insights/CategoryCards';
+import { CategoryVerdict } from '@/components/insights/CategoryVerdict';
+import { PageTitle } from '@/components/insights/PageTitle';
+import { RangePage } from '@/components/insights/RangePage';
+import { TooFew } from '@/components/insights/TooFew';
+import { BackButton } from '@/components/shell/BarButtons';
+import { Loaded, Screen } from '@/components/ui';
+import { useActiveDog } from '@/hooks/use-dogs';
+import { hasHistory, isCatchingUp, useCategoryInsights } from '@/hooks/use-insights';
+import { formatCategory } from '@/lib/i18n/format-insights';
+
+import type { ScreenProps } from './routes';
+
+export function CategoryScreen({ route }: ScreenProps<'Category'>) {
+  const { category } = route.params;
+  const dog = useActiveDog();
+  const [weeks, setWeeks] = useState(route.params.weeks ?? DEFAULT_INSIGHT_RANGE);
+  const query = useCategoryInsights(dog.id, category, weeks);
+  return (
+    <Screen scrolls={false} leading={<BackButton />} trailing={<DogSwitcher />}>
+      <Loaded query={query}>
+        {(page) => (
+          <RangePage
+            key={dog.id}
+            weeks={weeks}
+            onWeeks={hasHistory(page) ? setWeeks : undefined}
+            above={
+              <>
+                <PageTitle>{formatCategory(category)}</PageTitle>
+                {hasHistory(page) && <CategoryVerdict change={page.change} name={dog.name} />}
+              </>
+            }
+          >
+            {page.state.kind === 'ready' ? (
+              <CategoryCards page={page} name={dog.name} />
+            ) : (
+              <>
+                <AdviceCard category={category} />
+                {!isCatchingUp(query) && <TooFew {...page} onWeeks={setWeeks} />}
+              </>
+            )}
+          </RangePage>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

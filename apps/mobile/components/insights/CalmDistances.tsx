@@ -1,0 +1,34 @@
+import type { CalmDistance } from '@rdt/core';
+
+import { Row, RowGroup, Section } from '@/components/ui';
+import { useOpenEvidence } from '@/hooks/use-evidence';
+import { t } from '@/lib/i18n';
+import { formatCategory } from '@/lib/i18n/format-insights';
+import { categoryIcons } from '@/theme';
+
+export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: string }) {
+  const openEvidence = useOpenEvidence();
+  if (bands.length === 0) return null;
+  return (
+    <Section
+      title={t('insights.distance.question')}
+      footnote={t('insights.distance.caution', { name })}
+    >
+      <RowGroup>
+        {bands.map(({ category, calm, count, selection, ...band }) => {
+          const distance = t(`vocabulary.distance.${band.distance}`);
+          return (
+            <Row
+              key={category}
+              icon={categoryIcons[category]}
+              accent="calm"
+              title={t('insights.distance.row', { category: formatCategory(category), distance })}
+              detail={t('insights.distance.calmOf', { calm, count })}
+              onPress={() => openEvidence(distance, selection)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import type { CategoryChange } from '@rdt/core';
+import { useState } from 'react';
+
+import { describeChange } from '@/components/home/describe-status';
+import { Card } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/i18n/format';
+
+import { Answer } from './Answer';
+import { describeAverages } from './CategoryChanges';
+import { Strength } from './ChangeCard';
+import { ChangeFigures } from './ChangeFigures';
+
+/** One category's verdict. It starts folded, to leave the first screen to what the page leads with. */
+export function CategoryVerdict({ change, name }: { change: CategoryChange; name: string }) {
+  const [unfolded, setUnfolded] = useState(false);
+  const { verdict, earlier, recent } = change;
+  if (verdict.kind === 'none') {
+    if (earlier.count + recent.count === 0) return null;
+    const counts = { earlier: earlier.count, recent: recent.count };
+    return (
+      <Card>
+        <Answer
+          small
+          answer={t('insights.change.tooFew')}
+          notes={[t('insights.change.tooFewWhy', counts)]}
+        />
+      </Card>
+    );
+  }
+  const { icon, accent, strength } = describeChange(change, name);
+  return (
+    <Card>
+      <Answer
+        small
+        icon={icon}
+        accent={accent}
+        answer={t(`insights.change.${verdict.kind}`)}
+        notes={[
+          t('insights.change.period'),
+          !unfolded && joinFacts(describeAverages(change), strength),
+        ]}
+        pressIcon={unfolded ? 'chevron-up' : 'chevron-down'}
+        onPress={() => setUnfolded(!unfolded)}
+      />
+      {'strength' in verdict && (unfolded || verdict.onlyFrom) && (
+        <Strength verdict={verdict} accent={accent} />
+      )}
+      {unfolded && <ChangeFigures change={change} />}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Change, ChangeVerdict } from '@rdt/core';
+import { StyleSheet } from 'react-native';
+
+import { describeChange } from '@/components/home/describe-status';
+import { Badge, Inline, Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { describeOnlyFrom } from '@/lib/i18n/describe-change';
+import type { Accent } from '@/theme';
+
+import { AnswerCard } from './Answer';
+import { ChangeFigures } from './ChangeFigures';
+
+/** How sure a change is, and what else could account for it. */
+export function Strength({ verdict, accent }: { verdict: ChangeVerdict; accent: Accent }) {
+  const caveat =
+    describeOnlyFrom(verdict) ?? (verdict.kind === 'worsening' && t('home.status.setbacks'));
+  return (
+    <>
+      <Inline wrap>
+        <Badge label={t(`change.strength.${verdict.strength}`)} accent={accent} />
+        {verdict.strength === 'early' && !verdict.onlyFrom && (
+          <Text variant="footnote" tone="secondary" style={styles.early}>
+            {t('insights.change.early')}
+          </Text>
+        )}
+      </Inline>
+      {caveat && <Text variant="detail">{caveat}</Text>}
+    </>
+  );
+}
+
+/** The overall verdict. Where there is none, it says why in Home's own words. */
+export function ChangeCard({ change, name }: { change: Change; name: string }) {
+  const { verdict } = change;
+  const { icon, accent, sentence, detail } = describeChange(change, name);
+  return (
+    <AnswerCard
+      question={t('insights.change.question')}
+      answer={verdict.kind === 'none' ? sentence : t(`insights.change.${verdict.kind}`)}
+      icon={icon}
+      accent={accent}
+    >
+      {verdict.kind === 'none' && (
+        <Text variant="detail" tone="secondary">
+          {detail}
+        </Text>
+      )}
+      {'strength' in verdict && <Strength verdict={verdict} accent={accent} />}
+      <ChangeFigures change={change} />
+    </AnswerCard>
+  );
+}
+
+const styles = StyleSheet.create({ early: { flexShrink: 1 } });

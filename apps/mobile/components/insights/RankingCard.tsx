@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { t } from '@/lib/i18n';
+
+import { AnswerCard } from './Answer';
+import { type ScoreBar, ScoreBars } from './ScoreBars';
+import { ShowMore } from './ShowMore';
+
+interface Props {
+  question: string;
+  /** Hardest first. */
+  bars: ScoreBar[];
+  children?: ReactNode;
+}
+
+export function RankingCard({ question, bars, children }: Props) {
+  const hardest = bars.find(({ tooFewToRank }) => !tooFewToRank);
+  return (
+    <AnswerCard
+      question={question}
+      answer={
+        hardest ? t('insights.hardest.answer', { name: hardest.title }) : t('insights.hardest.none')
+      }
+      notes={[t('insights.hardest.detail')]}
+    >
+      <ShowMore items={bars} first={6}>
+        {(shown) => <ScoreBars bars={shown} />}
+      </ShowMore>
+      {children}
+    </AnswerCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { type Figures, scoreBand, SCORES } from '@rdt/core';
+
+import { PresetNote } from '@/components/reactions/PresetNote';
+import { useOpenEvidence } from '@/hooks/use-evidence';
+import { t } from '@/lib/i18n';
+import { formatAverage, joinFacts } from '@/lib/i18n/format';
+import { formatCount } from '@/lib/i18n/format-insights';
+
+import { BarList } from './charts/BarList';
+
+export interface ScoreBar extends Figures {
+  title: string;
+  /** Beside the count. */
+  note?: string;
+  tooFewToRank?: boolean;
+}
+
+/** Average scores with their counts. Each bar has at least one log, and opens its logs. */
+export function ScoreBars({ bars }: { bars: ScoreBar[] }) {
+  const openEvidence = useOpenEvidence();
+  return (
+    <>
+      <BarList
+        bars={bars.map(({ title, note, count, sum, tooFewToRank, selection }) => {
+          const average = formatAverage(sum / count);
+          return {
+            title,
+            detail: joinFacts(formatCount(count), note, tooFewToRank && t('insights.tooFewToRank')),
+            shown: average,
+            spoken: t('insights.averageScore', { average }),
+            length: sum / count / SCORES.length,
+            accent: tooFewToRank ? undefined : scoreBand(sum / count),
+            onPress: () => openEvidence(title, selection),
+          };
+        })}
+      />
+      <PresetNote count={bars.reduce((sum, { presets }) => sum + presets, 0)} />
+    </>
+  );
+}

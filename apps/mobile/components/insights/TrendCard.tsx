@@ -1,0 +1,34 @@
+import { type Overview, scoreBand } from '@rdt/core';
+
+import { PresetNote } from '@/components/reactions/PresetNote';
+import { useOpenEvidence } from '@/hooks/use-evidence';
+import { t } from '@/lib/i18n';
+import { formatAverage } from '@/lib/i18n/format';
+import { formatCount } from '@/lib/i18n/format-insights';
+
+import { AnswerCard } from './Answer';
+import { WeeklyTrend } from './charts/WeeklyTrend';
+
+const SCORE_AXIS = [1, 10] as const;
+
+export function TrendCard({ total, trend }: Pick<Overview, 'total' | 'trend'>) {
+  const openEvidence = useOpenEvidence();
+  const reactions = formatCount(total.count);
+  return (
+    <AnswerCard
+      question={t('insights.trend.question')}
+      answer={t('insights.average', { average: formatAverage(total.average) })}
+      notes={[t('insights.trend.detail', { reactions, weeks: trend.length })]}
+      onPress={() => openEvidence(t('insights.trend.all'), total.selection)}
+    >
+      <WeeklyTrend
+        weeks={trend}
+        axis={SCORE_AXIS}
+        format={formatAverage}
+        accentOf={scoreBand}
+        spoken={t('insights.trend.spoken')}
+      />
+      <PresetNote count={total.presets} />
+    </AnswerCard>
+  );
+}

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
+
+import { Icon, Inline, Tappable, Text } from '@/components/ui';
+import { type Accent, size, space, useColors } from '@/theme';
+
+import { CHART_MARGIN, useChartFrame } from './use-chart-frame';
+
+const THICKNESS = 8;
+const ROW_PADDING = space.sm;
+const ROW_HEIGHT = 52;
+/** The library pads each end of its band scale by this much of a row. */
+const BAND_PADDING = 0.02;
+
+export interface Bar {
+  /** Unique. */
+  title: string;
+  detail: string;
+  /** The figure as it is shown, and as it is spoken if that needs more words. */
+  shown: string;
+  spoken?: string;
+  /** From 0 to 1. */
+  length: number;
+  /** Grey without one. */
+  accent?: Accent;
+  onPress: () => void;
+}
+
+/**
+ * A horizontal bar chart whose labels are real rows: they wrap, grow with the text size, can be
+ * tapped and are its text equivalent. The rows are equally high, so that the bars land on them.
+ */
+export function BarList({ bars }: { bars: Bar[] }) {
+  const colors = useColors();
+  const { theme, width, onLayout } = useChartFrame();
+  const [heights, setHeights] = useState<Record<string, number>>({});
+  const rowHeight = Math.max(...bars.map(({ title }) => heights[title] ?? ROW_HEIGHT));
+  const measure = (title: string, textHeight: number) => {
+    const height = Math.max(
+      ROW_HEIGHT,
+      Math.ceil(textHeight) + 2 * ROW_PADDING + THICKNESS + space.xs,
+    );
+    if (textHeight > 0 && height !== (heights[title] ?? ROW_HEIGHT)) {
+      setHeights((known) => ({ ...known, [title]: height }));
+    }
+  };
+  const firstBarCentre = CHART_MARGIN.top + rowHeight * (0.5 + BAND_PADDING);
+  const firstTrackCentre = rowHeight - ROW_PADDING - THICKNESS / 2;
+
+  return (
+    <View onLayout={onLayout} style={styles.list}>
+      {bars.map(({ title, detail, shown, spoken = shown, accent, onPress }) => (
+        <Tappable
+          key={title}
+          label={`${title}, ${detail}, ${spoken}`}
+          onPress={onPress}
+          style={[styles.row, { height: rowHeight }]}
+        >
+          <Inline
+            gap="xs"
+            onLayout={({ nativeEvent }) => measure(title, nativeEvent.layout.height)}
+          >
+            <Inline wrap fill style={styles.words}>
+              <Text variant="detailStrong" style={styles.word}>
+                {title}
+              </Text>
+              <Text variant="footnote" tone="secondary" style={styles.word}>
+                {detail}
+              </Text>
+            </Inline>
+            <Text variant="bodyStrong" tone={accent ?? 'secondary'} style={styles.figure}>
+              {shown}
+            </Text>
+            <View style={styles.chevron}>
+              <Icon name="chevron-right" tone="secondary" size={size.smallIcon} />
+            </View>
+          </Inline>
+          <View style={[styles.track, { backgroundColor: colors.fill }]} />
+        </Tappable>
+      ))}
+      <View aria-hidden style={styles.layer}>
+        <View style={{ left: -CHART_MARGIN.left, top: firstTrackCentre - firstBarCentre }}>
+          <BarChart
+            data={bars.map(({ length }, index) => ({ index, length }))}
+            xKey="index"
+            yKey="length"
+            orientation="horizontal"
+            yDomain={[0, 1]}
+            formatXLabel={() => ''}
+            showXAxisLabels={false}
+            showYAxisLabels={false}
+            showHorizontalGridLines={false}
+            renderBar={({ bar }) => (
+              <Rect
+                testID="bar"
+                x={bar.x}
+                y={bar.y + (bar.height - THICKNESS) / 2}
+                width={bar.width}
+                height={THICKNESS}
+                rx={THICKNESS / 2}
+                fill={colors[bars[bar.dataIndex]?.accent ?? 'secondary']}
+              />
+            )}
+            theme={theme}
+            width={width}
+            height={
+              rowHeight * (bars.length + 2 * BAND_PADDING) + CHART_MARGIN.top + CHART_MARGIN.bottom
+            }
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginVertical: -space.xs },
+  row: { justifyContent: 'flex-end', gap: space.xs, paddingVertical: ROW_PADDING },
+  words: { alignItems: 'baseline', rowGap: 0 },
+  word: { maxWidth: '100%' },
+  figure: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  chevron: { marginLeft: -2, marginRight: -space.xs - 2 },
+  track: { height: THICKNESS, borderRadius: THICKNESS / 2 },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { Rect } from 'react-native-svg';
+
+import { formatHour } from '@/lib/i18n/format-insights';
+import { useColors } from '@/theme';
+
+import { chartOverhang, useChartFrame } from './use-chart-frame';
+
+const HEIGHT = 150;
+const LABEL_EVERY_HOURS = 6;
+
+interface Props {
+  /** 24 of them, from midnight. */
+  counts: number[];
+  selected: number;
+  onSelect: (hour: number) => void;
+  /** The chart in words, for screen readers. */
+  spoken: string;
+}
+
+export function HourChart({ counts, selected, onSelect, spoken }: Props) {
+  const colors = useColors();
+  const { theme, width, onLayout } = useChartFrame();
+  // From 2, so that the axis has whole numbers only.
+  const top = Math.max(2, ...counts);
+  return (
+    <View onLayout={onLayout}>
+      <View style={chartOverhang}>
+        <BarChart
+          // The `room` above each bar is its track, and makes its whole column answer to a tap.
+          data={counts.map((count, hour) => ({ hour, count, room: top - count }))}
+          xKey="hour"
+          yKeys={['count', 'room']}
+          mode="stacked"
+          legend={false}
+          yDomain={[0, top]}
+          yTickCount={2}
+          barWidthRatio={0.85}
+          labelStrategy="show"
+          formatXLabel={(_, hour) => (hour % LABEL_EVERY_HOURS === 0 ? formatHour(hour) : '')}
+          renderBar={({ bar: { x, y, width, height, dataIndex, seriesKey } }) => (
+            <Rect
+              {...{ x, y, width, height }}
+              rx={2}
+              fill={seriesKey === 'count' ? colors.tint : colors.fill}
+              opacity={dataIndex === selected ? 1 : 0.65}
+            />
+          )}
+          selectionAnimation={false}
+          showHorizontalGridLines={false}
+          interaction={{ onSelect: ({ dataIndex }) => onSelect(dataIndex) }}
+          accessibilityLabel={spoken}
+          {...{ theme, width, height: HEIGHT }}
+        />
+      </View>
+    </View>
+  );
+}

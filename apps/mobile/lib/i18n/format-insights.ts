@@ -1,0 +1,28 @@
+import { type Category, dateOfDay, type Day } from '@rdt/core';
+
+import { t } from '.';
+import { formatDate, formatTime } from './format';
+
+export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
+
+export const formatCount = (count: number): string => t('reactions.count', { count });
+
+export const formatShare = (share: number | null): string =>
+  share === null ? t('common.none') : t('insights.percent', { percent: Math.round(share * 100) });
+
+/** "17:00" or "5 pm". */
+export const formatHour = (hour: number): string =>
+  formatTime(`0000-00-00T${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
+
+export const formatHourSpan = (hour: number): string =>
+  t('insights.hours.span', { from: formatHour(hour), to: formatHour(hour + 1) });
+
+export const formatWeek = (start: Day): string =>
+  t('insights.week', { date: formatDate(start, 'd MMM') });
+
+export function formatSpan({ from, to }: { from: Day; to: Day }): string {
+  if (from === to) return formatDate(to);
+  const sameYear = dateOfDay(from).slice(0, 4) === dateOfDay(to).slice(0, 4);
+  const first = formatDate(from, sameYear ? 'd MMM' : undefined);
+  return t('insights.span', { from: first, to: formatDate(to) });
+}

@@ -81,7 +81,7 @@ CREATE TABLE reactions (
 ) STRICT;
 CREATE INDEX reactions_by_time ON reactions (dogId, at, id);
 CREATE INDEX reactions_by_day ON reactions (dogId, day);
-CREATE INDEX reactions_by_kind ON reactions (dogId, triggerCategory, score, at, id);
+CREATE INDEX reactions_by_kind ON reactions (dogId, triggerCategory, score, at, id, day, lat, lng);
 CREATE INDEX reactions_by_walk ON reactions (walkId) WHERE walkId IS NOT NULL;
 CREATE INDEX reactions_recovered ON reactions (dogId, at, id) WHERE recoveryMinutes IS NOT NULL;
 CREATE INDEX reactions_not_calm ON reactions (dogId, at) WHERE score > 3;

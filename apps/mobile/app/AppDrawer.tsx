@@ -11,6 +11,7 @@ import { DogsScreen } from './DogsScreen';
 import { EvidenceScreen } from './EvidenceScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
+import { MapScreen } from './MapScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
 import type { Routes } from './routes';
@@ -59,6 +60,7 @@ export function AppDrawer() {
         <Drawer.Screen name="Insights" getComponent={insightsScreen} />
         <Drawer.Screen name="Category" getComponent={categoryScreen} />
         <Drawer.Screen name="Evidence" component={EvidenceScreen} />
+        <Drawer.Screen name="Map" component={MapScreen} />
         <Drawer.Screen name="Dogs" component={DogsScreen} />
         <Drawer.Screen name="DogForm" component={DogFormScreen} />
         <Drawer.Screen name="Trainers" component={TrainersScreen} />

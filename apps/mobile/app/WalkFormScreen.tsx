@@ -1,6 +1,7 @@
 import { notAfter, walkSchema } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
+import { WalkMap } from '@/components/map/WalkMap';
 import { BackButton } from '@/components/shell/BarButtons';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { SaveButton, Screen } from '@/components/ui';
@@ -40,6 +41,7 @@ function WalkEditor({ walk, reactions, justEnded }: WalkWithReactions & { justEn
       leading={<BackButton onPress={leave} />}
       footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
     >
+      <WalkMap walk={walk} reactions={reactions} opens={false} />
       <WalkFigures walk={walk} reactions={reactions} />
       <WalkReactions reactions={reactions} opens={false} />
       <WalkFields form={form} />

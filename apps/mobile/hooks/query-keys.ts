@@ -27,6 +27,8 @@ export const queryKeys = {
   drafts: ['drafts'],
   history: (dogId: string, filter: LogFilter, today: Day) => ['history', dogId, filter, today],
   hasLogs: (dogId: string) => ['hasLogs', dogId],
+  pins: (dogId: string, filter: LogFilter, today: Day) => ['pins', dogId, filter, today],
+  pinned: (ids: string[]) => ['pinned', ids],
   reaction: (id: string) => ['reaction', id],
   walk: (id: string) => ['walk', id],
   route: (walkId: string) => ['route', walkId],

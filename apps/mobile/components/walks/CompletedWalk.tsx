@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { WalkMap } from '@/components/map/WalkMap';
 import { BackButton } from '@/components/shell/BarButtons';
 import {
   Badge,
@@ -37,6 +38,7 @@ export function CompletedWalk({ walk, reactions }: WalkWithReactions) {
         </ButtonPair>
       }
     >
+      <WalkMap walk={walk} reactions={reactions} />
       <WalkFigures walk={walk} reactions={reactions} />
       <RowGroup>
         <Row title={t('walks.started')} value={formatDayAndTime(walk.startedAt, today)} />

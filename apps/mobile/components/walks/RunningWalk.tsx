@@ -1,3 +1,4 @@
+import { WalkMap } from '@/components/map/WalkMap';
 import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
 import { BackButton } from '@/components/shell/BarButtons';
 import { Button, NoteCard, Screen, Stack, Text } from '@/components/ui';
@@ -56,6 +57,7 @@ export function RunningWalk({ walk, reactions }: WalkWithReactions) {
       </Text>
       {largeText && controls}
       <RunningWalkFigures walk={walk} reactions={reactions} />
+      <WalkMap walk={walk} reactions={reactions} />
       <NoteCard title={t('dogs.thresholdNotes')} text={dog.thresholdNotes} />
       <RecordingNote />
       <WalkReactions reactions={[...reactions].reverse()} />

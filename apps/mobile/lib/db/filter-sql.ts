@@ -43,15 +43,20 @@ function inDates({ dogId, filter, today }: Search, { earliest = -FAR, latest = F
 export const matchingWalks = (search: Search, span: Span): SQL =>
   sql`FROM walks INDEXED BY walks_by_start WHERE ${inDates(search, span)}`;
 
-/** The FROM and WHERE of the reactions that match. */
-export function matchingReactions(search: Search, span: Span = {}): SQL {
-  if (!asksForReactions(search.filter)) {
-    return sql`FROM reactions INDEXED BY reactions_by_time WHERE ${inDates(search, span)}`;
-  }
-  // Each pair of category and score is a run of the index in time order. Given them as lists, SQLite
-  // leaves a run as soon as it has nothing for the page, so a rare match costs no scan.
+/**
+ * The FROM and WHERE of the reactions that match, in an index that also holds all that a pin needs.
+ * Each pair of category and score is a run of it in time order. Given them as lists, SQLite leaves a
+ * run as soon as it has nothing more for the page, so a rare match costs no scan.
+ */
+export function reactionsByKind(search: Search, span: Span = {}): SQL {
   const { category, scores } = search.filter;
   const wanted = SCORES.filter((it) => !scores || (it >= scores.lowest && it <= scores.highest));
   return sql`FROM reactions INDEXED BY reactions_by_kind WHERE ${inDates(search, span)}
     AND triggerCategory IN ${category ? [category] : [...CATEGORIES]} AND score IN ${wanted}`;
 }
+
+/** The same reactions, by whichever index finds the newest soonest. */
+export const matchingReactions = (search: Search, span: Span): SQL =>
+  asksForReactions(search.filter)
+    ? reactionsByKind(search, span)
+    : sql`FROM reactions INDEXED BY reactions_by_time WHERE ${inDates(search, span)}`;

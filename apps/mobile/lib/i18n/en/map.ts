@@ -1,1 +1,25 @@
-export const map = {} as const;
+export const map = {
+  label: 'Map',
+  route: 'Route',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  recentre: 'Recentre',
+  metres: '{{distance}} m',
+  kilometres: '{{distance}} km',
+  single: 'Reaction here',
+  cluster: '{{total}} reactions here',
+  clusterFace: '×{{total}}',
+  thousands: '{{thousands}}k',
+  showMore: 'Show more',
+  unlocated: '{{total}} reactions without location',
+  empty: 'Nothing on the map yet',
+  emptyHint: 'A reaction gets a pin when the phone knows where it happened.',
+  noMatches: 'No pins match these filters',
+  location: {
+    denied: 'Location is not allowed, so new reactions get no pin.',
+    openSystemSettings: 'Open system settings',
+    switchedOff: 'Location is off in Settings, so new reactions get no pin.',
+    openSettings: 'Go to Settings',
+    undetermined: 'The app asks to use your location when you start a walk.',
+  },
+} as const;

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Polyline } from 'react-native-svg';
+
+import { t } from '@/lib/i18n';
+import { projection, toWorld, worldWidth } from '@/lib/map/camera';
+import { useColors } from '@/theme';
+
+import { ROUTE_WIDTH, type SurfaceProps } from './surface-props';
+
+const SQUARE = 32;
+
+/** Where the lines cross a side of this length, whose middle is at `centre` in the world. */
+function linesAlong(length: number, centre: number, gap: number): number[] {
+  const first = (((length / 2 - centre) % gap) + gap) % gap;
+  return Array.from({ length: Math.ceil(length / gap) }, (_, line) => first + line * gap);
+}
+
+/** Lines that move and grow with the ground, and the route on them. */
+export function GridGround({
+  camera,
+  view,
+  route,
+}: Pick<SurfaceProps, 'camera' | 'view' | 'route'>) {
+  const colors = useColors();
+  const centre = toWorld(camera, worldWidth(camera.zoom));
+  const gap = SQUARE * 2 ** (camera.zoom % 1);
+  const lines = [
+    ...linesAlong(view.width, centre.x, gap).map((x) => `M${x} 0V${view.height}`),
+    ...linesAlong(view.height, centre.y, gap).map((y) => `M0 ${y}H${view.width}`),
+  ];
+  const points = route.map(projection(camera, view)).map(({ x, y }) => `${x},${y}`);
+  const hasRoute = points.length > 0;
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      {...(hasRoute && { accessible: true, role: 'img', 'aria-label': t('map.route') })}
+    >
+      <Svg width={view.width} height={view.height}>
+        <Path d={lines.join('')} stroke={colors.hairline} strokeWidth={0.75} />
+        {hasRoute && (
+          <Polyline
+            points={points.join(' ')}
+            fill="none"
+            stroke={colors.tint}
+            strokeWidth={ROUTE_WIDTH}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button, Card, Text } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useUser } from '@/hooks/use-user';
+import { t } from '@/lib/i18n';
+import { locationSource } from '@/lib/location/source';
+import { useWalkStore } from '@/stores/walk-store';
+
+function Prompt({ text, ...button }: { text: string; label: string; onPress: () => void }) {
+  return (
+    <Card>
+      <Text variant="detail">{text}</Text>
+      <Button small variant="soft" {...button} />
+    </Card>
+  );
+}
+
+/** Says why new reactions get no pin, and leads to where that can be changed. */
+export function LocationNote() {
+  const navigation = useNavigation();
+  const user = useUser().data;
+  const permission = useWalkStore((state) => state.permission);
+  const openSystemSettings = useAction(() => locationSource.openSystemSettings()).run;
+
+  if (!user) return null;
+  if (!user.locationEnabled) {
+    return (
+      <Prompt
+        text={t('map.location.switchedOff')}
+        label={t('map.location.openSettings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
+    );
+  }
+  if (permission === 'denied') {
+    return (
+      <Prompt
+        text={t('map.location.denied')}
+        label={t('map.location.openSystemSettings')}
+        onPress={openSystemSettings}
+      />
+    );
+  }
+  return (
+    permission === 'undetermined' && (
+      <Text variant="footnote" tone="secondary" centered>
+        {t('map.location.undetermined')}
+      </Text>
+    )
+  );
+}

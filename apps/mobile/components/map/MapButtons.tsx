@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { radius, shadow, space, useColors } from '@/theme';
+
+interface Props {
+  onZoom: (levels: number) => void;
+  /** Left out while the map is where it started. */
+  onRecentre?: () => void;
+}
+
+export function MapButtons({ onZoom, onRecentre }: Props) {
+  return (
+    <View style={[styles.column, { backgroundColor: useColors().card }]}>
+      <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+      <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+      {onRecentre && (
+        <IconButton
+          icon="image-filter-center-focus"
+          label={t('map.recentre')}
+          onPress={onRecentre}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    borderRadius: radius.field,
+    ...shadow.card,
+  },
+});

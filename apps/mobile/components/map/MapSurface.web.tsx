@@ -1,0 +1,1 @@
+export { GridMap as MapSurface } from './GridMap';

@@ -1,0 +1,71 @@
+import { scoreBand } from '@rdt/core';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/i18n/format';
+import type { Marker } from '@/lib/map/markers';
+import { radius, size, useColors } from '@/theme';
+
+export const ROUTE_END_SIZE = 16;
+
+export function describeMarker({ pins }: Marker): string {
+  if (pins.length > 1) return t('map.cluster', { total: pins.length });
+  const { score, category } = pins[0];
+  return joinFacts(t('vocabulary.scoreOf', { score }), t(`vocabulary.category.${category}`));
+}
+
+const formatTotal = (total: number) =>
+  t('map.clusterFace', {
+    total: total < 1000 ? total : t('map.thousands', { thousands: Math.floor(total / 1000) }),
+  });
+
+/** A score in a disc of its colour, or a count in a plain box that cannot be taken for one. */
+export function MarkerFace({ marker: { pins }, selected }: { marker: Marker; selected: boolean }) {
+  const colors = useColors();
+  const { score } = pins[0];
+  const single = pins.length === 1;
+  const look = single
+    ? [styles.disc, { backgroundColor: colors[scoreBand(score)], borderColor: colors.card }]
+    : [styles.box, { backgroundColor: colors.card, borderColor: colors.tint }];
+  return (
+    <View style={styles.target}>
+      <View style={[styles.face, look, selected && { borderColor: colors.text, borderWidth: 3 }]}>
+        <Text
+          variant="detailStrong"
+          tone={single ? 'onSolid' : 'tint'}
+          allowFontScaling={false}
+          style={single ? styles.score : styles.total}
+        >
+          {single ? score : formatTotal(pins.length)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function RouteEnd() {
+  const { tint, knob } = useColors();
+  return <View style={[styles.end, { backgroundColor: tint, borderColor: knob }]} />;
+}
+
+// Markers keep their size at any text size, or they would cover each other. The card's text grows.
+const styles = StyleSheet.create({
+  target: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  face: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
+  disc: { width: 36, height: 36, borderRadius: radius.round },
+  box: { width: size.target, height: 32, borderRadius: radius.tile },
+  score: { fontSize: 15, lineHeight: 20 },
+  total: { fontSize: 13, lineHeight: 18 },
+  end: {
+    width: ROUTE_END_SIZE,
+    height: ROUTE_END_SIZE,
+    borderWidth: 3,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ReactionRow } from '@/components/reactions/ReactionRow';
+import { Button, Hairline, IconButton, Inline, Loaded, Text } from '@/components/ui';
+import { queryKeys } from '@/hooks/query-keys';
+import { useLogQuery } from '@/hooks/use-log';
+import { useToday } from '@/hooks/use-today';
+import { readReactions } from '@/lib/db/reactions';
+import { t } from '@/lib/i18n';
+import { formatDayAndTime } from '@/lib/i18n/format';
+import type { Pin } from '@/lib/map/markers';
+import { radius, shadow, space, useColors } from '@/theme';
+
+const PAGE = 20;
+
+function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
+  const today = useToday();
+  return (
+    <Loaded query={useLogQuery(queryKeys.pinned(ids), (db) => readReactions(db, ids))}>
+      {(reactions) =>
+        reactions.map((reaction) => (
+          <View key={reaction.id}>
+            <Hairline inset={space.lg} />
+            <ReactionRow
+              reaction={reaction}
+              when={formatDayAndTime(reaction.occurredAt, today)}
+              opens={opens}
+            />
+          </View>
+        ))
+      }
+    </Loaded>
+  );
+}
+
+interface Props {
+  pins: readonly Pin[];
+  opens?: boolean;
+  onClose: () => void;
+}
+
+/** The reaction behind a pin, or all of those on one spot, newest first. */
+export function PinCard({ pins, opens, onClose }: Props) {
+  const backgroundColor = useColors().card;
+  const [pages, setPages] = useState(1);
+  const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
+  const title = pins.length > 1 ? t('map.cluster', { total: pins.length }) : t('map.single');
+  return (
+    <View role="group" aria-label={title} style={[styles.card, { backgroundColor }]}>
+      <Inline style={styles.head}>
+        <Text aria-live="polite" variant="footnoteStrong" tone="secondary" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
+      </Inline>
+      <ScrollView tabIndex={0} nestedScrollEnabled>
+        {Array.from({ length: pages }, (_, page) => (
+          <Rows key={page} ids={ids.slice(page * PAGE, (page + 1) * PAGE)} opens={opens} />
+        ))}
+        {ids.length > pages * PAGE && (
+          <Button variant="plain" label={t('map.showMore')} onPress={() => setPages(pages + 1)} />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    // Above the scale bar and Google's logo, which must stay in sight.
+    bottom: space.xxl + space.xs,
+    maxHeight: '70%',
+    borderRadius: radius.card,
+    ...shadow.raised,
+  },
+  head: { paddingLeft: space.lg },
+  title: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import type { Position } from '@rdt/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLargeText } from '@/hooks/use-large-text';
+import { useMapCamera } from '@/hooks/use-map-camera';
+import { useMarkers } from '@/hooks/use-markers';
+import { useVisible } from '@/hooks/use-visible';
+import { t } from '@/lib/i18n';
+import type { Size } from '@/lib/map/camera';
+import type { Marker, Pin } from '@/lib/map/markers';
+import { radius, useColors } from '@/theme';
+
+import { MapButtons } from './MapButtons';
+import { MapSurface } from './MapSurface';
+import { PinCard } from './PinCard';
+
+interface Props {
+  pins: readonly Pin[];
+  route?: readonly Position[];
+  /** Keeps the route's end in the middle, in place of fitting everything. */
+  follows?: boolean;
+  /** Off inside a form, where leaving would lose what was typed. */
+  opens?: boolean;
+}
+
+const NO_ROUTE: Position[] = [];
+
+/** Those of a marker's pins that have not been deleted or edited away since it was tapped. */
+function stillThere(marker: Marker | null, pins: readonly Pin[]): Pin[] {
+  if (!marker) return [];
+  const ids = new Set(marker.pins.map(({ id }) => id));
+  return pins.filter(({ id }) => ids.has(id));
+}
+
+function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { view: Size }) {
+  const visible = useVisible();
+  const followed = follows ? route[route.length - 1] : undefined;
+  const { camera, move, zoomBy, recentre, spread } = useMapCamera(
+    route.concat(pins),
+    view,
+    followed,
+  );
+  const markers = useMarkers(pins, camera, view);
+  const [selected, setSelected] = useState<Marker | null>(null);
+  const opened = stillThere(selected, pins);
+
+  return (
+    <>
+      {/* A native map is costly to keep. The camera and the card are here, so they outlast it. */}
+      {visible && (
+        <MapSurface
+          camera={camera}
+          view={view}
+          route={route}
+          markers={markers}
+          selectedKey={selected?.key}
+          onMove={move}
+          onPress={(marker) => setSelected(spread(marker.pins) ? null : marker)}
+        />
+      )}
+      <MapButtons onZoom={zoomBy} onRecentre={recentre} />
+      {opened.length > 0 && (
+        <PinCard
+          key={selected?.key}
+          pins={opened}
+          opens={opens}
+          onClose={() => setSelected(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The app's one map: reactions as pins and a walk as a line. With neither, it draws nothing. */
+export function PinMap(props: Props) {
+  const backgroundColor = useColors().fill;
+  const [view, setView] = useState<Size | null>(null);
+  // Enough for a pin's card.
+  const minHeight = useLargeText() ? 340 : 220;
+  if (props.pins.length === 0 && !props.route?.length) return null;
+  return (
+    <View
+      role="group"
+      aria-label={t('map.label')}
+      style={[styles.frame, { backgroundColor, minHeight }]}
+      // A hidden screen measures nothing.
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setView(layout)}
+    >
+      {view && <MapContent {...props} view={view} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { type Camera, scaleBar } from '@/lib/map/camera';
+import { space, useColors } from '@/theme';
+
+const LONGEST = 96;
+
+export function ScaleBar({ camera }: { camera: Camera }) {
+  const borderColor = useColors().text;
+  const { metres, length } = scaleBar(camera, LONGEST);
+  return (
+    <View style={styles.corner}>
+      <Text variant="caption">
+        {metres < 1000
+          ? t('map.metres', { distance: metres })
+          : t('map.kilometres', { distance: metres / 1000 })}
+      </Text>
+      <View style={[styles.bar, { width: length, borderColor }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', left: space.md, bottom: space.sm, pointerEvents: 'none' },
+  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+});

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Search } from '@/lib/db/filter-sql';
+import { readPins } from '@/lib/db/pins';
+
+import { queryKeys } from './query-keys';
+import { useAccount } from './use-account';
+import { useVisible } from './use-visible';
+
+export function usePins(search: Search) {
+  const { db } = useAccount();
+  return useQuery({
+    queryKey: queryKeys.pins(search.dogId, search.filter, search.today),
+    queryFn: () => readPins(db, search),
+    // Paused but still observed while hidden, so the map keeps its place however long that lasts.
+    enabled: useVisible(),
+    // Thousands of pins are not worth comparing with the last ones, or keeping for another filter.
+    structuralSharing: false,
+    gcTime: 0,
+  });
+}

@@ -1,0 +1,74 @@
+import { type Category, instantOf, type Position, type Reaction } from '@rdt/core';
+import Supercluster from 'supercluster';
+
+import { offsetFrom, type Point, TILE, worldWidth } from './camera';
+
+/** The little of a reaction that the map needs until it is tapped. */
+export interface Pin extends Position {
+  id: string;
+  at: number;
+  category: Category;
+  score: number;
+}
+
+/** One pin, or several that would cover each other. */
+export interface Marker extends Position {
+  key: string;
+  pins: [Pin, ...Pin[]];
+}
+
+/** In points: pins nearer to each other than this become one marker. */
+export const CLUSTER_RADIUS = 52;
+const CELL = CLUSTER_RADIUS / 2;
+
+export const pinsOf = (reactions: readonly Reaction[]): Pin[] =>
+  reactions.flatMap(({ id, occurredAt, triggerCategory: category, score, lat, lng }) =>
+    lat === null || lng === null
+      ? []
+      : { id, at: instantOf(occurredAt), category, score, lat, lng },
+  );
+
+/** The part of the world, at a whole zoom level, within `reach` points of a point. */
+export interface Area extends Point {
+  zoom: number;
+  reach: Point;
+}
+
+/** One cheap pass that leaves the clustering a few hundred cells, however many pins there are. */
+function cellsIn(pins: readonly Pin[], area: Area): Marker['pins'][] {
+  const offsetOf = offsetFrom(area, worldWidth(area.zoom));
+  const cells = new Map<number, Marker['pins']>();
+  for (const pin of pins) {
+    const { x, y } = offsetOf(pin);
+    if (Math.abs(x) > area.reach.x || Math.abs(y) > area.reach.y) continue;
+    // Counted from the world's corner, so that the cells stay put as the area moves.
+    const key = Math.floor((area.x + x) / CELL) * 2 ** 24 + Math.floor((area.y + y) / CELL);
+    const cell = cells.get(key);
+    if (cell) cell.push(pin);
+    else cells.set(key, [pin]);
+  }
+  return [...cells.values()];
+}
+
+/** A marker stands on the first of its pins, around which the others were gathered. */
+export function markersIn(pins: readonly Pin[], area: Area): Marker[] {
+  type Group = { cells: Marker['pins'][] };
+  const index = new Supercluster<Group, Group>({
+    minZoom: area.zoom,
+    maxZoom: area.zoom,
+    radius: CLUSTER_RADIUS,
+    extent: TILE,
+    reduce: (group, other) => (group.cells = group.cells.concat(other.cells)),
+  }).load(
+    cellsIn(pins, area).map((cell) => ({
+      type: 'Feature',
+      properties: { cells: [cell] },
+      geometry: { type: 'Point', coordinates: [cell[0].lng, cell[0].lat] },
+    })),
+  );
+  return index.getClusters([-180, -90, 180, 90], area.zoom).map(({ properties }) => {
+    const gathered = ([] as Pin[]).concat(...properties.cells) as Marker['pins'];
+    const { id, lat, lng } = gathered[0];
+    return { key: `${id} ${gathered.length}`, lat, lng, pins: gathered };
+  });
+}

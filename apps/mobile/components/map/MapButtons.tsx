@@ -11,8 +11,9 @@ interface Props {
 }
 
 export function MapButtons({ onZoom, onRecentre }: Props) {
+  const { card, hairline } = useColors();
   return (
-    <View style={[styles.column, { backgroundColor: useColors().card }]}>
+    <View style={[styles.column, { backgroundColor: card, borderColor: hairline }]}>
       <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
       <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
       {onRecentre && (
@@ -31,6 +32,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.sm,
     right: space.sm,
+    borderWidth: 1,
     borderRadius: radius.field,
     ...shadow.card,
   },

@@ -37,17 +37,22 @@ function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
 interface Props {
   pins: readonly Pin[];
   opens?: boolean;
+  atTop: boolean;
   onClose: () => void;
 }
 
 /** The reaction behind a pin, or all of those on one spot, newest first. */
-export function PinCard({ pins, opens, onClose }: Props) {
-  const backgroundColor = useColors().card;
+export function PinCard({ pins, opens, atTop, onClose }: Props) {
+  const { card: backgroundColor, hairline: borderColor } = useColors();
   const [pages, setPages] = useState(1);
   const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
   const title = pins.length > 1 ? t('map.cluster', { total: pins.length }) : t('map.single');
   return (
-    <View role="group" aria-label={title} style={[styles.card, { backgroundColor }]}>
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.card, atTop ? styles.top : styles.bottom, { backgroundColor, borderColor }]}
+    >
       <Inline style={styles.head}>
         <Text aria-live="polite" variant="footnoteStrong" tone="secondary" style={styles.title}>
           {title}
@@ -71,12 +76,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    // Above the scale bar and Google's logo, which must stay in sight.
-    bottom: space.xxl + space.xs,
+    borderWidth: 1,
     maxHeight: '70%',
     borderRadius: radius.card,
     ...shadow.raised,
   },
+  top: { top: space.sm },
+  // Above the scale bar and Google's logo, which must stay in sight.
+  bottom: { bottom: space.xxl + space.xs },
   head: { paddingLeft: space.lg },
   title: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { useMapCamera } from '@/hooks/use-map-camera';
 import { useMarkers } from '@/hooks/use-markers';
 import { useVisible } from '@/hooks/use-visible';
 import { t } from '@/lib/i18n';
-import type { Size } from '@/lib/map/camera';
+import { projection, type Size } from '@/lib/map/camera';
 import type { Marker, Pin } from '@/lib/map/markers';
 import { radius, useColors } from '@/theme';
 
@@ -42,8 +42,14 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
     followed,
   );
   const markers = useMarkers(pins, camera, view);
-  const [selected, setSelected] = useState<Marker | null>(null);
+  const [selected, setSelected] = useState<(Marker & { isLow: boolean }) | null>(null);
   const opened = stillThere(selected, pins);
+
+  function open(marker: Marker) {
+    // The card takes the other half of the map, so that it does not cover its own pin.
+    const isLow = projection(camera, view)(marker).y > view.height * 0.55;
+    setSelected(spread(marker.pins) ? null : { ...marker, isLow });
+  }
 
   return (
     <>
@@ -56,13 +62,14 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
           markers={markers}
           selectedKey={selected?.key}
           onMove={move}
-          onPress={(marker) => setSelected(spread(marker.pins) ? null : marker)}
+          onPress={open}
         />
       )}
       <MapButtons onZoom={zoomBy} onRecentre={recentre} />
-      {opened.length > 0 && (
+      {selected && opened.length > 0 && (
         <PinCard
-          key={selected?.key}
+          key={selected.key}
+          atTop={selected.isLow}
           pins={opened}
           opens={opens}
           onClose={() => setSelected(null)}

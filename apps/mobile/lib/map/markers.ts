@@ -1,7 +1,7 @@
 import { type Category, instantOf, type Position, type Reaction } from '@rdt/core';
 import Supercluster from 'supercluster';
 
-import { offsetFrom, type Point, TILE, worldWidth } from './camera';
+import { offsetFrom, type Point, worldWidth } from './camera';
 
 /** The little of a reaction that the map needs until it is tapped. */
 export interface Pin extends Position {
@@ -28,7 +28,7 @@ export const pinsOf = (reactions: readonly Reaction[]): Pin[] =>
       : { id, at: instantOf(occurredAt), category, score, lat, lng },
   );
 
-/** The part of the world, at a whole zoom level, within `reach` points of a point. */
+/** The part of the world, at one zoom, within `reach` points of a point. */
 export interface Area extends Point {
   zoom: number;
   reach: Point;
@@ -54,10 +54,10 @@ function cellsIn(pins: readonly Pin[], area: Area): Marker['pins'][] {
 export function markersIn(pins: readonly Pin[], area: Area): Marker[] {
   type Group = { cells: Marker['pins'][] };
   const index = new Supercluster<Group, Group>({
-    minZoom: area.zoom,
-    maxZoom: area.zoom,
+    // One level as large as the world is now. A tree of them all costs twenty times as much.
+    maxZoom: 0,
+    extent: worldWidth(area.zoom),
     radius: CLUSTER_RADIUS,
-    extent: TILE,
     reduce: (group, other) => (group.cells = group.cells.concat(other.cells)),
   }).load(
     cellsIn(pins, area).map((cell) => ({
@@ -66,7 +66,7 @@ export function markersIn(pins: readonly Pin[], area: Area): Marker[] {
       geometry: { type: 'Point', coordinates: [cell[0].lng, cell[0].lat] },
     })),
   );
-  return index.getClusters([-180, -90, 180, 90], area.zoom).map(({ properties }) => {
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ properties }) => {
     const gathered = ([] as Pin[]).concat(...properties.cells) as Marker['pins'];
     const { id, lat, lng } = gathered[0];
     return { key: `${id} ${gathered.length}`, lat, lng, pins: gathered };

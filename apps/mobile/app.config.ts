@@ -2,7 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const { API_URL, API_PORT, APP_ID = 'app.reactivedogtracker', GOOGLE_MAPS_API_KEY } = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.reactivedogtracker';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Reactive Dog Tracker',
@@ -71,7 +72,11 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { reactCompiler: true },
-  extra: { apiUrl: API_URL, apiPort: API_PORT ?? '3000', googleMapsKey: GOOGLE_MAPS_API_KEY },
+  extra: {
+    apiUrl: process.env.API_URL,
+    apiPort: process.env.API_PORT ?? '3000',
+    googleMapsKey: GOOGLE_MAPS_API_KEY,
+  },
 };
 
 export default config;

@@ -2,7 +2,7 @@ import { MINUTE, readStamp } from '@rdt/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
-import { FollowUp } from '@/components/reactions/FollowUp';
+import { renderFollowUp } from '@/components/reactions/FollowUp';
 import { QuickReactionSheet } from '@/components/reactions/QuickReactionSheet';
 import { TransferCover } from '@/components/settings/TransferCover';
 import { CannotOpen } from '@/components/shell/CannotOpen';
@@ -24,8 +24,6 @@ import { FirstDogScreen } from './FirstDogScreen';
 
 // The log is on the phone and changes only through writes, which invalidate what was read.
 const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
-
-const renderFollowUp = (reactionId: string) => <FollowUp reactionId={reactionId} />;
 
 function TodayProvider({ children }: { children: ReactNode }) {
   const today = readStamp(phoneStamp(useNow(MINUTE))).day;

@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 
 import { updateSettings } from '@/lib/db/users';
 import { useDogStore } from '@/stores/dog-store';
+import { clearFollowUp } from '@/stores/notice-store';
 
 import { useAccount } from './use-account';
 import { showFailure } from './use-action';
@@ -24,6 +25,7 @@ export const useActiveDog = (): Dog => useDog(useDogStore((state) => state.activ
 export function useSwitchDog(): (dogId: string) => void {
   const { db } = useAccount();
   return (activeDogId) => {
+    clearFollowUp();
     useDogStore.setState({ activeDogId });
     updateSettings(db, { activeDogId }).catch(showFailure);
   };

@@ -1,4 +1,4 @@
-import { finished, type Position, type Reaction } from '@rdt/core';
+import { CATEGORY_TRAITS, finished, type Position, type Reaction } from '@rdt/core';
 
 import {
   addReaction,
@@ -12,12 +12,21 @@ import { reportError } from '@/lib/diagnostics/report-error';
 import { t } from '@/lib/i18n';
 import { formatRecovery, formatTrigger } from '@/lib/i18n/format';
 import { phoneStamp } from '@/lib/time/phone-clock';
+import type { FollowUp } from '@/stores/notice-store';
 
 import { useLogWrite } from './use-log';
 import { useUndoable } from './use-undoable';
 
 const pick = (reaction: Reaction, fields: string[]): ReactionChanges =>
   Object.fromEntries(Object.entries(reaction).filter(([field]) => fields.includes(field)));
+
+function followUpOf(reaction: Reaction): FollowUp | undefined {
+  const { id: reactionId, scoreSource, distanceBand, triggerCategory } = reaction;
+  if (reaction.recoveryMinutes !== null) return { reactionId, kind: 'guidance' };
+  const wantsDistance =
+    distanceBand === 'unknown' && CATEGORY_TRAITS[triggerCategory].distanceMatters;
+  return scoreSource === 'calmTap' && wantsDistance ? { reactionId, kind: 'distance' } : undefined;
+}
 
 /** Every change to a reaction. Each confirms itself once it is on disk, and can be undone. */
 export function useReactionWrites() {
@@ -43,7 +52,7 @@ export function useReactionWrites() {
         message: isCalmTap
           ? t('reactions.stayedCalmAt', { trigger })
           : t('reactions.saved', { trigger, score: reaction.score }),
-        followUpFor: isCalmTap || reaction.recoveryMinutes !== null ? reaction.id : undefined,
+        followUp: followUpOf(reaction),
       },
       (db) => deleteReaction(db, reaction.id),
     );
@@ -51,9 +60,8 @@ export function useReactionWrites() {
 
   async function change(id: string, changes: ReactionChanges, message: string) {
     const { before, after } = await write((db) => updateReaction(db, id, changes, phoneStamp()));
-    const hasNewRecovery =
-      after.recoveryMinutes !== null && after.recoveryMinutes !== before.recoveryMinutes;
-    confirm({ message, followUpFor: hasNewRecovery ? id : undefined }, (db) =>
+    const recoveryChanged = after.recoveryMinutes !== before.recoveryMinutes;
+    confirm({ message, followUp: recoveryChanged ? followUpOf(after) : undefined }, (db) =>
       updateReaction(db, id, pick(before, Object.keys(changes)), phoneStamp()),
     );
   }

@@ -1,12 +1,18 @@
 import { create } from 'zustand';
 
+export interface FollowUp {
+  reactionId: string;
+  /** Guidance for its recovery time, or the question of how close the trigger was. */
+  kind: 'guidance' | 'distance';
+}
+
 export interface Notice {
   message: string;
   /** An error stays until it is closed. */
   isError?: boolean;
   action?: { label: string; run: () => Promise<unknown> | void };
-  /** A reaction whose guidance or distance question goes with it. It then stays much longer. */
-  followUpFor?: string;
+  /** What goes with the confirmation of a reaction. */
+  followUp?: FollowUp;
 }
 
 interface NoticeState {
@@ -22,3 +28,8 @@ export const showNotice = (notice: Notice) =>
   useNoticeStore.setState({ notice: { ...notice, serial: ++serial, shownAt: Date.now() } });
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null });
+
+/** A follow-up is large, and belongs to the screen and the dog that it was shown for. */
+export function clearFollowUp(): void {
+  if (useNoticeStore.getState().notice?.followUp) clearNotice();
+}

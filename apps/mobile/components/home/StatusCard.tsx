@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PresetNote } from '@/components/reactions/PresetNote';
 import { Badge, Card, Icon, IconTile, Inline, Stack, Tappable, Text } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
+import { space } from '@/theme';
 
 import { describeStatus } from './describe-status';
 
@@ -50,7 +51,7 @@ export function StatusCard({ status, name }: { status: Status; name: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8 },
+  card: { gap: space.sm },
   top: { alignItems: 'center' },
   sentence: { flex: 1 },
   details: { alignItems: 'flex-start' },

@@ -1,4 +1,4 @@
-import { CATEGORY_TRAITS, type KnownDistance, KNOWN_DISTANCES, type Reaction } from '@rdt/core';
+import { type KnownDistance, KNOWN_DISTANCES, type Reaction } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { Choice, Stack, Text } from '@/components/ui';
@@ -9,6 +9,7 @@ import { useReaction } from '@/hooks/use-reaction';
 import { updateReaction } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
+import type { FollowUp } from '@/stores/notice-store';
 import { space } from '@/theme';
 
 import { RecoveryButton } from './RecoveryButton';
@@ -36,21 +37,22 @@ function HowClose({ reaction }: { reaction: Reaction }) {
   );
 }
 
-/** What goes with a save's confirmation: guidance for a recovery time, or a calm tap's distance. */
-export function FollowUp({ reactionId }: { reactionId: string }) {
+function FollowUpBody({ reactionId, kind }: FollowUp) {
   const { reaction, guidance } = useReaction(reactionId).data ?? {};
   const { name } = useDog(reaction?.dogId ?? null);
   if (!reaction) return null;
-  const category = reaction.triggerCategory;
-  if (!guidance)
-    return CATEGORY_TRAITS[category].distanceMatters && <HowClose reaction={reaction} />;
+  if (kind === 'distance') return <HowClose reaction={reaction} />;
   return (
     <Stack gap="md" style={styles.body}>
-      <ReactionTips name={name} category={category} guidance={guidance} />
+      {guidance && (
+        <ReactionTips name={name} category={reaction.triggerCategory} guidance={guidance} />
+      )}
       <RecoveryButton reaction={reaction} />
     </Stack>
   );
 }
+
+export const renderFollowUp = (followUp: FollowUp) => <FollowUpBody {...followUp} />;
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: space.md, paddingBottom: space.md },

@@ -5,7 +5,7 @@ import { Choice, Field } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
 
-const PRESETS = [0, 2, 5, 10, 20, 30, 60, 120, MAX_RECOVERY_MINUTES];
+const PRESETS = [0, 5, 10, 20, 30, 60, 120, MAX_RECOVERY_MINUTES];
 
 export function RecoveryPresets(props: {
   value: number | null;

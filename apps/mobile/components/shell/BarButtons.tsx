@@ -2,10 +2,14 @@ import { DrawerActions, useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { clearFollowUp } from '@/stores/notice-store';
 
 export function MenuButton() {
   const navigation = useNavigation();
-  const open = () => navigation.dispatch(DrawerActions.openDrawer());
+  function open() {
+    clearFollowUp();
+    navigation.dispatch(DrawerActions.openDrawer());
+  }
   return <IconButton icon="menu" label={t('menu.open')} onPress={open} />;
 }
 

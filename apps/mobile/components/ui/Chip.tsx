@@ -79,7 +79,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.sm - 2 },
+  group: { gap: space.sm - 2, alignItems: 'stretch' },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -4,7 +4,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 
 import { useAction } from '@/hooks/use-action';
 import { t } from '@/lib/i18n';
-import { clearNotice, useNoticeStore } from '@/stores/notice-store';
+import { clearNotice, type FollowUp, useNoticeStore } from '@/stores/notice-store';
 import { radius, shadow, space, useColors } from '@/theme';
 
 import { Button } from './Button';
@@ -17,7 +17,7 @@ const SHORT_STAY = 12 * SECOND;
 const LONG_STAY = 45 * SECOND;
 
 /** Draws a notice's follow-up, which needs the log, and so is supplied once one is open. */
-export const FollowUpContext = createContext<(reactionId: string) => ReactNode>(() => null);
+export const FollowUpContext = createContext<(followUp: FollowUp) => ReactNode>(() => null);
 
 /** Shows what `showNotice` was given. */
 export function NoticeBar() {
@@ -33,8 +33,8 @@ export function NoticeBar() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
-    if (notice.isError) return;
-    const stay = notice.followUpFor ? LONG_STAY : SHORT_STAY;
+    if (notice.isError || notice.followUp?.kind === 'guidance') return;
+    const stay = notice.followUp ? LONG_STAY : SHORT_STAY;
     const timer = setTimeout(clearNotice, notice.shownAt + stay - Date.now());
     return () => clearTimeout(timer);
   }, [notice]);
@@ -64,7 +64,7 @@ export function NoticeBar() {
             onPress={clearNotice}
           />
         </Inline>
-        {notice.followUpFor && renderFollowUp(notice.followUpFor)}
+        {notice.followUp && renderFollowUp(notice.followUp)}
       </ScrollView>
     </View>
   );

@@ -1,7 +1,7 @@
 export const auth = {
   step: 'Step {{step}} of 3',
   welcome: {
-    title: 'Understand your reactive dog',
+    title: 'Understand your\nreactive dog',
     log: 'Log a reaction in two taps',
     logDetail: 'One thumb is enough. Add the rest later.',
     learn: 'See what sets them off',

@@ -16,8 +16,7 @@ export const change = {
   tooYoung: 'The first four-week comparison comes on {{date}}.',
   earlierThin:
     'The 4 weeks before hold too few reactions to compare with. The next comparison comes on {{date}}.',
-  needsLogs:
-    'A comparison needs 3 reactions in each of two four-week periods, so {{date}} at the earliest.',
+  needsLogs: 'With 3 or more logs, a four-week comparison can start on {{date}}.',
   goodNews:
     '{{reactions}} in the last 4 weeks, over {{walks}}: too few to compare scores, which is good news.',
   fewLately: '{{reactions}} in the last 4 weeks: too few to compare scores.',

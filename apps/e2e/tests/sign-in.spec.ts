@@ -1,0 +1,103 @@
+import { expectAccessible } from '../support/accessibility';
+import { expect, test } from '../support/fixtures';
+
+const EMPTY_HOME = 'No logs yet – start a walk or log a reaction.';
+
+test('acceptance 1: fresh install', async ({ owner, page, service }) => {
+  await page.goto(service.url);
+  await expect(owner.text('Step 1 of 3')).toBeVisible();
+  await expectAccessible(page);
+  await owner.signIn();
+  await expect(owner.text('Step 3 of 3')).toBeVisible();
+  await expectAccessible(page);
+  await owner.saveDog('Biscuit');
+
+  await expect(owner.button('Biscuit, switch dog')).toBeVisible();
+  await expect(owner.text(EMPTY_HOME)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a bad address and a wrong code are refused inline, and a resent code works', async ({
+  owner,
+  page,
+  service,
+}) => {
+  await page.goto(service.url);
+  await owner.tap('Get started');
+  await owner.field('E-mail').fill('owner at example');
+  await owner.tap('Send code');
+  await expect(page.getByRole('alert')).toContainText('Enter an address such as');
+  await expectAccessible(page);
+
+  await owner.field('E-mail').fill(owner.email);
+  await owner.tap('Send code');
+  const code = await service.takeCode(owner.email);
+  await owner.field('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await owner.tap('Sign in');
+  await expect(page.getByRole('alert')).toContainText('wrong or has expired');
+  await expectAccessible(page);
+
+  await owner.tap('Resend code');
+  await expect(owner.text('A new code is on its way.')).toBeVisible();
+  await owner.field('6-digit code').fill(await service.takeCode(owner.email));
+  await owner.tap('Sign in');
+  await expect(owner.text('Meet your dog')).toBeVisible();
+});
+
+test('an address in another case and a spaced code open the same log', async ({
+  owner,
+  page,
+  service,
+}) => {
+  await owner.onboard();
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+
+  await owner.tap('Get started');
+  await owner.field('E-mail').fill(` ${owner.email.toUpperCase()} `);
+  await owner.tap('Send code');
+  const code = await service.takeCode(owner.email);
+  await owner.field('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await owner.tap('Sign in');
+
+  await expect(owner.button('Biscuit, switch dog')).toBeVisible();
+});
+
+test('an unreachable or silent service says "Connect to sign in"', async ({
+  owner,
+  page,
+  service,
+}) => {
+  await page.clock.install();
+  await page.goto(service.url);
+  await owner.tap('Get started');
+  await owner.field('E-mail').fill(owner.email);
+
+  await page.route('**/auth/code', (route) => route.abort());
+  await owner.tap('Send code');
+  await expect(owner.text('Connect to sign in')).toBeVisible();
+
+  await page.route('**/auth/code', () => undefined);
+  await owner.tap('Send code');
+  await expect(owner.text('Connect to sign in')).toBeHidden();
+  await page.clock.fastForward(10_000);
+  await expect(owner.text('Connect to sign in')).toBeVisible();
+  await expect(owner.field('E-mail')).toHaveValue(owner.email);
+});
+
+test('a second tab is told so, and never shows an empty log', async ({
+  owner,
+  page,
+  context,
+  service,
+}) => {
+  await owner.onboard();
+  const second = await context.newPage();
+  await second.goto(service.url);
+  await expect(second.getByText('The log is open in another tab')).toBeVisible();
+  await expectAccessible(second);
+
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByRole('button', { name: 'Biscuit, switch dog' })).toBeVisible();
+});

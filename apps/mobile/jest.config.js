@@ -2,6 +2,7 @@
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transformIgnorePatterns: [

@@ -110,13 +110,10 @@ test('the week stands beside the one before, and its parts open what is behind t
       reactions: [...daily(1, [2, 7]), ...daily(9, [8], { triggerCategory: 'noise' })],
     }),
   );
-  for (const name of [
-    'Walks: 2, was 1',
-    'Reactions: 2, was 1, 1 calm',
-    'Avg score: 4.5, was 8.0',
-  ]) {
+  for (const name of ['Walks: 2, was 1', 'Reactions: 2, was 1', 'Avg score: 4.5, was 8.0']) {
     await expect(page.getByRole('group', { name })).toBeVisible();
   }
+  await expect(owner.text('1 of 2 calm · was 0')).toBeVisible();
   await expect(owner.button('Today: nothing logged')).toBeVisible();
   await expect(owner.button('Fri 12 Jun: a walk with no reaction')).toBeVisible();
 

@@ -36,7 +36,7 @@ test('"Stayed calm" takes two taps from Home and one on a walk, and one more add
 }) => {
   await owner.onboard('Biscuit', ['Dog', 'Person', 'Vehicle', 'Other']);
   await owner.tap('Log reaction', 'Stayed calm');
-  await expect(reactionCount(page)).toHaveAccessibleName('Reactions: 1, 1 calm');
+  await expect(owner.text('1 of 1 calm')).toBeVisible();
   await expect(owner.button('Settled')).toBeHidden();
 
   await owner.tap('Start walk');

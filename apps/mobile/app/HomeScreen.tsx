@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
 import { HomeSummary } from '@/components/home/HomeSummary';
 import { WalkBanners } from '@/components/home/WalkBanners';
@@ -33,7 +35,9 @@ export function HomeScreen() {
         </>
       }
     >
-      <DogSwitcher large />
+      <View role="heading" aria-level={1}>
+        <DogSwitcher large />
+      </View>
       <WalkBanners />
       {largeText && timer}
       <Loaded query={home}>{(data) => <HomeSummary dog={dog} home={data} />}</Loaded>

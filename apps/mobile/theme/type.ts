@@ -8,25 +8,33 @@ export const fonts = {
   bold: 'Inter_700Bold',
 } as const;
 
-const style = (weight: keyof typeof fonts, points: number, leading: number): TextStyle => ({
-  fontFamily: fonts[weight],
-  letterSpacing: points >= 22 ? -0.5 : points >= 15 ? -0.2 : 0,
-  ...fontMetrics(points, leading),
-});
+/** Past this size a long word no longer fits a small phone, so titles grow less than body text. */
+const LARGEST_POINTS = 38;
+
+function variant(weight: keyof typeof fonts, points: number, leading: number, extra?: TextStyle) {
+  const maxScale = Math.min(2, LARGEST_POINTS / points);
+  const style: TextStyle = {
+    fontFamily: fonts[weight],
+    letterSpacing: points >= 22 ? -0.5 : points >= 15 ? -0.2 : 0,
+    ...fontMetrics(points, leading, maxScale),
+    ...extra,
+  };
+  return { style, maxScale };
+}
 
 export const type = {
-  largeTitle: style('bold', 34, 1.2),
-  title: style('bold', 28, 1.2),
-  heading: style('bold', 22, 1.25),
-  figure: { ...style('bold', 28, 1.2), fontVariant: ['tabular-nums'] },
-  body: style('regular', 17, 1.3),
-  bodyStrong: style('semibold', 17, 1.3),
-  detail: style('regular', 15, 1.35),
-  detailStrong: style('semibold', 15, 1.35),
-  footnote: style('regular', 13, 1.35),
-  footnoteStrong: style('semibold', 13, 1.35),
-  caption: style('regular', 12, 1.3),
-  group: { ...style('semibold', 12, 1.3), textTransform: 'uppercase', letterSpacing: 0.5 },
-} satisfies Record<string, TextStyle>;
+  largeTitle: variant('bold', 34, 1.2),
+  title: variant('bold', 28, 1.2),
+  heading: variant('bold', 22, 1.25),
+  figure: variant('bold', 28, 1.2, { fontVariant: ['tabular-nums'] }),
+  body: variant('regular', 17, 1.3),
+  bodyStrong: variant('semibold', 17, 1.3),
+  detail: variant('regular', 15, 1.35),
+  detailStrong: variant('semibold', 15, 1.35),
+  footnote: variant('regular', 13, 1.35),
+  footnoteStrong: variant('semibold', 13, 1.35),
+  caption: variant('regular', 12, 1.3),
+  group: variant('semibold', 12, 1.3, { textTransform: 'uppercase', letterSpacing: 0.5 }),
+};
 
 export type TextVariant = keyof typeof type;

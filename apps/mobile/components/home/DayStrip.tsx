@@ -66,7 +66,7 @@ export function DayStrip({ days }: { days: StripDay[] }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.sm },
+  strip: { alignItems: 'flex-start', marginHorizontal: -space.sm },
   day: { alignItems: 'center', gap: space.xs },
   share: { flex: 1, minWidth: 0 },
   mark: {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { PresetNote } from '@/components/reactions/PresetNote';
 import { Badge, Card, Icon, IconTile, Inline, Stack, Tappable, Text } from '@/components/ui';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useToday } from '@/hooks/use-today';
 import { space } from '@/theme';
 
@@ -12,6 +13,7 @@ import { describeStatus } from './describe-status';
 export function StatusCard({ status, name }: { status: Status; name: string }) {
   const navigation = useNavigation();
   const today = useToday();
+  const largeText = useLargeText();
   const {
     icon,
     accent,
@@ -20,23 +22,23 @@ export function StatusCard({ status, name }: { status: Status; name: string }) {
     strength,
     presets = 0,
   } = describeStatus(status, name, today);
-  const open = {
-    recovering: undefined,
-    rest: () =>
-      'reactionId' in status &&
-      navigation.navigate('ReactionDetail', { reactionId: status.reactionId }),
-    hardDay: () => navigation.navigate('History', { day: today }),
-    change: () => navigation.navigate('Insights'),
-  }[status.kind];
+
+  function open() {
+    if (status.kind === 'rest')
+      navigation.navigate('ReactionDetail', { reactionId: status.reactionId });
+    else if (status.kind === 'hardDay') navigation.navigate('History', { day: today });
+    else navigation.navigate('Insights');
+  }
+  const opens = status.kind !== 'recovering';
 
   const card = (
     <Card style={styles.card}>
-      <Inline gap="md" style={styles.top}>
-        <IconTile name={icon} accent={accent} />
+      <Inline gap="md">
+        {!largeText && <IconTile name={icon} accent={accent} />}
         <Text variant="heading" style={styles.sentence}>
           {sentence}
         </Text>
-        {open && <Icon name="chevron-right" tone="secondary" />}
+        {opens && <Icon name="chevron-right" tone="secondary" />}
       </Inline>
       <Stack style={styles.details}>
         {strength && <Badge label={strength} accent={accent} />}
@@ -47,12 +49,11 @@ export function StatusCard({ status, name }: { status: Status; name: string }) {
       </Stack>
     </Card>
   );
-  return open ? <Tappable onPress={open}>{card}</Tappable> : card;
+  return opens ? <Tappable onPress={open}>{card}</Tappable> : card;
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.sm },
-  top: { alignItems: 'center' },
   sentence: { flex: 1 },
   details: { alignItems: 'flex-start' },
 });

@@ -2,9 +2,9 @@ import { type HomeSummary, scoreBand, type WindowFigures } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { PresetNote } from '@/components/reactions/PresetNote';
-import { Card, type Figure, Figures, Hairline, Inline, Text } from '@/components/ui';
+import { Card, type Figure, Figures, Hairline, Inline, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatAverage } from '@/lib/i18n/format';
+import { formatAverage, joinFacts } from '@/lib/i18n/format';
 
 import { DayStrip } from './DayStrip';
 
@@ -16,17 +16,10 @@ export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
     value: show(week),
     notes: weekBefore ? [t('home.week.was', { value: show(weekBefore) })] : [],
   });
-  const reactions = figure(t('home.week.reactions'), ({ count }) => String(count));
   const figures = [
     // A dog that is never walked gets no zero to feel bad about.
     ...(everWalked ? [figure(t('home.week.walks'), ({ walks }) => String(walks))] : []),
-    {
-      ...reactions,
-      notes: [
-        ...(reactions.notes ?? []),
-        ...(week.calm ? [t('home.week.calm', { count: week.calm })] : []),
-      ],
-    },
+    figure(t('home.week.reactions'), ({ count }) => String(count)),
     {
       ...figure(t('home.week.average'), ({ average }) => formatAverage(average)),
       tone: week.average === null ? undefined : scoreBand(week.average),
@@ -46,11 +39,26 @@ export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
         )}
       </Inline>
       <Figures figures={figures} />
-      <PresetNote count={week.presets} />
+      {week.calm + week.presets > 0 && (
+        <Stack gap="none" style={styles.notes}>
+          {week.calm > 0 && (
+            <Text variant="footnoteStrong" tone="calm">
+              {joinFacts(
+                t('home.week.calm', { count: week.calm, all: week.count }),
+                weekBefore && t('home.week.was', { value: weekBefore.calm }),
+              )}
+            </Text>
+          )}
+          <PresetNote count={week.presets} />
+        </Stack>
+      )}
       <Hairline />
       <DayStrip days={strip} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ heading: { justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  notes: { alignItems: 'center' },
+});

@@ -21,8 +21,19 @@ const LOOKS = {
   steady: { icon: 'trending-neutral', accent: 'tint' },
 } as const;
 
+/** A smaller shift in reactions per walk is left to Insights, to keep the status short. */
+const NOTABLE_RATIO = 1.5;
+
+/** Steady scores can hide that reactions became much rarer, or more frequent. */
+function describeRateShift({ perWalk }: Change): string | null {
+  if (!perWalk) return null;
+  const [earlier, recent] = [perWalk.earlier.rate, perWalk.recent.rate];
+  if (Math.max(earlier, recent) <= NOTABLE_RATIO * Math.min(earlier, recent)) return null;
+  return t('home.status.perWalk', { earlier: formatRate(earlier), recent: formatRate(recent) });
+}
+
 export function describeChange(change: Change, name: string): StatusText {
-  const { verdict, earlier, recent, perWalk } = change;
+  const { verdict, earlier, recent } = change;
   const presets = earlier.presets + recent.presets;
 
   if (verdict.kind === 'none') {
@@ -37,18 +48,12 @@ export function describeChange(change: Change, name: string): StatusText {
     };
   }
 
-  const rates = perWalk && {
-    earlier: formatRate(perWalk.earlier.rate),
-    recent: formatRate(perWalk.recent.rate),
-  };
   const sentences = [
     t('home.status.averages', {
       earlier: formatAverage(earlier.average),
       recent: formatAverage(recent.average),
     }),
-    verdict.kind === 'steady'
-      ? rates && rates.earlier !== rates.recent && t('home.status.perWalk', rates)
-      : describeOnlyFrom(verdict),
+    verdict.kind === 'steady' ? describeRateShift(change) : describeOnlyFrom(verdict),
     verdict.kind === 'worsening' && !verdict.onlyFrom && t('home.status.setbacks'),
   ];
   return {

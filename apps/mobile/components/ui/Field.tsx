@@ -28,7 +28,7 @@ export function Field({ label, value, hint, error, shortcuts, ...input }: Props)
       <Input
         aria-label={label}
         value={value ?? ''}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={type.body.maxScale}
         placeholderTextColor={colors.secondary}
         style={[
           styles.input,
@@ -45,8 +45,8 @@ export function Field({ label, value, hint, error, shortcuts, ...input }: Props)
 const styles = StyleSheet.create({
   input: {
     // A line height would push a single line off centre on iOS.
-    fontFamily: type.body.fontFamily,
-    fontSize: type.body.fontSize,
+    fontFamily: type.body.style.fontFamily,
+    fontSize: type.body.style.fontSize,
     minHeight: size.target + 2,
     paddingHorizontal: space.md,
     paddingVertical: space.sm + 2,

@@ -3,6 +3,7 @@ import { createContext, type ReactNode, use, useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '@/hooks/use-action';
+import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/lib/i18n';
 import { clearNotice, type FollowUp, useNoticeStore } from '@/stores/notice-store';
 import { radius, shadow, space, useColors } from '@/theme';
@@ -23,6 +24,7 @@ export const FollowUpContext = createContext<(followUp: FollowUp) => ReactNode>(
 export function NoticeBar() {
   const colors = useColors();
   const renderFollowUp = use(FollowUpContext);
+  const largeText = useLargeText();
   const { height } = useWindowDimensions();
   const notice = useNoticeStore((state) => state.notice);
   const action = useAction(() => {
@@ -50,8 +52,12 @@ export function NoticeBar() {
       ]}
     >
       <ScrollView>
-        <Inline gap="none" style={styles.line}>
-          <Text variant="detailStrong" tone={notice.isError ? 'high' : 'text'} style={styles.text}>
+        <Inline wrap gap="none" style={styles.line}>
+          <Text
+            variant="detailStrong"
+            tone={notice.isError ? 'high' : 'text'}
+            style={[styles.text, largeText && styles.wholeLine]}
+          >
             {notice.message}
           </Text>
           {notice.action && (
@@ -77,6 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     ...shadow.raised,
   },
-  line: { paddingLeft: space.lg, paddingVertical: 2 },
-  text: { flex: 1, paddingVertical: space.sm },
+  line: { justifyContent: 'flex-end', paddingLeft: space.lg, paddingVertical: 2 },
+  wholeLine: { flexBasis: '100%', paddingBottom: 0 },
+  text: { flexGrow: 1, flexBasis: 0, paddingVertical: space.sm },
 });

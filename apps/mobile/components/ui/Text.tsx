@@ -10,10 +10,6 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
-/** Beyond twice its size, a word no longer fits a small phone. Titles start large already. */
-const maxScaleOf = (variant: TextVariant) =>
-  variant === 'largeTitle' || variant === 'title' ? 1.4 : 2;
-
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -25,9 +21,14 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScaleOf(variant)}
+      maxFontSizeMultiplier={type[variant].maxScale}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[type[variant], { color: colors[tone] }, centered && { textAlign: 'center' }, style]}
+      style={[
+        type[variant].style,
+        { color: colors[tone] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

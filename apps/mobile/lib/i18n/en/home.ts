@@ -22,11 +22,11 @@ export const home = {
   },
   week: {
     title: 'Last 7 days',
-    before: 'beside the 7 before',
+    before: 'vs the 7 before',
     walks: 'Walks',
     reactions: 'Reactions',
     average: 'Avg score',
-    calm: '{{count}} calm',
+    calm: '{{count}} of {{all}} calm',
     was: 'was {{value}}',
     legend: 'Highest score each day',
     legendWalk: 'Walk, no reaction',

@@ -24,6 +24,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
@@ -45,6 +46,8 @@ async function tap(...names) {
 const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
 
+// So that the query cache's and the position search's timers end with the test.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => closeAccountLog(OWNER.email));
 
 test('an owner signs in, walks, and logs with the phone’s own controls', async () => {

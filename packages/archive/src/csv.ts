@@ -1,0 +1,23 @@
+import Papa from 'papaparse';
+
+/** Without this mark, Excel reads UTF-8 as the computer's old code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+
+/** Papa's own pattern misses a formula that has a line break in it, or a space before it. */
+const STARTS_A_FORMULA = /^(\s*[=+\-@]|[\t\r])/;
+
+export const csvHeader = (columns: readonly string[]): string =>
+  BYTE_ORDER_MARK + columns.join() + LINE_END;
+
+/** Text that a spreadsheet would run as a formula gets an apostrophe before it. */
+export function csvRows<Row>(columns: readonly (keyof Row)[], rows: readonly Row[]): string {
+  if (rows.length === 0) return '';
+  const cells = rows.map((row) =>
+    columns.map((column) => {
+      const value = row[column];
+      return Array.isArray(value) ? value.join('; ') : value;
+    }),
+  );
+  return Papa.unparse(cells, { escapeFormulae: STARTS_A_FORMULA, newline: LINE_END }) + LINE_END;
+}

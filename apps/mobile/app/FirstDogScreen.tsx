@@ -1,5 +1,6 @@
 import { StepLabel } from '@/components/auth/StepLabel';
 import { DogFields } from '@/components/dogs/DogFields';
+import { AccountLinks } from '@/components/settings/AccountLinks';
 import { Button, SaveButton, Screen } from '@/components/ui';
 import { useDogForm } from '@/hooks/use-dog-form';
 import { useRestore } from '@/hooks/use-restore';
@@ -19,6 +20,7 @@ export function FirstDogScreen() {
       footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
     >
       <DogFields form={form} />
+      <AccountLinks />
     </Screen>
   );
 }

@@ -1,18 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
 
+import { AccountSection } from '@/components/settings/AccountSection';
+import { BackupSection } from '@/components/settings/BackupSection';
+import { RecordingSection } from '@/components/settings/RecordingSection';
 import { MenuButton } from '@/components/shell/BarButtons';
-import { Row, RowGroup, Screen } from '@/components/ui';
-import { useRestore } from '@/hooks/use-restore';
+import { Loaded, Screen, Text } from '@/components/ui';
+import { useUser } from '@/hooks/use-user';
 import { t } from '@/lib/i18n';
 
 export function SettingsScreen() {
-  const navigation = useNavigation();
-  const restore = useRestore(() => navigation.navigate('Home'));
+  const version = Constants.expoConfig?.version ?? t('common.none');
   return (
     <Screen title={t('menu.Settings')} leading={<MenuButton />}>
-      <RowGroup>
-        <Row icon="tray-arrow-down" title={t('settings.restore.action')} onPress={restore} />
-      </RowGroup>
+      <Loaded query={useUser()}>
+        {(user) =>
+          user && (
+            <>
+              <RecordingSection user={user} />
+              <BackupSection lastExportAt={user.lastExportAt} />
+              <AccountSection />
+              <Text variant="footnote" tone="secondary" centered>
+                {t('settings.version', { app: t('common.appName'), version })}
+              </Text>
+            </>
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }

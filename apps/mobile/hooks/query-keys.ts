@@ -3,6 +3,7 @@ import type { Category, Day, LogFilter, Selection } from '@rdt/core';
 /** A key names everything that its result depends on, apart from the log's contents. */
 export const queryKeys = {
   user: ['user'],
+  exportOverdue: ['exportOverdue'],
   dogs: ['dogs'],
   activeWalks: ['activeWalks'],
   home: (dogId: string, today: Day) => ['home', dogId, today],

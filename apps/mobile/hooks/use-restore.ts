@@ -2,6 +2,7 @@ import { ArchiveError } from '@rdt/archive';
 
 import { pickExports } from '@/lib/export/pick-exports';
 import { restoreLog } from '@/lib/export/restore-log';
+import { discardTransferFiles } from '@/lib/export/transfer-files';
 import { describeRefusal, describeRestored } from '@/lib/i18n/describe-restore';
 import { useDogStore } from '@/stores/dog-store';
 import { clearNotice, showNotice } from '@/stores/notice-store';
@@ -31,7 +32,9 @@ export function useRestore(onRestored?: () => void) {
         if (result.dogId !== null) useDogStore.setState({ activeDogId: result.dogId });
         return result;
       }),
-    ).catch(showRefusal);
+    )
+      .finally(discardTransferFiles)
+      .catch(showRefusal);
     if (!restored) return;
     onRestored?.();
     showNotice({ message: describeRestored(restored) });

@@ -1,10 +1,13 @@
 import { create } from 'zustand';
 
-import type { AccountLog } from '@/lib/auth/account-log';
+import { type AccountLog, discardCopies } from '@/lib/auth/account-log';
 import { authApi } from '@/lib/auth/auth-api';
 import * as session from '@/lib/auth/session';
 import { readUser } from '@/lib/db/users';
+import { keepErrorLog } from '@/lib/diagnostics/keep-error-log';
+import { noteErrorsWith, reportError } from '@/lib/diagnostics/report-error';
 import { stopTracking } from '@/lib/location/tracking';
+import { sweepPhotos } from '@/lib/photos/sweep-photos';
 
 import { useDogStore } from './dog-store';
 import { clearFilter } from './filter-store';
@@ -23,7 +26,10 @@ const become = (state: SessionState) => useSessionStore.setState(state, true);
 
 async function enter(log: AccountLog) {
   useDogStore.setState({ activeDogId: (await readUser(log.db))?.activeDogId ?? null });
+  keepErrorLog(log.db);
   become({ status: 'signedIn', log });
+  // The app may have been closed with a photo chosen but not saved, or during a restore.
+  await sweepPhotos(log).catch(reportError);
 }
 
 /** Tells the server of a deletion that it missed, and the owner if it still cannot be reached. */
@@ -36,6 +42,7 @@ async function leave() {
 }
 
 export async function launch(): Promise<void> {
+  discardCopies();
   try {
     const log = await session.resumeSession();
     if (log) return await enter(log);
@@ -58,6 +65,7 @@ export const signIn = async (email: string, code: string): Promise<void> =>
 async function endSession(end: () => Promise<void>) {
   clearNotice();
   closeSheet();
+  noteErrorsWith(null);
   clearFilter();
   become({ status: 'opening' });
   try {

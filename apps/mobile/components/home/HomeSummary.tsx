@@ -1,6 +1,7 @@
 import type { Dog } from '@rdt/core';
 
 import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
+import { ExportReminder } from '@/components/settings/ExportReminder';
 import { EmptyState } from '@/components/ui';
 import type { HomeData } from '@/lib/db/home';
 import { t } from '@/lib/i18n';
@@ -39,6 +40,7 @@ export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
       <TipsCard dog={dog} {...home} />
       <Highlights {...home} />
       <UnfinishedList reactions={home.unfinished} />
+      <ExportReminder />
     </>
   );
 }

@@ -2,6 +2,8 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import { type Database, openDatabase } from '../db/database';
 import { connectTo, deleteDatabaseFiles } from '../db/files';
+import { reportError } from '../diagnostics/report-error';
+import { discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
 import type { PhotoStore } from '../photos/types';
 
@@ -20,9 +22,21 @@ async function storageNames(email: string) {
   return { key, file: `${key}.db` };
 }
 
+/** Removes exported and picked files. A failure is no reason to stop: the next launch tries again. */
+export function discardCopies(): void {
+  try {
+    discardTransferFiles();
+  } catch (error) {
+    reportError(error);
+  }
+}
+
 async function open(email: string): Promise<AccountLog> {
   const { key, file } = await storageNames(email);
-  return { email, db: await openDatabase(await connectTo(file)), photos: openPhotoStore(key) };
+  const db = await openDatabase(await connectTo(file));
+  // What is erased from the log must not live on in the last export.
+  const erase: Database['erase'] = (work) => db.erase(work).finally(discardCopies);
+  return { email, db: { ...db, erase }, photos: openPhotoStore(key) };
 }
 
 export function openAccountLog(email: string): Promise<AccountLog> {
@@ -39,6 +53,7 @@ export async function closeAccountLog(email: string): Promise<void> {
   const log = openLogs.get(email);
   openLogs.delete(email);
   await (await log)?.db.close();
+  discardCopies();
 }
 
 export async function eraseAccountLog(email: string): Promise<void> {

@@ -7,6 +7,11 @@ import { owedDeletion, storedSession } from './stored-tokens';
 export async function resumeSession(): Promise<AccountLog | null> {
   const session = await storedSession.read();
   if (!session) return null;
+  if ((await owedDeletion.read()) === session.token) {
+    // The app was closed in the middle of a deletion.
+    await eraseAccount(session.email);
+    return null;
+  }
   const log = await openAccountLog(session.email);
   if (await readUser(log.db)) return log;
   // The iOS keychain outlives an uninstall, which took the log with it.
@@ -45,7 +50,8 @@ export async function signOut(email: string): Promise<void> {
 /** Wipes the phone's copy at once. `settleOwedDeletion` then tells the server. */
 export async function eraseAccount(email: string): Promise<void> {
   const session = await storedSession.read();
-  await eraseAccountLog(email);
+  // First, so that a deletion which is cut short is finished at the next launch.
   if (session) await owedDeletion.write(session.token);
+  await eraseAccountLog(email);
   await storedSession.write(null);
 }

@@ -1,6 +1,6 @@
 import { Failure } from '../errors';
 
-type Listener = (error: unknown) => void;
+type Listener = (error: unknown) => Promise<void>;
 
 let listener: Listener | null = null;
 
@@ -9,6 +9,9 @@ export function noteErrorsWith(next: Listener | null): void {
   listener = next;
 }
 
-export function reportError(error: unknown): void {
-  if (!(error instanceof Failure)) listener?.(error);
+/** Resolves once the error is noted. It never rejects, which would be one more error to note. */
+export async function noteError(error: unknown): Promise<void> {
+  if (!(error instanceof Failure)) await listener?.(error).catch(() => undefined);
 }
+
+export const reportError = (error: unknown): void => void noteError(error);

@@ -22,6 +22,9 @@ abstract class Entry {
   get name() {
     return path.basename(this.path);
   }
+  get parentDirectory(): Directory {
+    return new Directory(this, '..');
+  }
   get exists() {
     return fs.existsSync(this.path);
   }

@@ -1,6 +1,47 @@
 export const settings = {
   percent: '{{percent}}%',
+  privacy: 'Privacy',
+  location: 'Location',
+  locationDetail: 'Notes where each reaction happens.',
+  routes: 'Record routes',
+  routesDetail: 'Keeps the path of each walk.',
+  routesPaused: 'Paused while Location is off.',
+  diagnostics: 'Diagnostics',
+  diagnosticsDetail: 'Adds a list of app errors to your export, without notes or places.',
+  backup: 'Backup',
+  onlyBackup:
+    'Your log is on this phone and nowhere else, so an export is the only backup. It holds your notes and places: keep it somewhere private.',
+  account: 'Account',
+  signedInAs: 'Signed in as {{email}}',
+  deleteDog: "Delete a dog's data",
+  whichDog: 'Delete whose data?',
+  version: '{{app}} {{version}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your log stays on this phone, locked until you sign in again as {{email}}. That needs a connection.',
+    confirm: 'Sign out and lock',
+  },
+  erase: {
+    action: 'Delete all data and account',
+    title: 'Delete all data and account?',
+    message:
+      'This removes every dog, walk, reaction and photo from this phone, and the account of {{email}}. It cannot be undone.',
+    word: 'DELETE',
+    field: 'Type {{word}} to confirm',
+    notTyped: 'Nothing was deleted. Type {{word}} first.',
+    confirm: 'Delete everything',
+  },
+  reminder: {
+    text: 'No export yet. It is the only backup of your log.',
+    export: 'Export',
+    dismiss: 'Dismiss the export reminder',
+  },
   export: {
+    action: 'Export all data',
+    last: 'Last export',
+    never: 'Never',
     progress: 'Exporting',
   },
   restore: {

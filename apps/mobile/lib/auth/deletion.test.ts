@@ -1,0 +1,113 @@
+import { aWalk, jsonFile, restore } from '@/testing/archives';
+import { File, filesHolding } from '@/testing/doubles/expo-file-system';
+import { keychain } from '@/testing/doubles/expo-secure-store';
+import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
+import { aDog, aReaction, NOW } from '@/testing/records';
+
+import { deleteDog, listDogs, saveDog } from '../db/dogs';
+import { keepDraft } from '../db/drafts';
+import { deleteReaction, updateReaction } from '../db/reactions';
+import { deleteWalk } from '../db/walks';
+import { prepareExport } from '../export/share-export';
+import { sweepPhotos } from '../photos/sweep-photos';
+import { closeAccountLog } from './account-log';
+import {
+  eraseAccount,
+  requestCode,
+  resumeSession,
+  settleOwedDeletion,
+  signIn,
+  signOut,
+} from './session';
+
+const EMAIL = 'owner@example.com';
+const OTHER = 'other@example.com';
+
+/** A log in which every kind of text has the word "secret" in it, just exported. */
+async function signInWithSecrets(api = fakeAuthApi().api) {
+  const log = await signIn(api, EMAIL, RIGHT_CODE);
+  const photoUri = await log.photos.add(Buffer.from('secret photo'));
+  await saveDog(log.db, aDog({ name: 'secret name', photoUri }));
+  const note = 'secret note '.repeat(160);
+  await restore(
+    log,
+    jsonFile({
+      walks: [aWalk({ note: 'secret walk' })],
+      reactions: [aReaction({ id: 'r', walkId: 'walk', note })],
+    }),
+  );
+  await keepDraft(log.db, aReaction({ note: 'secret draft' }));
+  await prepareExport(log, NOW);
+  return log;
+}
+
+const zips = () => filesHolding().filter((name) => name.endsWith('.zip'));
+
+afterEach(() => Promise.all([EMAIL, OTHER].map(closeAccountLog)));
+
+test.each([
+  ['a reaction', 'secret note', ({ db }) => deleteReaction(db, 'r')],
+  ['a note', 'secret note', ({ db }) => updateReaction(db, 'r', { note: null }, NOW)],
+  ['a walk', 'secret walk', ({ db }) => deleteWalk(db, 'walk', 'keep', NOW)],
+  ['a walk with its reactions', 'secret note', ({ db }) => deleteWalk(db, 'walk', 'delete', NOW)],
+  ['a dog', 'secret', (log) => deleteDog(log.db, 'dog').then(() => sweepPhotos(log))],
+  ['the account', 'secret', () => eraseAccount(EMAIL)],
+])(
+  'after deleting %s, its text is in no file, and the last export is gone',
+  async (_, text, remove) => {
+    const log = await signInWithSecrets();
+    expect(filesHolding(text)).not.toEqual([]);
+    expect(zips()).toHaveLength(1);
+
+    await remove(log);
+    expect(filesHolding(text)).toEqual([]);
+    expect(zips()).toEqual([]);
+  },
+);
+
+test('a second address sees nothing of the first, and erases nothing of it', async () => {
+  const { api, server } = fakeAuthApi();
+  await signInWithSecrets(api);
+  await signOut(EMAIL);
+
+  const other = await signIn(api, OTHER, RIGHT_CODE);
+  expect(await listDogs(other.db)).toEqual([]);
+  await sweepPhotos(other);
+  await eraseAccount(OTHER);
+  await settleOwedDeletion(api);
+
+  expect(server.calls.filter((call) => call.startsWith('delete'))).toEqual(['delete token-2']);
+  expect(await listDogs((await signIn(api, EMAIL, RIGHT_CODE)).db)).toHaveLength(1);
+  expect(filesHolding('secret photo')).toHaveLength(1);
+});
+
+test('offline, the phone is wiped at once, and the server is told before the next sign-in', async () => {
+  const { api, server } = fakeAuthApi();
+  await signInWithSecrets(api);
+  server.timesOut = true;
+  await eraseAccount(EMAIL);
+
+  expect(await resumeSession()).toBeNull();
+  expect(filesHolding()).toEqual([]);
+  expect([...keychain.items.values()]).toEqual(['"token-1"']);
+  await expect(requestCode(api, EMAIL)).rejects.toMatchObject({ code: 'offline' });
+
+  server.timesOut = false;
+  await requestCode(api, EMAIL);
+  expect(server.calls.slice(-2)).toEqual(['delete token-1', `code ${EMAIL}`]);
+  expect(keychain.items.size).toBe(0);
+});
+
+test('a deletion that was cut short is finished at the next launch', async () => {
+  const { api, server } = fakeAuthApi();
+  await signInWithSecrets(api);
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('Cut short');
+  });
+  await expect(eraseAccount(EMAIL)).rejects.toThrow('Cut short');
+
+  expect(await resumeSession()).toBeNull();
+  expect(filesHolding()).toEqual([]);
+  await settleOwedDeletion(api);
+  expect(server.calls).toContain('delete token-1');
+});

@@ -1,0 +1,37 @@
+import type { OnProgress } from '@rdt/archive';
+import type { Stamp } from '@rdt/core';
+
+import type { AccountLog } from '../auth/account-log';
+import { updateSettings } from '../db/users';
+import { exportLog } from './export-log';
+import { createZip, discardTransferFiles } from './transfer-files';
+import type { OutgoingZip } from './types';
+
+/** Makes the export. It returns one zip, or more for a history that one cannot hold. */
+export async function prepareExport(
+  log: AccountLog,
+  now: Stamp,
+  onProgress?: OnProgress,
+): Promise<OutgoingZip[]> {
+  const zips: OutgoingZip[] = [];
+  function openZip(number: number) {
+    const part = number > 1 ? `-part-${number}` : '';
+    const zip = createZip(`reactive-dog-tracker-${now.slice(0, 10)}${part}.zip`);
+    zips.push(zip);
+    return zip.append;
+  }
+  discardTransferFiles();
+  try {
+    await exportLog(log, openZip, onProgress);
+  } catch (error) {
+    discardTransferFiles();
+    throw error;
+  }
+  return zips;
+}
+
+/** The zips stay afterwards, because the app that was chosen may still be reading them. */
+export async function shareExport({ db }: AccountLog, zips: readonly OutgoingZip[], now: Stamp) {
+  for (const zip of zips) await zip.offer();
+  await updateSettings(db, { lastExportAt: now });
+}

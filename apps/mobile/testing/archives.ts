@@ -1,0 +1,56 @@
+import type { Source } from '@rdt/archive';
+import { type ExportFile, type RoutedWalk, routedWalkSchema } from '@rdt/core';
+import JSZip from 'jszip';
+
+import type { AccountLog } from '../lib/auth/account-log';
+import { exportLog } from '../lib/export/export-log';
+import { restoreLog } from '../lib/export/restore-log';
+import { aDog, NOW } from './records';
+
+export const aWalk = (fields: Partial<RoutedWalk> = {}): RoutedWalk =>
+  routedWalkSchema.parse({
+    id: 'walk',
+    dogId: 'dog',
+    startedAt: NOW,
+    endedAt: NOW,
+    state: 'completed',
+    isWin: false,
+    route: [],
+    updatedAt: NOW,
+    ...fields,
+  });
+
+export const sourceOf = (bytes: Uint8Array, name = 'export.zip'): Source => ({
+  name,
+  size: bytes.length,
+  read: async () => bytes,
+});
+
+/** One JSON file of an export: Biscuit's, unless other dogs are given. */
+export function jsonFile(records: Partial<ExportFile>): Source {
+  const file = {
+    format: 'reactive-dog-tracker',
+    version: 1,
+    dogs: [aDog()],
+    walks: [],
+    reactions: [],
+  };
+  return sourceOf(Buffer.from(JSON.stringify({ ...file, ...records })), 'log.json');
+}
+
+export const restore = (log: AccountLog, ...sources: Source[]) =>
+  restoreLog(log, sources, Date.parse(NOW));
+
+export async function exportBytes(log: AccountLog): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  await exportLog(log, () => (chunk) => chunks.push(chunk));
+  return Buffer.concat(chunks);
+}
+
+/** The text of each file in a zip, by name. */
+export async function unzip(bytes: Uint8Array): Promise<Record<string, string>> {
+  const entries = Object.values((await JSZip.loadAsync(bytes)).files);
+  return Object.fromEntries(
+    await Promise.all(entries.map(async (entry) => [entry.name, await entry.async('string')])),
+  );
+}

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
+  FormScroll,
   Hairline,
   IconButton,
   Inline,
@@ -44,7 +45,7 @@ export function QuickReactionSheet(opening: SheetOpening) {
 
   return (
     <Sheet label={t('reactions.sheet')} height={largeText ? height : HEIGHT} onClose={close}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <FormScroll contentContainerStyle={styles.fields}>
         <Inline gap="none" style={styles.header}>
           <Inline wrap fill style={styles.titles}>
             <Text variant="heading" heading={1} style={styles.name}>
@@ -63,7 +64,7 @@ export function QuickReactionSheet(opening: SheetOpening) {
             {later}
           </Stack>
         )}
-      </ScrollView>
+      </FormScroll>
       <Hairline />
       <Stack gap="xs" style={styles.footer}>
         <SaveButton

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
@@ -7,7 +7,9 @@ import { radius, shadow, size, space, useColors } from '@/theme';
 
 import { Button } from './Button';
 import { InputContext } from './Field';
+import { FormScroll } from './FormScroll';
 import { Scrim } from './Scrim';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 interface Props {
@@ -36,7 +38,7 @@ export function Dialog({ title, message, closeLabel, onClose, children }: Props)
       <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
         <View style={[styles.card, margins, { backgroundColor: colors.card }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScroll contentContainerStyle={styles.content}>
             <Text variant="heading" heading={1}>
               {title}
             </Text>
@@ -47,9 +49,10 @@ export function Dialog({ title, message, closeLabel, onClose, children }: Props)
             ) : null}
             <InputContext value={PLAIN_INPUT}>{children}</InputContext>
             <Button variant="plain" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
-          </ScrollView>
+          </FormScroll>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, size, space, type, useColors } from '@/theme';
 
+import { FocusContext } from './FormScroll';
 import { Labelled } from './Labelled';
 
 /** A sheet supplies its own input, through which it learns of the keyboard. */
@@ -22,6 +23,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'style'> {
 export function Field({ label, value, hint, error, shortcuts, ...input }: Props) {
   const colors = useColors();
   const { Input } = use(InputContext);
+  const setFocused = use(FocusContext);
   return (
     <Labelled label={label} hint={hint} error={error}>
       {shortcuts}
@@ -29,6 +31,8 @@ export function Field({ label, value, hint, error, shortcuts, ...input }: Props)
         aria-label={label}
         value={value ?? ''}
         maxFontSizeMultiplier={type.body.maxScale}
+        onFocus={({ currentTarget }) => setFocused(currentTarget)}
+        onBlur={() => setFocused(null)}
         placeholderTextColor={colors.secondary}
         style={[
           styles.input,

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useVisible } from '@/hooks/use-visible';
 import { size, space, useColors } from '@/theme';
 
+import { FormScroll } from './FormScroll';
 import { NoticeBar } from './NoticeBar';
 import { Text } from './Text';
 
@@ -46,15 +47,10 @@ export function Screen({ title, leading, trailing, footer, scrolls = true, child
           {trailing}
         </View>
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={pageContent}
-          >
+          <FormScroll tabIndex={0} style={styles.body} contentContainerStyle={pageContent}>
             {title ? <Title>{title}</Title> : null}
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.body}>{children}</View>
         )}

@@ -9,6 +9,7 @@ export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { type Figure, Figures } from './Figures';
+export { FormScroll } from './FormScroll';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

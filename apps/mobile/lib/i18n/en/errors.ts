@@ -13,7 +13,7 @@ export const errors = {
   },
   unexpected: 'That did not work: {{cause}}',
   notSaved: 'Not saved. {{reason}} What you entered is still here.',
-  checkFields: 'Not saved yet. Check what is marked in red above.',
+  checkFields: 'Not saved yet. Check what is marked in red.',
   field: {
     required: 'This is needed.',
     tooLong: 'Use at most {{max}} characters.',

@@ -119,7 +119,7 @@ test('the week stands beside the one before, and its parts open what is behind t
 
   await owner.tap('Yesterday: highest score 2');
   await expect(owner.button(/^Dog.*Score \d/)).toHaveText([/2/]);
-  await owner.open('Home');
+  await owner.tap('Back');
   await owner.tap(/^Most common trigger Dog · 2 times in 30 days/);
   await expect(page.getByRole('heading', { level: 1, name: /^Dog/ })).toBeVisible();
 });

@@ -80,6 +80,7 @@ test('with doubled text and the keyboard open, every control can be reached', as
   await owner.tap('Log reaction');
   await owner.field('Note').fill('Typed with one thumb');
   await page.setViewportSize({ width: 320, height: 568 - 260 });
+  await expect(owner.field('Note')).toBeInViewport({ ratio: 0.9 });
 
   for (const control of await owner.sheet().getByRole('button').all()) {
     await control.click({ trial: true });

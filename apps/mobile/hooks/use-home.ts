@@ -10,8 +10,11 @@ import { useNow } from './use-now';
 import { useToday } from './use-today';
 
 export function useHome(dogId: string) {
-  const query = useLogQuery(queryKeys.home(dogId, useToday()), (db) =>
-    loadHome(db, dogId, phoneClock()),
+  const query = useLogQuery(
+    queryKeys.home(dogId, useToday()),
+    (db) => loadHome(db, dogId, phoneClock()),
+    // Also while hidden: every path leads back here, and must not find the figures from before a save.
+    { subscribed: true },
   );
 
   // The one thing on Home that changes with time alone, midnight aside.

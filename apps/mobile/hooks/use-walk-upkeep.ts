@@ -7,7 +7,7 @@ import { phoneStamp } from '@/lib/time/phone-clock';
 import { useAccount } from './use-account';
 import { showFailure } from './use-action';
 import { useForeground } from './use-foreground';
-import { useLogWrite } from './use-log';
+import { useLogRefresh } from './use-log';
 import { useUser } from './use-user';
 import { useActiveWalks } from './use-walks';
 
@@ -17,12 +17,13 @@ import { useActiveWalks } from './use-walks';
  */
 export function useWalkUpkeep(): void {
   const { db } = useAccount();
-  const write = useLogWrite();
+  const refresh = useLogRefresh();
   const walkCount = useActiveWalks().data?.length;
   const user = useUser().data;
 
   function tidyUp() {
-    write((log) => completeOverdueWalks(log, phoneStamp()))
+    completeOverdueWalks(db, phoneStamp())
+      .then((completed) => (completed > 0 ? refresh() : undefined))
       .then(() => syncTracking(db))
       .catch(showFailure);
   }

@@ -1,6 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { writeExport } from '@rdt/archive';
+import { sampleDog } from '@rdt/simulator';
 import { expect, test } from 'vitest';
 
 import { jsonLines, workplace } from './testing/run-command';
@@ -69,6 +71,24 @@ test('merges files by id, and keeps the newer version in whichever file it is', 
   expect(jsonLines(insightsOn(files, '--now', '2027-02-10T18:00-05:00').stdout)).toMatchObject([
     { week: { reactions: 2, averageScore: 2 } },
   ]);
+});
+
+test('reads an exported zip as it reads the JSON', async () => {
+  const file = sampleDog('mixed', NOW);
+  async function* pages() {
+    yield { ...file, progress: 1 };
+  }
+  const chunks = [];
+  const contents = { dogs: file.dogs, pages: pages(), errors: null, readPhoto: async () => null };
+  await writeExport(
+    contents,
+    () => (chunk) => chunks.push(chunk),
+    () => undefined,
+  );
+
+  const fromZip = insightsOn({ 'export.zip': Buffer.concat(chunks) }, '--now', NOW).stdout;
+  expect(jsonLines(fromZip)).toMatchObject([{ enoughData: true }]);
+  expect(fromZip).toBe(insightsOn({ 'log.json': JSON.stringify(file) }, '--now', NOW).stdout);
 });
 
 test.each([

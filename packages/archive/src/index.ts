@@ -2,6 +2,6 @@ export { ArchiveError } from './archive-error';
 export { LIMITS, MEGABYTE } from './limits';
 export { newerRecords, type Records, type Versioned } from './merge';
 export { type Batch, readExports } from './read-exports';
-export type { Source } from './unpack';
+export type { Source } from './zip-reader';
 export { type ExportContents, type LoggedError, type Page, writeExport } from './write-export';
 export type { OnProgress, Sink } from './zip-writer';

@@ -141,3 +141,14 @@ test.each([
   const read = () => Promise.reject(new Error('It was read'));
   await expect(readAll([{ name, size, read }])).rejects.toMatchObject({ problem });
 });
+
+test('a compressed zip with any one byte damaged is read right, or refused', async () => {
+  const zip = await zipOf({ 'log.json': jsonOf({ reactions }) }, 'DEFLATE');
+  for (let at = 0; at < zip.length; at++) {
+    const damaged = Buffer.from(zip).fill(zip[at] ^ 0x14, at, at + 1);
+    await readZip(damaged).then(
+      (read) => expect(read.reactions).toEqual(reactions),
+      (error) => expect(error.name).toBe('ArchiveError'),
+    );
+  }
+});

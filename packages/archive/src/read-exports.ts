@@ -11,7 +11,8 @@ import type { z } from 'zod';
 import { ArchiveError, type RecordPlace } from './archive-error';
 import { asCompleted, type Records } from './merge';
 import { describeFirstIssue, parseFile } from './parse-file';
-import { type JsonSource, type Source, unpack } from './unpack';
+import { type JsonSource, unpack } from './unpack';
+import type { Source } from './zip-reader';
 
 /** Some checked records of one file. */
 export interface Batch extends Records {
@@ -50,7 +51,10 @@ async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Bat
   function* checked<Item extends Checkable>(kind: RecordPlace['kind'], schema: z.ZodType<Item>) {
     const list = lists[`${kind}s`];
     for (let start = 0; start < list.length; start += BATCH_SIZES[kind]) {
-      yield list.slice(start, start + BATCH_SIZES[kind]).map((raw, index) => {
+      const raws = list.slice(start, start + BATCH_SIZES[kind]);
+      // Frees a large file's memory as it is read.
+      list.fill(null, start, start + raws.length);
+      yield raws.map((raw, index) => {
         const fault = (problem: ArchiveError['problem'], detail: string) => {
           const { id } = Object(raw) as { id?: unknown };
           const shownId = typeof id === 'string' ? id.slice(0, 100) : null;

@@ -2,7 +2,7 @@ import { dogSchema, reactionSchema, routedWalkSchema } from '@rdt/core';
 import JSZip from 'jszip';
 
 import { type ReadOptions, readExports } from '../read-exports';
-import type { Source } from '../unpack';
+import type { Source } from '../zip-reader';
 
 export const TIME = '2026-06-15T12:00:00+02:00';
 
@@ -62,10 +62,13 @@ export function sourceOf(name: string, content: string | Uint8Array): Source {
   return { name, size: bytes.length, read: async () => bytes };
 }
 
-export async function zipOf(files: Record<string, string | Uint8Array>) {
+export async function zipOf(
+  files: Record<string, string | Uint8Array>,
+  compression: JSZip.Compression = 'STORE',
+) {
   const zip = new JSZip();
   for (const [name, content] of Object.entries(files)) zip.file(name, content);
-  return zip.generateAsync({ type: 'nodebuffer' });
+  return zip.generateAsync({ type: 'nodebuffer', compression });
 }
 
 export async function readAll(sources: Source[], options?: ReadOptions) {

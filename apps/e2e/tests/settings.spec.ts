@@ -213,7 +213,10 @@ test('a long restore shows its progress, and cancelling it changes nothing', asy
 test('Settings is accessible, also on a small phone with large text', async ({ owner, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await doubleTextSize(page);
-  await owner.onboard();
+  await owner.arrive();
+  await expect(owner.button('Restore from export')).toBeInViewport();
+  await expectNothingClipped(page);
+  await owner.saveDog('Biscuit');
   await owner.open('Settings');
   await expectAccessible(page);
   await expectNothingClipped(page);

@@ -3,6 +3,7 @@ import { DogFields } from '@/components/dogs/DogFields';
 import { AccountLinks } from '@/components/settings/AccountLinks';
 import { Button, SaveButton, Screen } from '@/components/ui';
 import { useDogForm } from '@/hooks/use-dog-form';
+import { useLargeText } from '@/hooks/use-large-text';
 import { useRestore } from '@/hooks/use-restore';
 import { t } from '@/lib/i18n';
 
@@ -10,15 +11,19 @@ import { t } from '@/lib/i18n';
 export function FirstDogScreen() {
   const { form, save } = useDogForm(null);
   const restore = useRestore();
+  // Large text leaves no room for the link beside the step's label.
+  const largeText = useLargeText();
+  const restoreLink = (
+    <Button variant="plain" small label={t('settings.restore.action')} onPress={restore} />
+  );
   return (
     <Screen
       title={t('dogs.firstTitle')}
-      leading={
-        <Button variant="plain" small label={t('settings.restore.action')} onPress={restore} />
-      }
+      leading={largeText ? null : restoreLink}
       trailing={<StepLabel step={3} />}
       footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
     >
+      {largeText && restoreLink}
       <DogFields form={form} />
       <AccountLinks />
     </Screen>

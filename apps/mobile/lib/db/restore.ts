@@ -31,7 +31,7 @@ async function newerThanStored<Item extends Versioned>(
   return newerRecords(records, stored);
 }
 
-async function mergeDogs(tx: Tx, batch: Batch, photos: PhotoStore) {
+async function mergeDogs(tx: Tx, batch: Batch, addPhoto: PhotoStore['add']) {
   const merged = [];
   for (const dog of batch.dogs) {
     const stored = await tx.select().from(dogs).where(eq(dogs.id, dog.id)).get();
@@ -40,7 +40,7 @@ async function mergeDogs(tx: Tx, batch: Batch, photos: PhotoStore) {
     const jpeg = lead > 0 || (lead === 0 && !stored?.photoUri) ? await batch.readPhoto(dog) : null;
     if (lead <= 0 && !jpeg) continue;
     // A photo that did not come with the file is no reason to lose the one that is here.
-    const photoUri = jpeg ? await photos.add(jpeg) : dog.photoUri && (stored?.photoUri ?? null);
+    const photoUri = jpeg ? await addPhoto(jpeg) : dog.photoUri && (stored?.photoUri ?? null);
     const row = dogRow({ ...(lead > 0 ? dog : (stored ?? dog)), photoUri });
     await tx.insert(dogs).values(row).onConflictDoUpdate({ target: dogs.id, set: row });
     merged.push(dog);
@@ -85,7 +85,7 @@ const UNLINK_FROM_MISSING_WALKS = `
  */
 export const restoreRecords = (
   db: Database,
-  photos: PhotoStore,
+  addPhoto: PhotoStore['add'],
   read: (dogIds: string[]) => AsyncIterable<Batch>,
   onProgress: (progress: number) => void,
 ): Promise<Restored> =>
@@ -98,7 +98,7 @@ export const restoreRecords = (
     let changedDogId: string | undefined;
 
     for await (const batch of read(dogIds)) {
-      const newDogs = await mergeDogs(tx, batch, photos);
+      const newDogs = await mergeDogs(tx, batch, addPhoto);
       const newWalks = await mergeWalks(tx, batch.walks);
       const newReactions = await mergeReactions(tx, batch.reactions);
       for (const { id } of newDogs) ids.dogs.add(id);

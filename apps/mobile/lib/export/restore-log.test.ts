@@ -116,6 +116,13 @@ test('a photo comes with the zip after its JSON file did, and outlasts a newer J
   expect(Buffer.from(await log.photos.read(dog.photoUri)).toString()).toBe('portrait');
 });
 
+test('a refused file leaves a photo that is chosen but not saved yet', async () => {
+  const log = await openLog();
+  await log.photos.add(Buffer.from('just chosen'));
+  await expect(restore(log, sourceOf(Buffer.from('{}')))).rejects.toThrow('not an export');
+  expect(filesHolding('just chosen')).toHaveLength(1);
+});
+
 test('a clock that is some hours ahead is forgiven', async () => {
   const file = jsonFile({ reactions: [aReaction({ occurredAt: '2026-06-15T20:00:00+02:00' })] });
   expect((await restore(await openLog(), file)).counts.reactions).toBe(1);

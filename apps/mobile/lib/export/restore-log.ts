@@ -17,10 +17,18 @@ export async function restoreLog(
 ): Promise<Restored> {
   const read = (knownDogIds: string[]) =>
     readExports(sources, { knownDogIds, latest: now + CLOCK_SKEW });
+  // Photos are not in the transaction, so those replaced, or added in vain, are swept after it.
+  // Only then, since a sweep would also take a photo just chosen in the first dog's form.
+  let needsSweep = false;
+  function addPhoto(jpeg: Uint8Array) {
+    needsSweep = true;
+    return log.photos.add(jpeg);
+  }
   try {
-    return await restoreRecords(log.db, log.photos, read, onProgress);
+    const restored = await restoreRecords(log.db, addPhoto, read, onProgress);
+    needsSweep ||= restored.counts.dogs > 0;
+    return restored;
   } finally {
-    // Photos are not in the transaction: those replaced, or added in vain, are still there.
-    await sweepPhotos(log);
+    if (needsSweep) await sweepPhotos(log);
   }
 }

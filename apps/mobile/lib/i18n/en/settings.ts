@@ -71,7 +71,7 @@ export const settings = {
       notUtf8:
         '{{file}} is neither a zip nor UTF-8 text. If you edited it, save it again as UTF-8.',
       notJson:
-        '{{file}} is damaged, or is not JSON ({{detail}}). Choose the exported zip, or a JSON file from it.',
+        '{{file}} is damaged, or is neither a zip nor JSON. Choose the exported zip. ({{detail}})',
       foreign: '{{file}} is not an export from this app.',
       newer: '{{file}} comes from a newer version of the app. Update the app, then try again.',
       invalid: 'In {{file}}, {{record}} is not valid ({{detail}}).',

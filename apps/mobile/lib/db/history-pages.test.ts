@@ -1,0 +1,195 @@
+import {
+  CATEGORIES,
+  dateOfDay,
+  DAY,
+  HOUR,
+  NO_FILTER,
+  readStamp,
+  stampAt,
+  walkSchema,
+} from '@rdt/core';
+import fc from 'fast-check';
+
+import { aDog, aReaction, NOW, openTestLog } from '@/testing/records';
+
+import { hasLogs, PAGE_SIZE, readHistoryPage } from './history-pages';
+import { readPins } from './pins';
+import { reactionRow, walkRow } from './rows';
+import * as tables from './tables';
+
+const { at: now, day: today } = readStamp(NOW);
+
+const aWalk = ({ startedAt, ...fields }) =>
+  walkSchema.parse({
+    dogId: 'dog',
+    startedAt,
+    endedAt: startedAt,
+    state: 'completed',
+    isWin: false,
+    updatedAt: NOW,
+    ...fields,
+  });
+
+async function logOf(reactions, walks = []) {
+  const log = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
+  await log.db.write(async (tx) => {
+    for (const walk of walks) await tx.insert(tables.walks).values(walkRow(walk));
+    for (let from = 0; from < reactions.length; from += 500) {
+      await tx.insert(tables.reactions).values(reactions.slice(from, from + 500).map(reactionRow));
+    }
+  });
+  return log;
+}
+
+// Few instants, so that pages end inside ties, in the zones that lie farthest apart.
+const stamps = fc
+  .tuple(fc.integer({ min: -20, max: 2 }), fc.constantFrom(-720, 0, 330, 840))
+  .map(([step, offset]) => stampAt(now + step * 7 * HOUR, offset));
+const dogIds = fc.constantFrom('dog', 'dog', 'dog', 'other');
+const scores = fc.integer({ min: 1, max: 10 });
+const sometimes = (part) => fc.option(part, { freq: 2 });
+const dates = sometimes(fc.integer({ min: today - 7, max: today + 2 }).map(dateOfDay));
+
+// A walk and a reaction may share an id.
+const numbered = (record, build, maxLength) =>
+  fc
+    .array(fc.record(record), { maxLength, size: 'max' })
+    .map((all) => all.map((fields, index) => build({ ...fields, id: `${index}` })));
+
+const reactionLists = numbered(
+  {
+    dogId: dogIds,
+    occurredAt: stamps,
+    triggerCategory: fc.constantFrom(...CATEGORIES.slice(0, 2)),
+    score: scores,
+    lat: fc.option(fc.constantFrom(0, 51.123456789)),
+    lng: fc.option(fc.constantFrom(0, -0.000001)),
+  },
+  aReaction,
+  300,
+);
+const walkLists = numbered({ dogId: dogIds, startedAt: stamps }, aWalk, 100);
+const filters = fc.oneof(
+  fc.constant(NO_FILTER),
+  fc.record({
+    from: dates,
+    to: dates,
+    category: sometimes(fc.constantFrom(...CATEGORIES.slice(0, 3))),
+    scores: sometimes(
+      fc
+        .tuple(scores, scores)
+        .map(([a, b]) => ({ lowest: Math.min(a, b), highest: Math.max(a, b) })),
+    ),
+  }),
+);
+
+function modelOf(reactions, walks, { from, to, category, scores }) {
+  const entries = [
+    ...reactions.map((it) => ({ ...it, kind: 'reaction', ...readStamp(it.occurredAt) })),
+    ...walks.map((it) => ({ ...it, kind: 'walk', ...readStamp(it.startedAt) })),
+  ];
+  return entries
+    .filter((entry) => {
+      const date = dateOfDay(Math.min(entry.day, today));
+      return (
+        entry.dogId === 'dog' &&
+        (!from || date >= from) &&
+        (!to || date <= to) &&
+        (!category || entry.triggerCategory === category) &&
+        (!scores || (entry.score >= scores.lowest && entry.score <= scores.highest))
+      );
+    })
+    .sort((a, b) => b.at - a.at || a.kind.localeCompare(b.kind) || (a.id < b.id ? 1 : -1));
+}
+
+const names = (entries) => entries.map(({ kind, id }) => `${kind} ${id}`);
+
+test('the pages hold what matches, in order, and each can be read again between its ends', () =>
+  fc.assert(
+    fc.asyncProperty(reactionLists, walkLists, filters, async (reactions, walks, filter) => {
+      const { db } = await logOf(reactions, walks);
+      const search = { dogId: 'dog', filter, today };
+      const listed = [];
+      let after;
+      do {
+        const { entries, next } = await readHistoryPage(db, search, { after });
+        listed.push(...entries);
+        if (next) {
+          expect(entries).toHaveLength(PAGE_SIZE);
+          const again = await readHistoryPage(db, search, { after, through: next });
+          expect(names(again.entries)).toEqual(names(entries));
+        }
+        after = next;
+      } while (after);
+      expect(names(listed)).toEqual(names(modelOf(reactions, walks, filter)));
+      await db.close();
+    }),
+    { seed: 7, numRuns: 50 },
+  ));
+
+test('the pins are the matching reactions that have a place, and the rest are counted', () =>
+  fc.assert(
+    fc.asyncProperty(reactionLists, filters, async (reactions, filter) => {
+      const { db } = await logOf(reactions);
+      const matching = modelOf(reactions, [], filter);
+      const expected = matching
+        .filter(({ lat, lng }) => lat !== null && lng !== null)
+        .map(({ id, at, triggerCategory: category, score, lat, lng }) => ({
+          id,
+          at,
+          category,
+          score,
+          lat,
+          lng,
+        }));
+      const { pins, unlocated } = await readPins(db, { dogId: 'dog', filter, today });
+      const byId = (a, b) => a.id - b.id;
+      expect(pins.sort(byId)).toEqual(expected.sort(byId));
+      expect(unlocated).toBe(matching.length - expected.length);
+      await db.close();
+    }),
+    { seed: 7, numRuns: 20 },
+  ));
+
+test('a dog has logs once it has a walk or a reaction of its own', async () => {
+  const { db } = await logOf([], [aWalk({ id: 'walk', dogId: 'other', startedAt: NOW })]);
+  expect([await hasLogs(db, 'dog'), await hasLogs(db, 'other')]).toEqual([false, true]);
+});
+
+describe('among 10,000 reactions, a page looks at few of them', () => {
+  let db;
+  let looked = 0;
+
+  beforeAll(async () => {
+    const reactions = Array.from({ length: 10_000 }, (_, index) =>
+      aReaction({
+        occurredAt: stampAt(now - index * 4 * HOUR, 120),
+        triggerCategory: index === 9_000 ? 'vehicle' : CATEGORIES[index % 3],
+        score: index === 9_500 ? 10 : 1 + (index % 8),
+      }),
+    );
+    const log = await logOf(reactions);
+    db = log.db;
+    // The search calls `min` once for each index entry that it considers.
+    log.raw.function('min', (a, b) => (looked++, Math.min(a, b)));
+  });
+
+  const deep = { at: now - 1500 * DAY, kind: 'reaction', id: '' };
+  test.each([
+    ['no filter', {}, PAGE_SIZE],
+    ['a common category', { category: 'noise' }, PAGE_SIZE],
+    ['a rare category', { category: 'vehicle' }, 1],
+    ['an absent category', { category: 'other' }, 0],
+    ['a rare score', { scores: { lowest: 9, highest: 10 } }, 1],
+    ['every score', { scores: { lowest: 1, highest: 10 } }, PAGE_SIZE],
+    ['an old date', { to: dateOfDay(today - 1500) }, PAGE_SIZE],
+    ['a category up to an old date', { category: 'dog', to: dateOfDay(today - 1500) }, PAGE_SIZE],
+    ['a page far down a date range', { to: dateOfDay(today - 1) }, PAGE_SIZE, deep],
+  ])('%s', async (...[, parts, found, after]) => {
+    looked = 0;
+    const search = { dogId: 'dog', filter: { ...NO_FILTER, ...parts }, today };
+    expect((await readHistoryPage(db, search, { after })).entries).toHaveLength(found);
+    expect(looked).toBeGreaterThanOrEqual(found);
+    expect(looked).toBeLessThan(10 * PAGE_SIZE);
+  });
+});

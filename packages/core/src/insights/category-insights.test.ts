@@ -64,3 +64,9 @@ test('says what came within the hour before, calm taps aside', () => {
     ],
   });
 });
+
+test('a longer range is offered only if the history began before this one', () => {
+  const lately = [...daily(0, [5, 5]), reaction(3, 5, { triggerCategory: 'noise' })];
+  expect(pageOf(lately).state).toEqual({ kind: 'tooFewInRange', longerRange: null });
+  expect(pageOf([...lately, reaction(200, 5)]).state).toMatchObject({ longerRange: 52 });
+});

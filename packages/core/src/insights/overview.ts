@@ -17,7 +17,7 @@ export type DataState =
   | { kind: 'tooFew' }
   | {
       kind: 'tooFewInRange';
-      /** The shortest longer range that reaches the dog's latest record, if one does. */
+      /** The shortest longer range that reaches the dog's latest record and adds to this one. */
       longerRange: InsightRange | null;
     };
 
@@ -35,6 +35,7 @@ export interface Overview {
 function dataState(history: DogHistory, clock: Clock, from: number, count: number): DataState {
   if (!history.enoughData) return { kind: 'tooFew' };
   if (count >= ENOUGH_REACTIONS) return { kind: 'ready' };
+  if ((history.firstDay ?? from) >= from) return { kind: 'tooFewInRange', longerRange: null };
   const reach = Math.min(from - 1, countedDay(history.lastDay ?? clock.today, clock));
   const longerRange = INSIGHT_RANGES.find((weeks) => rangeStart(clock, weeks) <= reach) ?? null;
   return { kind: 'tooFewInRange', longerRange };

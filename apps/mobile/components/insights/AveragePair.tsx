@@ -28,9 +28,14 @@ function Average({ label, average, count, selection, fill }: Side & { fill: bool
     >
       <Text variant="footnoteStrong">{label}</Text>
       <Stack gap="none">
-        <Text variant="largeTitle" tone={average === null ? 'secondary' : scoreBand(average)}>
-          {shown}
-        </Text>
+        <Inline wrap gap="xs" style={styles.figure}>
+          <Text variant="largeTitle" tone={average === null ? 'secondary' : scoreBand(average)}>
+            {shown}
+          </Text>
+          <Text variant="footnote" tone="secondary">
+            {t('insights.averageShort')}
+          </Text>
+        </Inline>
         <Inline gap="none" style={styles.count}>
           <Text variant="footnote" tone="secondary" style={styles.fill}>
             {formatCount(count)}
@@ -63,5 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   fill: { flex: 1 },
+  figure: { alignItems: 'baseline', rowGap: 0 },
   count: { marginRight: -space.sm },
 });

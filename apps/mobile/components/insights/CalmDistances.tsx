@@ -3,6 +3,7 @@ import type { CalmDistance } from '@rdt/core';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useOpenEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
+import { joinFacts } from '@/lib/i18n/format';
 import { formatCategory } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
@@ -23,7 +24,10 @@ export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: st
               icon={categoryIcons[category]}
               accent="calm"
               title={t('insights.distance.row', { category: formatCategory(category), distance })}
-              detail={t('insights.distance.calmOf', { calm, count })}
+              detail={joinFacts(
+                t('insights.distance.calmOf', { calm, count }),
+                band.presets > 0 && t('insights.presets', { count: band.presets }),
+              )}
               onPress={() => openEvidence(distance, selection)}
             />
           );

@@ -31,6 +31,7 @@ export function CameBeforeCard({ followed, alone, after }: WhatCameBefore) {
         />
       )}
       <ScoreBars
+        presets={followed.presets + alone.presets}
         bars={after.map((figures) => ({
           ...figures,
           title: t('insights.before.after', {

@@ -31,7 +31,7 @@ function describeRow({ verdict, earlier, recent }: CategoryChange): string {
     ),
     joinFacts(
       t('insights.change.counts', { earlier: earlier.count, recent: recent.count }),
-      presets > 0 && t('insights.change.presets', { count: presets }),
+      presets > 0 && t('insights.presets', { count: presets }),
     ),
     changed && describeOnlyFrom(verdict),
   ]

@@ -2,6 +2,7 @@ import type { CategoryChange } from '@rdt/core';
 import { useState } from 'react';
 
 import { describeChange } from '@/components/home/describe-status';
+import { PresetNote } from '@/components/reactions/PresetNote';
 import { Card } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
@@ -17,13 +18,12 @@ export function CategoryVerdict({ change, name }: { change: CategoryChange; name
   const { verdict, earlier, recent } = change;
   if (verdict.kind === 'none') {
     if (earlier.count + recent.count === 0) return null;
-    const counts = { earlier: earlier.count, recent: recent.count };
     return (
       <Card>
         <Answer
           small
           answer={t('insights.change.tooFew')}
-          notes={[t('insights.change.tooFewWhy', counts)]}
+          notes={[t('insights.change.tooFewWhy')]}
         />
       </Card>
     );
@@ -46,7 +46,11 @@ export function CategoryVerdict({ change, name }: { change: CategoryChange; name
       {'strength' in verdict && (unfolded || verdict.onlyFrom) && (
         <Strength verdict={verdict} accent={accent} />
       )}
-      {unfolded && <ChangeFigures change={change} />}
+      {unfolded ? (
+        <ChangeFigures change={change} />
+      ) : (
+        <PresetNote count={earlier.presets + recent.presets} />
+      )}
     </Card>
   );
 }

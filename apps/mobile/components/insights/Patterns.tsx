@@ -5,6 +5,7 @@ import { t } from '@/lib/i18n';
 
 import { Answer, AnswerCard } from './Answer';
 import { AveragePair } from './AveragePair';
+import { Bullets } from './Bullets';
 import { describePattern } from './describe-pattern';
 import { ShowMore } from './ShowMore';
 
@@ -44,13 +45,14 @@ export function NoPatterns({ worthLogging }: { worthLogging: WorthLogging[] }) {
       {worthLogging.length > 0 && (
         <>
           <Hairline />
-          <Stack gap="xs">
+          <Stack>
             <Text variant="footnoteStrong">{t('insights.patterns.worthLogging.title')}</Text>
-            {worthLogging.map((wish) => (
-              <Text key={wish.kind} variant="detail">
-                {t(`insights.patterns.worthLogging.${wish.kind}`, wish)}
-              </Text>
-            ))}
+            <Bullets
+              icon="plus-circle-outline"
+              lines={worthLogging.map((wish) =>
+                t(`insights.patterns.worthLogging.${wish.kind}`, wish),
+              )}
+            />
           </Stack>
         </>
       )}

@@ -15,8 +15,14 @@ export interface ScoreBar extends Figures {
   tooFewToRank?: boolean;
 }
 
+interface Props {
+  bars: ScoreBar[];
+  /** The card's count of untouched scores, if it rests on more logs than the bars. */
+  presets?: number;
+}
+
 /** Average scores with their counts. Each bar has at least one log, and opens its logs. */
-export function ScoreBars({ bars }: { bars: ScoreBar[] }) {
+export function ScoreBars({ bars, presets }: Props) {
   const openEvidence = useOpenEvidence();
   return (
     <>
@@ -34,7 +40,7 @@ export function ScoreBars({ bars }: { bars: ScoreBar[] }) {
           };
         })}
       />
-      <PresetNote count={bars.reduce((sum, { presets }) => sum + presets, 0)} />
+      <PresetNote count={presets ?? bars.reduce((sum, bar) => sum + bar.presets, 0)} />
     </>
   );
 }

@@ -18,7 +18,7 @@ export function TrendCard({ total, trend }: Pick<Overview, 'total' | 'trend'>) {
     <AnswerCard
       question={t('insights.trend.question')}
       answer={t('insights.average', { average: formatAverage(total.average) })}
-      notes={[t('insights.trend.detail', { reactions, weeks: trend.length })]}
+      notes={[t('insights.trend.detail', { reactions })]}
       onPress={() => openEvidence(t('insights.trend.all'), total.selection)}
     >
       <WeeklyTrend

@@ -7,6 +7,7 @@ import { type Accent, useColors } from '@/theme';
 import { chartOverhang, useChartFrame } from './use-chart-frame';
 
 const HEIGHT = 180;
+const LAST_LABEL_OVERHANG = 6;
 /** The library picks its own ticks. Plotted from 0 to 3, a score axis reads 1, 4, 7 and 10. */
 const STEPS = 3;
 
@@ -68,7 +69,9 @@ export function WeekChart({ points, axis: [low, high], selected, onSelect, spoke
             onSelect: ({ index }) => onSelect(index),
           }}
           accessibilityLabel={spoken}
-          {...{ theme, width, height: HEIGHT }}
+          theme={theme}
+          width={width - LAST_LABEL_OVERHANG}
+          height={HEIGHT}
         />
       </View>
     </View>

@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
-import { useTextScale } from '@/lib/display/text-size';
 import { fonts, size, space, useColors } from '@/theme';
 
-const LABEL_SIZE = 11;
-/** The library keeps one line of fixed height for its labels. */
-const LARGEST_LABEL_SIZE = 14;
+/** The most that the library has room for. The figures under each chart follow the text size. */
+const LABEL_SIZE = 12;
 
 /** The empty margins that the library keeps inside a chart, apart from its labels. */
 export const CHART_MARGIN = { left: 10, right: 14, top: 18, bottom: 34 } as const;
@@ -21,7 +19,6 @@ export const chartOverhang = {
 /** The theme and width of a chart in a card. `onLayout` goes on a view of the card's inner width. */
 export function useChartFrame() {
   const colors = useColors();
-  const textScale = useTextScale();
   // Known before the first layout, so that the chart is there in the page's first frame.
   const expected = Math.min(useWindowDimensions().width, size.column) - 4 * space.lg;
   const [measured, setMeasured] = useState<number>();
@@ -36,7 +33,7 @@ export function useChartFrame() {
     series: [colors.tint],
     typography: {
       fontFamily: fonts.regular,
-      axisLabelSize: Math.min(LABEL_SIZE * textScale, LARGEST_LABEL_SIZE),
+      axisLabelSize: LABEL_SIZE,
     },
   };
   return {

@@ -1,0 +1,83 @@
+import { expect, test } from '../support/fixtures';
+import { cycle, daily, daysAgo, openInsights } from '../support/insights';
+import { aDog, aReaction, exportOf } from '../support/records';
+
+async function openCategory(owner, name: string, records) {
+  await openInsights(owner, exportOf(records));
+  await owner.tap(`${name}: details and what helps`);
+}
+
+const questions = (page) => page.getByRole('heading', { level: 2 });
+
+test('the page for dogs leads with distance, and never calls one safe', async ({ owner, page }) => {
+  const reactions = [
+    ...daily(1, cycle(5, [8]), { distanceBand: 'lt5', behaviours: ['lunge', 'bark'] }),
+    ...daily(7, [2, 2, 2, 2, 7], { distanceBand: '15to30', behaviours: ['bark'] }),
+  ];
+  await openInsights(owner, exportOf({ reactions }));
+  await expect(owner.text('Dog: usually calm from 15–30 m')).toBeVisible();
+  await owner.tap('Dog: details and what helps');
+  await expect(questions(page).first()).toHaveText('How close can we get?');
+  await expect(owner.text('Usually calm from 15–30 m')).toBeInViewport();
+  await expect(owner.button('15–30 m, 5 reactions · 80% calm, average score 3.0')).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText(/safe/i);
+
+  await owner.tap('Lunge, 5 reactions, 50%');
+  await expect(owner.button(/^Dog.*Score \d/)).toHaveText(Array(5).fill(/8/));
+});
+
+test('the page for noises leads with the sound and the hour', async ({ owner, page }) => {
+  const heard = (triggerDetail, score, days, hour) =>
+    aReaction(daysAgo(days, hour), { triggerCategory: 'noise', triggerDetail, score });
+  const reactions = [
+    heard('Fireworks', 9, 3, 22),
+    heard(' FIRE works', 8, 2, 22),
+    heard('Doorbell', 4, 1, 11),
+  ];
+  await openCategory(owner, 'Noise', { reactions });
+  await expect(questions(page).nth(0)).toHaveText('Which sounds are hardest?');
+  await expect(questions(page).nth(1)).toHaveText('When does it happen?');
+  await expect(owner.text('Most challenging: Fireworks')).toBeVisible();
+  await expect(owner.text('Most often 22:00–23:00')).toBeVisible();
+  await expect(owner.text(/Keep a refuge open/)).toBeVisible();
+  await expect(page.getByRole('main')).not.toContainText(/distance/i);
+});
+
+test('the page for the unpredictable leads with what came before', async ({ owner, page }) => {
+  const reactions = [
+    ...daily(1, [8, 9, 3], { triggerCategory: 'unpredictable' }),
+    ...[1, 2].map((days) => aReaction(daysAgo(days, 8.5), { triggerCategory: 'noise' })),
+  ];
+  await openCategory(owner, 'Unpredictable', { reactions });
+  await expect(questions(page).first()).toHaveText('What came before?');
+  await expect(owner.text('2 of 3 followed another reaction')).toBeVisible();
+  await owner.tap('After noises, 2 reactions, average score 8.5');
+  await expect(owner.button(/^Unpredictable.*Score [89]/)).toHaveCount(2);
+});
+
+test('the page for other triggers leads with details, a few at a time', async ({ owner, page }) => {
+  const reactions = cycle(20, [5]).flatMap((score, index) =>
+    daily(index + 1, [score], { triggerCategory: 'other', triggerDetail: `Thing ${index % 10}` }),
+  );
+  await openCategory(owner, 'Other', { reactions });
+  await expect(questions(page).first()).toHaveText('Which ones are hardest?');
+  await expect(owner.button(/^Thing \d, 2 reactions/)).toHaveCount(6);
+  await owner.tap('Show 4 more');
+  await expect(owner.button(/^Thing \d, 2 reactions/)).toHaveCount(10);
+});
+
+test('a known trigger has its guidance before any log', async ({ owner }) => {
+  await openCategory(owner, 'Vehicle', { dogs: [aDog({ knownTriggers: ['vehicle:trams'] })] });
+  await expect(owner.text(/Choose a quieter road/)).toBeInViewport();
+  await expect(owner.text('Log a few more reactions to see trends.')).toBeVisible();
+});
+
+test("a category's verdict opens its page on the same range, and unfolds", async ({ owner }) => {
+  const person = { triggerCategory: 'person' } as const;
+  const reactions = [...daily(30, [3, 4, 5], person), ...daily(1, [6, 7, 8], person)];
+  await openInsights(owner, exportOf({ reactions }));
+  await owner.tap('4 weeks', /^Person Worsening/);
+  await expect(owner.text('Average 7.0')).toBeVisible();
+  await owner.tap(/^Scores are worsening/);
+  await expect(owner.button('4 weeks before, average score 4.0, 3 reactions')).toBeVisible();
+});

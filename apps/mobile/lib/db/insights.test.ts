@@ -1,0 +1,81 @@
+import {
+  CATEGORIES,
+  clockAt,
+  computeCategoryInsights,
+  computeInsights,
+  historyOf,
+  INSIGHT_RANGES,
+} from '@rdt/core';
+import { sampleDog } from '@rdt/simulator';
+
+import { aDog, aReaction, NOW, openTestLog } from '../../testing/records';
+import { loadCategoryInsights, loadEvidence, loadInsights } from './insights';
+import { addReaction } from './reactions';
+
+const clock = clockAt(NOW);
+const reactions = sampleDog('mixed', NOW).reactions.map((each) => ({
+  ...each,
+  dogId: 'dog',
+  walkId: null,
+}));
+
+async function logOf(records) {
+  const { db } = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
+  for (const reaction of records) await addReaction(db, reaction);
+  return db;
+}
+
+/** Every object in a page's data that names the logs behind it. */
+const figuresIn = (value) =>
+  value && typeof value === 'object'
+    ? [...(value.selection ? [value] : []), ...Object.values(value).flatMap(figuresIn)]
+    : [];
+
+test('reading only the range gives what the whole history gives', async () => {
+  const db = await logOf([...reactions, aReaction({ dogId: 'other' })]);
+  const whole = historyOf(reactions, []);
+  for (const weeks of INSIGHT_RANGES) {
+    expect(await loadInsights(db, 'dog', clock, weeks)).toMatchObject(
+      computeInsights(whole, clock, weeks),
+    );
+    for (const category of CATEGORIES) {
+      expect(await loadCategoryInsights(db, 'dog', clock, weeks, category)).toMatchObject(
+        computeCategoryInsights(whole, clock, weeks, category),
+      );
+    }
+  }
+});
+
+test('every figure opens exactly as many reactions as it counts, with the same scores', async () => {
+  const db = await logOf(reactions);
+  const figures = figuresIn([
+    await loadInsights(db, 'dog', clock, 12),
+    await loadCategoryInsights(db, 'dog', clock, 12, 'dog'),
+  ]);
+  expect(figures.length).toBeGreaterThan(100);
+  for (const { count, sum, selection } of figures) {
+    const evidence = await loadEvidence(db, 'dog', clock, selection);
+    expect(evidence.ids).toHaveLength(count);
+    expect(evidence.figures.sum).toBe(sum ?? evidence.figures.sum);
+  }
+});
+
+test("behaviours are counted among the range's own logs, and open them newest first", async () => {
+  const on = (date, behaviours, fields = {}) =>
+    aReaction({ id: date, occurredAt: `2026-${date}T23:00:00+02:00`, behaviours, ...fields });
+  const db = await logOf([
+    on('05-24', ['hide']),
+    on('05-25', ['bark', 'pull']),
+    on('06-10', ['bark']),
+    on('06-11', []),
+    on('06-12', ['bark'], { triggerCategory: 'noise' }),
+    on('06-13', ['bark'], { dogId: 'other' }),
+  ]);
+  const { behaviours, total } = await loadCategoryInsights(db, 'dog', clock, 4, 'dog');
+  expect(behaviours).toEqual([
+    { behaviour: 'bark', count: 2, share: 1 },
+    { behaviour: 'pull', count: 1, share: 0.5 },
+  ]);
+  const { ids } = await loadEvidence(db, 'dog', clock, total.selection, 'bark');
+  expect(ids).toEqual(['06-10', '05-25']);
+});

@@ -20,6 +20,7 @@ for (const textSize of ['100%', '200%']) {
     test.slow();
     if (textSize === '200%') await doubleTextSize(page);
     await openInsights(owner, fullDog());
+    await expect(owner.text('How long to settle?')).toBeVisible();
     for (const weeks of [4, 12, 52]) {
       await owner.tap(`${weeks} weeks`);
       const axis = page.getByRole('img', { name: /^Average score/ }).locator('text');
@@ -33,6 +34,7 @@ for (const textSize of ['100%', '200%']) {
     };
     await check('Insights');
     await owner.tap('Dog: details and what helps', /^Scores are /);
+    await expect(owner.text('How long to settle?')).toBeVisible();
     await check('Dog');
     await expectLabelsApart(page);
     await owner.tap(new RegExp(`^${LONG_DETAIL}, 8 reactions`));

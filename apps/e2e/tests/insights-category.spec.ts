@@ -15,7 +15,7 @@ test('the page for dogs leads with distance, and never calls one safe', async ({
     ...daily(7, [2, 2, 2, 2, 7], { distanceBand: '15to30', behaviours: ['bark'] }),
   ];
   await openInsights(owner, exportOf({ reactions }));
-  await expect(owner.text('Dog: usually calm from 15–30 m')).toBeVisible();
+  await expect(owner.button(/^Usually calm from 15–30\sm Dog · 4 of 5/)).toBeVisible();
   await owner.tap('Dog: details and what helps');
   await expect(questions(page).first()).toHaveText('How close can we get?');
   await expect(owner.text('Usually calm from 15–30 m')).toBeInViewport();
@@ -76,7 +76,7 @@ test("a category's verdict opens its page on the same range, and unfolds", async
   const person = { triggerCategory: 'person' } as const;
   const reactions = [...daily(30, [3, 4, 5], person), ...daily(1, [6, 7, 8], person)];
   await openInsights(owner, exportOf({ reactions }));
-  await owner.tap('4 weeks', /^Person Worsening/);
+  await owner.tap('4 weeks', /^Person 4.0 → 7.0 Worsening/);
   await expect(owner.text('Average 7.0')).toBeVisible();
   await owner.tap(/^Scores are worsening/);
   await expect(owner.button('4 weeks before, average score 4.0, 3 reactions')).toBeVisible();

@@ -189,6 +189,7 @@ test('a new range keeps the place, and leaves the verdict as it was', async ({ o
   await openInsights(owner, sampleDog('dog-reactive', NOW));
   const recent = owner.button(/^Last 4 weeks, average/);
   const before = await recent.innerText();
+  await expect(owner.text('How long to settle?')).toBeVisible();
   await scroller(page).evaluate((view) => (view.scrollTop = 900));
   const average = await owner.text(/^Average \d/).innerText();
   await owner.tap('52 weeks');

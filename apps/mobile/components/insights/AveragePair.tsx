@@ -28,7 +28,7 @@ function Average({ label, average, count, selection, fill }: Side & { fill: bool
     >
       <Text variant="footnoteStrong">{label}</Text>
       <Stack gap="none">
-        <Inline wrap gap="xs" style={styles.figure}>
+        <Inline wrap gap="none" style={styles.figure}>
           <Text variant="largeTitle" tone={average === null ? 'secondary' : scoreBand(average)}>
             {shown}
           </Text>
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   fill: { flex: 1 },
-  figure: { alignItems: 'baseline', rowGap: 0 },
+  figure: { alignItems: 'baseline', columnGap: space.xs },
   count: { marginRight: -space.sm },
 });

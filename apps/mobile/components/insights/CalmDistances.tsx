@@ -4,7 +4,7 @@ import { Row, RowGroup, Section } from '@/components/ui';
 import { useOpenEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
-import { formatCategory } from '@/lib/i18n/format-insights';
+import { formatCalmFrom, formatCategory } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
 export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: string }) {
@@ -23,8 +23,9 @@ export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: st
               key={category}
               icon={categoryIcons[category]}
               accent="calm"
-              title={t('insights.distance.row', { category: formatCategory(category), distance })}
+              title={formatCalmFrom(band.distance)}
               detail={joinFacts(
+                formatCategory(category),
                 t('insights.distance.calmOf', { calm, count }),
                 band.presets > 0 && t('insights.presets', { count: band.presets }),
               )}

@@ -5,6 +5,7 @@ import type { CategoryData } from '@/lib/db/insights';
 
 import { AdviceCard } from './AdviceCard';
 import { BehavioursCard } from './BehavioursCard';
+import { BelowTheFold } from './BelowTheFold';
 import { CameBeforeCard } from './CameBeforeCard';
 import { DetailsCard } from './DetailsCard';
 import { DistanceCard } from './DistanceCard';
@@ -45,5 +46,11 @@ export function CategoryCards({ page, name }: { page: CategoryData; name: string
     recovery: page.recovery && <RecoveryCard usual={page.recovery} trend={page.recoveryTrend} />,
   };
   const order = new Set([...LEADS[CATEGORY_TRAITS[page.category].leadsWith], ...USUAL_ORDER]);
-  return [...order].map((card) => <Fragment key={card}>{cards[card]}</Fragment>);
+  const ordered = [...order].map((card) => <Fragment key={card}>{cards[card]}</Fragment>);
+  return (
+    <>
+      {ordered.slice(0, 2)}
+      <BelowTheFold>{ordered.slice(2)}</BelowTheFold>
+    </>
+  );
 }

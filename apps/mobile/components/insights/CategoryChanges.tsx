@@ -1,12 +1,9 @@
 import { type CategoryChange, scoreBand } from '@rdt/core';
 
-import { Row, RowGroup, Section, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { RowGroup, Section } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { describeOnlyFrom } from '@/lib/i18n/describe-change';
-import { formatAverage, joinFacts } from '@/lib/i18n/format';
-import { formatCategory } from '@/lib/i18n/format-insights';
-import { categoryIcons } from '@/theme';
+
+import { CategoryChangeRow } from './CategoryChangeRow';
 
 const GROUPS = { improving: 'calm', needsWork: 'moderate', calm: 'calm' } as const;
 type Group = keyof typeof GROUPS;
@@ -18,26 +15,8 @@ function groupOf({ verdict, recent }: CategoryChange): Group | null {
   return staysCalm ? 'calm' : 'needsWork';
 }
 
-export const describeAverages = ({ earlier, recent }: CategoryChange): string =>
-  t('insights.fromTo', { from: formatAverage(earlier.average), to: formatAverage(recent.average) });
-
-function describeRow({ verdict, earlier, recent }: CategoryChange): string {
-  const presets = earlier.presets + recent.presets;
-  const changed = 'strength' in verdict;
-  return [
-    joinFacts(
-      verdict.kind === 'worsening' && t('insights.change.word.worsening'),
-      changed ? t(`change.strength.${verdict.strength}`) : t('insights.change.word.steady'),
-    ),
-    joinFacts(
-      t('insights.change.counts', { earlier: earlier.count, recent: recent.count }),
-      presets > 0 && t('insights.presets', { count: presets }),
-    ),
-    changed && describeOnlyFrom(verdict),
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
+const worseningFirst = (a: CategoryChange, b: CategoryChange) =>
+  Number(b.verdict.kind === 'worsening') - Number(a.verdict.kind === 'worsening');
 
 interface Props {
   changes: CategoryChange[];
@@ -46,24 +25,17 @@ interface Props {
 
 /** The categories that have a verdict, under "Improving" and "Still needs work". */
 export function CategoryChanges({ changes, onOpen }: Props) {
-  const largeText = useLargeText();
   return (Object.keys(GROUPS) as Group[]).map((group) => {
-    const members = changes.filter((change) => groupOf(change) === group);
+    const members = changes.filter((change) => groupOf(change) === group).sort(worseningFirst);
     if (members.length === 0) return null;
     return (
       <Section key={group} title={t(`insights.change.group.${group}`)}>
         <RowGroup>
           {members.map((change) => (
-            <Row
+            <CategoryChangeRow
               key={change.category}
-              icon={categoryIcons[change.category]}
+              change={change}
               accent={GROUPS[group]}
-              title={formatCategory(change.category)}
-              detail={describeRow(change)}
-              value={largeText ? describeAverages(change) : undefined}
-              trailing={
-                !largeText && <Text variant="detailStrong">{describeAverages(change)}</Text>
-              }
               onPress={() => onOpen(change.category)}
             />
           ))}

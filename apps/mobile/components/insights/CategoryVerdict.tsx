@@ -6,9 +6,9 @@ import { PresetNote } from '@/components/reactions/PresetNote';
 import { Card } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
+import { formatAverages } from '@/lib/i18n/format-insights';
 
 import { Answer } from './Answer';
-import { describeAverages } from './CategoryChanges';
 import { Strength } from './ChangeCard';
 import { ChangeFigures } from './ChangeFigures';
 
@@ -38,7 +38,7 @@ export function CategoryVerdict({ change, name }: { change: CategoryChange; name
         answer={t(`insights.change.${verdict.kind}`)}
         notes={[
           t('insights.change.period'),
-          !unfolded && joinFacts(describeAverages(change), strength),
+          !unfolded && joinFacts(formatAverages(change), strength),
         ]}
         pressIcon={unfolded ? 'chevron-up' : 'chevron-down'}
         onPress={() => setUnfolded(!unfolded)}

@@ -30,7 +30,7 @@ function Measure({ measure, from, to, earlier, only }: MeasureProps) {
       onPress={() => openEvidence(measure, bothWindows)}
       style={styles.measure}
     >
-      <Inline wrap fill style={styles.words}>
+      <Inline wrap gap="none" fill style={styles.words}>
         <Text variant="detail" style={styles.name}>
           {measure}
         </Text>
@@ -83,6 +83,6 @@ export function ChangeFigures({ change: { earlier, recent, perWalk } }: { change
 const styles = StyleSheet.create({
   measures: { marginVertical: -space.sm },
   measure: { flexDirection: 'row', alignItems: 'center', marginRight: -6, paddingVertical: 2 },
-  words: { rowGap: 0 },
+  words: { columnGap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

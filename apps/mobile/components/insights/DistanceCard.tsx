@@ -1,7 +1,7 @@
 import { CATEGORY_TRAITS, type CategoryInsights, type DistanceFigures } from '@rdt/core';
 
 import { t } from '@/lib/i18n';
-import { formatShare } from '@/lib/i18n/format-insights';
+import { formatCalmFrom, formatShare } from '@/lib/i18n/format-insights';
 
 import { AnswerCard } from './Answer';
 import { ScoreBars } from './ScoreBars';
@@ -52,7 +52,7 @@ export function DistanceCard({ category, distances, usuallyCalmFrom: band, name 
   return (
     <AnswerCard
       question={question}
-      answer={t('insights.distance.calmFrom', { distance: nameOf(band) })}
+      answer={formatCalmFrom(band.distance)}
       notes={[t('insights.distance.calmOf', { calm: band.calm, count: band.count })]}
       footnote={t('insights.distance.caution', { name })}
     >

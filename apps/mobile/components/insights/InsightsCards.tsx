@@ -6,6 +6,7 @@ import type { InsightsData } from '@/lib/db/insights';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format-insights';
 
+import { BelowTheFold } from './BelowTheFold';
 import { CalmDistances } from './CalmDistances';
 import { HoursCard } from './HoursCard';
 import { NoPatterns, Patterns } from './Patterns';
@@ -26,17 +27,19 @@ export function InsightsCards({ dog, insights, links }: Props) {
   return (
     <>
       <TrendCard {...insights} />
-      <RankingCard
-        question={t('insights.hardest.question')}
-        bars={categories.map((each) => ({ ...each, title: formatCategory(each.category) }))}
-      >
-        <Hairline />
-        {links}
-      </RankingCard>
-      <CalmDistances bands={insights.calmDistances} name={dog.name} />
-      {patterns.length > 0 ? <Patterns patterns={patterns} /> : <NoPatterns {...insights} />}
-      <HoursCard hours={insights.hours} />
-      <RecoverySection dog={dog} insights={insights} />
+      <BelowTheFold>
+        <RankingCard
+          question={t('insights.hardest.question')}
+          bars={categories.map((each) => ({ ...each, title: formatCategory(each.category) }))}
+        >
+          <Hairline />
+          {links}
+        </RankingCard>
+        <CalmDistances bands={insights.calmDistances} name={dog.name} />
+        {patterns.length > 0 ? <Patterns patterns={patterns} /> : <NoPatterns {...insights} />}
+        <HoursCard hours={insights.hours} />
+        <RecoverySection dog={dog} insights={insights} />
+      </BelowTheFold>
     </>
   );
 }

@@ -48,7 +48,7 @@ export function NoPatterns({ worthLogging }: { worthLogging: WorthLogging[] }) {
           <Stack>
             <Text variant="footnoteStrong">{t('insights.patterns.worthLogging.title')}</Text>
             <Bullets
-              icon="plus-circle-outline"
+              icon="circle-medium"
               lines={worthLogging.map((wish) =>
                 t(`insights.patterns.worthLogging.${wish.kind}`, wish),
               )}

@@ -1,14 +1,24 @@
-import { type Category, dateOfDay, type Day } from '@rdt/core';
+import { type Category, type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
 
 import { t } from '.';
-import { formatDate, formatTime } from './format';
+import { formatAverage, formatDate, formatTime } from './format';
 
 export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
+
+/** For the end of a sentence, where the unit must not wrap alone. */
+export const formatCalmFrom = (band: KnownDistance): string =>
+  t('insights.distance.calmFrom', {
+    distance: t(`vocabulary.distance.${band}`).replace(' ', '\u00a0'),
+  });
 
 export const formatCount = (count: number): string => t('reactions.count', { count });
 
 export const formatShare = (share: number | null): string =>
   share === null ? t('common.none') : t('insights.percent', { percent: Math.round(share * 100) });
+
+/** "6.1 → 4.3": the earlier four weeks' average, then the recent one. */
+export const formatAverages = ({ earlier, recent }: Change): string =>
+  t('insights.fromTo', { from: formatAverage(earlier.average), to: formatAverage(recent.average) });
 
 /** "17:00" or "5 pm". */
 export const formatHour = (hour: number): string =>

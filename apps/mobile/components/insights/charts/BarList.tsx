@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
-import { Icon, Inline, Tappable, Text } from '@/components/ui';
-import { type Accent, size, space, useColors } from '@/theme';
+import { Tappable } from '@/components/ui';
+import { type Accent, space, useColors } from '@/theme';
 
+import { BarLabel } from './BarLabel';
 import { CHART_MARGIN, useChartFrame } from './use-chart-frame';
 
 const THICKNESS = 8;
@@ -58,25 +59,9 @@ export function BarList({ bars }: { bars: Bar[] }) {
           onPress={onPress}
           style={[styles.row, { height: rowHeight }]}
         >
-          <Inline
-            gap="xs"
-            onLayout={({ nativeEvent }) => measure(title, nativeEvent.layout.height)}
-          >
-            <Inline wrap fill style={styles.words}>
-              <Text variant="detailStrong" style={styles.word}>
-                {title}
-              </Text>
-              <Text variant="footnote" tone="secondary" style={styles.word}>
-                {detail}
-              </Text>
-            </Inline>
-            <Text variant="bodyStrong" tone={accent ?? 'secondary'} style={styles.figure}>
-              {shown}
-            </Text>
-            <View style={styles.chevron}>
-              <Icon name="chevron-right" tone="secondary" size={size.smallIcon} />
-            </View>
-          </Inline>
+          <View onLayout={({ nativeEvent }) => measure(title, nativeEvent.layout.height)}>
+            <BarLabel {...{ title, detail, shown, accent }} />
+          </View>
           <View style={[styles.track, { backgroundColor: colors.fill }]} />
         </Tappable>
       ))}
@@ -118,10 +103,6 @@ export function BarList({ bars }: { bars: Bar[] }) {
 const styles = StyleSheet.create({
   list: { marginVertical: -space.xs },
   row: { justifyContent: 'flex-end', gap: space.xs, paddingVertical: ROW_PADDING },
-  words: { alignItems: 'baseline', rowGap: 0 },
-  word: { maxWidth: '100%' },
-  figure: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
-  chevron: { marginLeft: -2, marginRight: -space.xs - 2 },
   track: { height: THICKNESS, borderRadius: THICKNESS / 2 },
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -40,7 +40,7 @@ export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen 
   const previous = arrow('previous', filled[place - 1]);
   const next = arrow('next', filled[place + 1]);
   const point = (
-    <Tappable onPress={onOpen} style={[styles.point, !largeText && styles.between]}>
+    <Tappable onPress={onOpen} style={[styles.point, largeText ? styles.above : styles.between]}>
       <Text variant="footnoteStrong" centered aria-live="polite">
         {summary}
       </Text>
@@ -71,6 +71,7 @@ export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.field },
   point: { justifyContent: 'center', paddingVertical: space.xs + 2 },
+  above: { paddingHorizontal: space.sm },
   between: { flex: 1 },
   arrow: { alignItems: 'center', justifyContent: 'center' },
   arrows: { justifyContent: 'space-around' },

@@ -7,6 +7,13 @@ import { BarList } from './BarList';
 import { HourChart } from './HourChart';
 import { WeekChart } from './WeekChart';
 
+// The other shared components need native modules that a chart does not.
+jest.mock('@/components/ui', () => ({
+  ...jest.requireActual('@/components/ui/Icon'),
+  ...jest.requireActual('@/components/ui/Stack'),
+  ...jest.requireActual('@/components/ui/Tappable'),
+  ...jest.requireActual('@/components/ui/Text'),
+}));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
 // The library schedules animation frames.

@@ -21,7 +21,7 @@ export function useChartFrame() {
   const colors = useColors();
   // Known before the first layout, so that the chart is there in the page's first frame.
   const expected = Math.min(useWindowDimensions().width, size.column) - 4 * space.lg;
-  const [measured, setMeasured] = useState<number>();
+  const [shortfall, setShortfall] = useState(0);
 
   const theme: CartesianChartTheme = {
     background: 'transparent',
@@ -39,10 +39,10 @@ export function useChartFrame() {
   return {
     theme,
     /** With the side margins, which hang over into the card's padding. */
-    width: (measured ?? expected) + CHART_MARGIN.left + CHART_MARGIN.right,
+    width: expected - shortfall + CHART_MARGIN.left + CHART_MARGIN.right,
     onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       // A hidden screen has no width in a browser.
-      if (layout.width > 0) setMeasured(layout.width);
+      if (layout.width > 0) setShortfall(Math.round(expected - layout.width));
     },
   };
 }

@@ -58,6 +58,14 @@ test('ends a running walk at its last point, or at its start if it has none', as
   ]);
 });
 
+test('a record last edited under a clock that ran ahead is still read', async () => {
+  const edited = reaction('a', { updatedAt: '2099-01-01T00:00:00+00:00' });
+  const read = await readJson(jsonOf({ reactions: [edited] }), {
+    latest: Date.parse(edited.occurredAt),
+  });
+  expect(read.reactions).toMatchObject([{ id: 'a' }]);
+});
+
 test('a dog may be in a later file, or known already', async () => {
   const dogless = sourceOf('1.json', jsonOf({ dogs: [], reactions }));
   expect((await readAll([dogless, sourceOf('2.json', jsonOf())])).reactions).toHaveLength(2);

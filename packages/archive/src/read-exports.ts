@@ -30,7 +30,8 @@ export interface ReadOptions {
 }
 
 const walkSchema = routedWalkSchema.transform(asCompleted);
-const TIMES = ['occurredAt', 'startedAt', 'endedAt', 'updatedAt'] as const;
+// Not `updatedAt`: the owner can neither see nor correct it, so it must not cost them a backup.
+const TIMES = ['occurredAt', 'startedAt', 'endedAt'] as const;
 type Checkable = { dogId?: string } & Partial<Record<(typeof TIMES)[number], Stamp | null>>;
 
 // Walks bring their routes, and so go in smaller batches.

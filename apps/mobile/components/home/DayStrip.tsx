@@ -48,7 +48,7 @@ export function DayStrip({ days }: { days: StripDay[] }) {
           </Tappable>
         ))}
       </Inline>
-      <Inline wrap gap="md" style={styles.legend}>
+      <Inline wrap gap="none" style={styles.legend}>
         <Text variant="caption" tone="secondary">
           {t('home.week.legend')}
         </Text>
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  legend: { justifyContent: 'center', rowGap: 0 },
+  legend: { justifyContent: 'center', columnGap: space.md },
 });

@@ -5,6 +5,7 @@ import { PresetNote } from '@/components/reactions/PresetNote';
 import { Card, type Figure, Figures, Hairline, Inline, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';
+import { space } from '@/theme';
 
 import { DayStrip } from './DayStrip';
 
@@ -28,7 +29,7 @@ export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
 
   return (
     <Card>
-      <Inline wrap style={styles.heading}>
+      <Inline wrap gap="none" style={styles.heading}>
         <Text variant="group" tone="secondary" heading={2}>
           {t('home.week.title')}
         </Text>
@@ -59,6 +60,6 @@ export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0 },
+  heading: { justifyContent: 'space-between', columnGap: space.sm },
   notes: { alignItems: 'center' },
 });

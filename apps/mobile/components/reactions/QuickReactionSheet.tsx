@@ -47,7 +47,7 @@ export function QuickReactionSheet(opening: SheetOpening) {
     <Sheet label={t('reactions.sheet')} height={largeText ? height : HEIGHT} onClose={close}>
       <FormScroll contentContainerStyle={styles.fields}>
         <Inline gap="none" style={styles.header}>
-          <Inline wrap fill style={styles.titles}>
+          <Inline wrap fill gap="none" style={styles.titles}>
             <Text variant="heading" heading={1} style={styles.name}>
               {dog.name}
             </Text>
@@ -93,7 +93,7 @@ export function QuickReactionSheet(opening: SheetOpening) {
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   header: { marginRight: -space.md, marginBottom: space.xs },
-  titles: { alignItems: 'baseline', rowGap: 0 },
+  titles: { alignItems: 'baseline', columnGap: space.sm },
   name: { flexShrink: 1 },
   otherWays: { marginTop: space.lg },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm + 2, paddingBottom: space.xs },

@@ -136,6 +136,16 @@ test.describe('with a few days logged', () => {
     await expect(historyDays(page)).toHaveText(['Yesterday']);
   });
 
+  test('a filter does not outlast signing out', async ({ owner, page }) => {
+    await owner.open('History');
+    await filterBy(owner, { chips: ['Noise'] });
+    await owner.open('Settings');
+    await owner.tap('Sign out', 'Sign out and lock');
+    await owner.signIn();
+    await owner.open('History');
+    await expect(historyRows(page)).toHaveCount(5);
+  });
+
   test('a day opened from Home lasts for that visit only', async ({ owner, page }) => {
     await owner.tap(/^Yesterday: /);
     await expect(owner.text('Filtered: Yesterday')).toBeVisible();

@@ -85,11 +85,22 @@ test('acceptance 4: location denied', async ({ owner, page, context }) => {
   await expect(owner.text(/^Allow location for this site/)).toBeVisible();
 });
 
-test('an empty Map says when location will be asked for', async ({ owner }) => {
+test('an empty Map says when location will be asked for, or that it is off', async ({
+  owner,
+  page,
+}) => {
   await owner.onboard();
   await owner.open('Map');
   await expect(owner.text('Nothing on the map yet')).toBeVisible();
   await expect(owner.text(/asks to use your location when you start a walk/)).toBeVisible();
+
+  const location = page.getByRole('switch', { name: /^Location/ });
+  await owner.open('Settings');
+  await location.click();
+  await owner.open('Map');
+  await expect(owner.text(/^Location is off in Settings/)).toBeVisible();
+  await owner.tap('Go to Settings');
+  await expect(location).not.toBeChecked();
 });
 
 test('a replayed route keeps a point every 15 m or 10 s, and the map follows it', async ({

@@ -32,7 +32,9 @@ export interface ReadOptions {
 const walkSchema = routedWalkSchema.transform(asCompleted);
 // Not `updatedAt`: the owner can neither see nor correct it, so it must not cost them a backup.
 const TIMES = ['occurredAt', 'startedAt', 'endedAt'] as const;
-type Checkable = { dogId?: string } & Partial<Record<(typeof TIMES)[number], Stamp | null>>;
+type Checkable = { id: string; dogId?: string } & Partial<
+  Record<(typeof TIMES)[number], Stamp | null>
+>;
 
 // Walks bring their routes, and so go in smaller batches.
 const BATCH_SIZES = { dog: 50, walk: 25, reaction: 500 };

@@ -2,15 +2,7 @@ export const CATEGORIES = ['dog', 'person', 'noise', 'vehicle', 'unpredictable',
 export type Category = (typeof CATEGORIES)[number];
 
 /** Offered for every category. */
-export const COMMON_BEHAVIOURS = [
-  'bark',
-  'lunge',
-  'growl',
-  'freeze',
-  'pull',
-  'whine',
-  'hackles',
-] as const;
+const COMMON_BEHAVIOURS = ['bark', 'lunge', 'growl', 'freeze', 'pull', 'whine', 'hackles'] as const;
 
 interface Traits {
   /** One-tap details. Like the signs and the advice, these are keys into the language file. */

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: size.column,
     flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: radius.sheet,
     ...shadow.raised,
   },

@@ -26,7 +26,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
           aria-label={[`${label}: ${value}`, ...notes].join(', ')}
           style={!stacked && styles.cell}
         >
-          <Text variant={value.length > 6 ? 'heading' : 'figure'} tone={tone} centered={!stacked}>
+          <Text variant={value.length > 5 ? 'heading' : 'figure'} tone={tone} centered={!stacked}>
             {value}
           </Text>
           <Text variant="footnoteStrong" centered={!stacked}>

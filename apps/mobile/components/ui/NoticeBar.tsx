@@ -1,6 +1,14 @@
 import { SECOND } from '@rdt/core';
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAction } from '@/hooks/use-action';
 import { useLargeText } from '@/hooks/use-large-text';
@@ -21,7 +29,7 @@ const LONG_STAY = 45 * SECOND;
 export const FollowUpContext = createContext<(followUp: FollowUp) => ReactNode>(() => null);
 
 /** Shows what `showNotice` was given. */
-export function NoticeBar() {
+export function NoticeBar({ style }: { style?: StyleProp<ViewStyle> }) {
   const colors = useColors();
   const renderFollowUp = use(FollowUpContext);
   const largeText = useLargeText();
@@ -48,6 +56,7 @@ export function NoticeBar() {
       role={notice.isError ? 'alert' : 'status'}
       style={[
         styles.notice,
+        style,
         { maxHeight: height * 0.45, backgroundColor: colors.card, borderColor: colors.hairline },
       ]}
     >

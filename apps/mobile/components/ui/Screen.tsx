@@ -55,7 +55,7 @@ export function Screen({ title, leading, trailing, footer, scrolls = true, child
           <View style={styles.body}>{children}</View>
         )}
         <View style={[styles.footer, footer ? styles.filledFooter : null]}>
-          {visible && <NoticeBar />}
+          {visible && <NoticeBar style={!footer && styles.loneNotice} />}
           {footer}
         </View>
       </View>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.xl, gap: space.lg },
   footer: { flexShrink: 1, paddingHorizontal: space.lg, gap: space.sm },
+  loneNotice: { marginBottom: space.md },
   filledFooter: { paddingTop: space.sm, paddingBottom: space.md },
 });
 

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-interface Statement {
+export interface Statement {
   executeForRawResultAsync(params: SqlValue[]): Promise<{ getAllAsync(): Promise<unknown[]> }>;
   finalizeAsync(): Promise<void>;
 }
@@ -10,18 +10,6 @@ export interface Connection {
   execAsync(source: string): Promise<void>;
   prepareAsync(source: string): Promise<Statement>;
   closeAsync(): Promise<void>;
-}
-
-/** Runs one statement and returns its rows as arrays of values. */
-export async function queryRows(connection: Connection, source: string, params: SqlValue[] = []) {
-  const statement = await connection.prepareAsync(source);
-  try {
-    const result = await statement.executeForRawResultAsync(params);
-    return (await result.getAllAsync()) as SqlValue[][];
-  } finally {
-    // Finalising a failed statement repeats its failure in vaguer words.
-    await statement.finalizeAsync().catch(() => undefined);
-  }
 }
 
 export async function inTransaction<T>(connection: Connection, work: () => Promise<T>): Promise<T> {

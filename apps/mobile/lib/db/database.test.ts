@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 
 import { aReaction, openTestLog } from '@/testing/records';
+import { connectToFile } from '@/testing/sqlite';
 
+import { openDatabase } from './database';
 import { addReaction, readReaction } from './reactions';
 
 test('a read never sees a write that is still under way, or one that failed', async () => {
@@ -41,4 +43,29 @@ test.each([
   await addReaction(db, aReaction());
   const breaking = db.write((tx) => tx.run(sql.raw(`UPDATE reactions SET ${change}`)));
   await expect(breaking).rejects.toThrow('constraint failed');
+});
+
+test('a statement is prepared once, and every one is finalised before the log closes', async () => {
+  const connection = connectToFile();
+  const [prepared, open] = [[], new Set()];
+  const { prepareAsync } = connection;
+  connection.prepareAsync = async (source) => {
+    const statement = await prepareAsync(source);
+    prepared.push(source);
+    open.add(statement);
+    return { ...statement, finalizeAsync: async () => void open.delete(statement) };
+  };
+  const db = await openDatabase(connection);
+  const ask = (source, params) => db.read((tx) => tx.plain(source, params));
+
+  for (let count = 0; count < 200; count++) {
+    expect(await ask('SELECT ?', [count])).toEqual([[count]]);
+    await ask(`SELECT ${count}`);
+  }
+  await expect(ask('SELECT json(?)', ['{'])).rejects.toThrow('malformed JSON');
+
+  expect(prepared.filter((source) => source === 'SELECT ?')).toHaveLength(1);
+  expect(open.size).toBeLessThan(100);
+  await db.close();
+  expect(open.size).toBe(0);
 });

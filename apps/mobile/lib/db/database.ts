@@ -1,14 +1,15 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { type Connection, inTransaction, queryRows, type SqlValue } from './connection';
+import { type Connection, inTransaction, type SqlValue } from './connection';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
+import { openStatements, type Query } from './statements';
 
 /** Runs queries. It exists only inside a job, which has the connection to itself. */
 export type Tx = SqliteRemoteDatabase & {
   /** Plain SQL, for thousands of rows at a time: without a JIT, Drizzle is too slow for those. */
-  plain(source: string, params?: SqlValue[]): Promise<SqlValue[][]>;
+  plain: Query;
 };
 
 type Job = <T>(work: (tx: Tx) => PromiseLike<T>) => Promise<T>;
@@ -49,14 +50,13 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     throw error;
   }
 
+  const { query, release } = openStatements(connection);
   const builder = drizzle(async (source, params: SqlValue[], method) => {
-    const rows = await queryRows(connection, source, params);
+    const rows = await query(source, params);
     // For `get`, Drizzle wants the row itself, or undefined.
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
-  const tx: Tx = Object.assign(builder, {
-    plain: (source: string, params?: SqlValue[]) => queryRows(connection, source, params),
-  });
+  const tx: Tx = Object.assign(builder, { plain: query });
 
   let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(job: () => PromiseLike<T>): Promise<T> {
@@ -75,6 +75,6 @@ export async function openDatabase(connection: Connection): Promise<Database> {
         await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
         return result;
       }),
-    close: () => enqueue(() => connection.closeAsync()),
+    close: () => enqueue(() => release().then(() => connection.closeAsync())),
   };
 }

@@ -1,9 +1,12 @@
 import { Failure } from '../errors';
-import { type Connection, inTransaction, queryRows } from './connection';
+import { type Connection, inTransaction } from './connection';
+import { openStatements } from './statements';
 
 /** Applies the migrations that the file lacks, each whole or not at all. */
 export async function migrate(connection: Connection, migrations: readonly string[]) {
-  const [row] = await queryRows(connection, 'PRAGMA user_version');
+  const statements = openStatements(connection);
+  const [row] = await statements.query('PRAGMA user_version');
+  await statements.release();
   const applied = Number(row?.[0]);
   if (applied > migrations.length) throw new Failure('newerDatabase');
 

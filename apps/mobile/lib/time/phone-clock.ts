@@ -22,7 +22,7 @@ function wallClockFormat(): Intl.DateTimeFormat {
 }
 
 /** Minutes east of UTC in the phone's zone at that instant. */
-export function phoneOffsetAt(at: number): number {
+function phoneOffsetAt(at: number): number {
   const figures = wallClockFormat().format(at).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = figures.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE - Math.floor(at / MINUTE);

@@ -15,7 +15,7 @@ import {
 
 export const WALK_STATES = ['active', 'completed'] as const;
 
-export const routePointSchema = z.object({ lat: latitude, lng: longitude, t: stamp });
+const routePointSchema = z.object({ lat: latitude, lng: longitude, t: stamp });
 
 /** A walk without its route, which lists and forms never load. */
 export const walkSchema = z

@@ -2,7 +2,7 @@ import { RECOVERY_SAMPLE } from '../history';
 import { ascending, medianOf } from './quantiles';
 
 /** A recovery longer than this brings rest advice. */
-export const REST_AFTER_MINUTES = 60;
+const REST_AFTER_MINUTES = 60;
 
 export type RecoveryComparison =
   /** The dog's first recovery time, with nothing to compare it with. */

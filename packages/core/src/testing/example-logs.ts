@@ -4,7 +4,7 @@ import { reactionSchema, walkSchema } from '../records';
 import { DAY, HOUR, instantOf, stampAt } from '../stamp';
 
 /** A Sunday evening. */
-export const NOW = '2026-11-29T20:00:00+01:00';
+const NOW = '2026-11-29T20:00:00+01:00';
 export const clock = clockAt(NOW);
 
 const MIDNIGHT = instantOf('2026-11-29T00:00:00+01:00');

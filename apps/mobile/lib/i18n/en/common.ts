@@ -10,7 +10,6 @@ export const common = {
   clear: 'Clear',
   undo: 'Undo',
   retry: 'Try again',
-  loading: 'Loading',
   notSet: 'Not set',
   none: '–',
   date: 'Date',

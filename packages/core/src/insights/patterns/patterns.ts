@@ -9,7 +9,7 @@ import { listComparisons } from './comparisons';
 import type { Situation } from './situation';
 
 /** A pattern needs this many chosen scores inside the situation, and as many outside. */
-export const FEWEST_FOR_PATTERN = 5;
+const FEWEST_FOR_PATTERN = 5;
 const SMALLEST_GAP = 1;
 /** The chance of any false pattern, shared among all the situations that are tried. */
 const RISK = 0.04;

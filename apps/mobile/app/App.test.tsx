@@ -1,3 +1,4 @@
+import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
@@ -69,7 +70,10 @@ test('an owner signs in, walks, and logs with the phone’s own controls', async
   await shows(/^No logs yet/);
 
   await tap('Log reaction');
-  fireEvent(screen.getByLabelText('Reactivity score'), 'valueChange', 5);
+  fireEvent(screen.UNSAFE_getByType(NativeSlider), 'valueChange', 6);
+  fireEvent(screen.getByLabelText('Reactivity score'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
   await tap('Another time', /^Date/);
   const picker = screen.UNSAFE_getByType('DateTimePicker');
   expect(picker.props.timeZoneName).toBe('UTC');

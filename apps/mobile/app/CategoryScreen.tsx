@@ -12,7 +12,7 @@ import { BackButton } from '@/components/shell/BarButtons';
 import { Loaded, Screen } from '@/components/ui';
 import { useActiveDog } from '@/hooks/use-dogs';
 import { hasHistory, isCatchingUp, useCategoryInsights } from '@/hooks/use-insights';
-import { formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory } from '@/lib/i18n/format';
 
 import type { ScreenProps } from './routes';
 

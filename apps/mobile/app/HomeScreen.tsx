@@ -10,6 +10,7 @@ import { useActiveDog } from '@/hooks/use-dogs';
 import { useHome } from '@/hooks/use-home';
 import { useLargeText } from '@/hooks/use-large-text';
 import { useLogReaction } from '@/hooks/use-log-reaction';
+import { useVisible } from '@/hooks/use-visible';
 import { useStartWalk } from '@/hooks/use-walk-actions';
 import { t } from '@/lib/i18n';
 
@@ -20,7 +21,8 @@ export function HomeScreen() {
   const startWalk = useStartWalk(dog);
   // Large text would leave the page no room, so then the timer scrolls with it.
   const largeText = useLargeText();
-  const timer = home.data?.timed && <RecoveryTimer reaction={home.data.timed} />;
+  const timed = useVisible() && home.data?.status.kind === 'recovering' && home.data.timed;
+  const timer = timed && <RecoveryTimer reaction={timed} />;
 
   return (
     <Screen

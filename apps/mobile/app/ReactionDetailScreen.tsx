@@ -12,7 +12,7 @@ import { useDog } from '@/hooks/use-dogs';
 import { useReaction } from '@/hooks/use-reaction';
 import { useReactionWrites } from '@/hooks/use-reaction-writes';
 import { t } from '@/lib/i18n';
-import { formatScoreMeaning } from '@/lib/i18n/format';
+import { formatCategory, formatScoreMeaning } from '@/lib/i18n/format';
 
 import type { ScreenProps } from './routes';
 
@@ -32,7 +32,7 @@ function ReactionDetail({
 
   return (
     <Screen
-      title={t(`vocabulary.category.${category}`)}
+      title={formatCategory(category)}
       leading={<BackButton />}
       footer={
         <ButtonPair>

@@ -40,5 +40,5 @@ export function useAction<Args extends unknown[]>(
     setBusy(false);
   }
 
-  return { run, busy, error, clearError: () => setError(undefined) };
+  return { run, busy, error };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { checkForm, type FieldErrors } from '@/lib/i18n/describe-error';
+import { checkForm, type FieldErrors } from '@/lib/i18n/check-form';
 
 export interface Form<Values> {
   values: Values;

@@ -33,8 +33,7 @@ export function useStartWalk(dog: Dog) {
   /** The only place that asks for the permission. The walk runs whatever the answer. */
   async function askForLocation() {
     if (!(await readUser(db))?.locationEnabled) return;
-    if ((await locationSource.permission()) === 'undetermined')
-      await locationSource.requestPermission();
+    await locationSource.requestPermission();
     await syncTracking(db);
   }
 

@@ -1,8 +1,10 @@
+import { SECOND } from '@rdt/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { completeOverdueWalks } from '@/lib/db/routes';
 import { syncTracking } from '@/lib/location/tracking';
 import { phoneStamp } from '@/lib/time/phone-clock';
+import { useWalkStore } from '@/stores/walk-store';
 
 import { useAccount } from './use-account';
 import { showFailure } from './use-action';
@@ -10,6 +12,8 @@ import { useForeground } from './use-foreground';
 import { useLogRefresh } from './use-log';
 import { useUser } from './use-user';
 import { useActiveWalks } from './use-walks';
+
+const RETRY_INTERVAL = 10 * SECOND;
 
 /**
  * Completes forgotten walks each time that the app opens, and keeps route recording in step with
@@ -34,4 +38,12 @@ export function useWalkUpkeep(): void {
   useEffect(() => {
     syncTracking(db).catch(showFailure);
   }, [db, walkCount, user?.locationEnabled, user?.recordRoutes]);
+
+  // Switching location on from the quick settings does not take the app out of the front.
+  const failed = useWalkStore((state) => state.recording === 'failed');
+  useEffect(() => {
+    if (!failed) return;
+    const retry = setInterval(() => syncTracking(db).catch(showFailure), RETRY_INTERVAL);
+    return () => clearInterval(retry);
+  }, [db, failed]);
 }

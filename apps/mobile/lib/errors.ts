@@ -2,6 +2,7 @@ export type FailureCode =
   | 'newerDatabase'
   | 'otherTab'
   | 'browserSettings'
+  | 'locationOff'
   | 'recordGone'
   | 'invalidCode'
   | 'offline'

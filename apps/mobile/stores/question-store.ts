@@ -18,8 +18,12 @@ export function ask<Answer extends string>(question: Question<Answer>): Promise<
   useQuestionStore.getState().open?.reply(null);
   return new Promise((resolve) => {
     const reply = (answer: string | null) => {
-      useQuestionStore.setState({ open: null });
       resolve(answer as Answer | null);
+      // A question that follows at once takes this dialog over. iOS refuses to present a new one
+      // while the last is still going.
+      setTimeout(() =>
+        useQuestionStore.setState(({ open }) => ({ open: open?.reply === reply ? null : open })),
+      );
     };
     useQuestionStore.setState({ open: { question, reply } });
   });

@@ -1,5 +1,6 @@
 import { emailSchema } from '@rdt/core';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button, Card, Field, IconButton, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
@@ -24,6 +25,8 @@ export function EmailStep({ initial, onSent, onBack }: Props) {
       const email = emailSchema.safeParse(typed).data;
       setMalformed(!email);
       if (!email) return;
+      // The next step learns of the keyboard only if it opens anew.
+      Keyboard.dismiss();
       await requestCode(email);
       onSent(email);
     },

@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/lib/i18n';
-import { formatKnownTrigger } from '@/lib/i18n/format';
+import { formatCategory, formatKnownTrigger } from '@/lib/i18n/format';
 import { categoryIcons, radius, space, useColors } from '@/theme';
 
 import { OwnTriggerDialog } from './OwnTriggerDialog';
@@ -23,7 +23,7 @@ import { OwnTriggerDialog } from './OwnTriggerDialog';
 function CategoryTile(props: { category: Category; selected: boolean; onPress: () => void }) {
   const { category, selected, onPress } = props;
   const colors = useColors();
-  const label = t(`vocabulary.category.${category}`);
+  const label = formatCategory(category);
   const tone = selected ? 'onSolid' : 'text';
   return (
     <Tappable

@@ -9,6 +9,7 @@ import {
 import { Button, Choice, Dialog, Field, Labelled } from '@/components/ui';
 import { useForm } from '@/hooks/use-form';
 import { t } from '@/lib/i18n';
+import { formatCategory } from '@/lib/i18n/format';
 
 interface Props {
   entries: string[];
@@ -43,7 +44,7 @@ export function OwnTriggerDialog({ entries, onChange, onClose }: Props) {
           label={t('dogs.triggers.under')}
           options={CATEGORIES}
           value={form.values.category}
-          labelOf={(option) => t(`vocabulary.category.${option}`)}
+          labelOf={formatCategory}
           onChange={(option) => form.set({ category: option })}
         />
       </Labelled>

@@ -3,7 +3,8 @@ import { useState } from 'react';
 
 import { Button, Choice, DateField, Dialog, Labelled } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { checkForm } from '@/lib/i18n/describe-error';
+import { checkForm } from '@/lib/i18n/check-form';
+import { formatCategory } from '@/lib/i18n/format';
 import { shieldTaps } from '@/stores/tap-shield-store';
 
 import { ScoreRangeField } from './ScoreRangeField';
@@ -36,7 +37,7 @@ export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onCl
           options={[ANY, ...CATEGORIES]}
           value={draft.category ?? ANY}
           labelOf={(option) =>
-            t(option === ANY ? 'history.filter.anyCategory' : `vocabulary.category.${option}`)
+            option === ANY ? t('history.filter.anyCategory') : formatCategory(option)
           }
           onChange={(option) => set({ category: option === ANY ? null : option })}
         />

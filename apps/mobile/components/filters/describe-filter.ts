@@ -1,7 +1,7 @@
 import { type Day, dayOfDate, type LogFilter } from '@rdt/core';
 
 import { t } from '@/lib/i18n';
-import { formatDate, formatDay, joinFacts } from '@/lib/i18n/format';
+import { formatCategory, formatDate, formatDay, joinFacts } from '@/lib/i18n/format';
 
 function describeDates({ from, to }: LogFilter, today: Day): string | null {
   if (from && from === to && dayOfDate(from) <= today) return formatDay(dayOfDate(from), today);
@@ -18,6 +18,6 @@ const describeScores = ({ lowest, highest }: NonNullable<LogFilter['scores']>) =
 export const describeFilter = (filter: LogFilter, today: Day): string =>
   joinFacts(
     describeDates(filter, today),
-    filter.category && t(`vocabulary.category.${filter.category}`),
+    filter.category && formatCategory(filter.category),
     filter.scores && describeScores(filter.scores),
   );

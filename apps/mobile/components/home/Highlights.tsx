@@ -4,7 +4,7 @@ import { Row, RowGroup } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import type { HomeData } from '@/lib/db/home';
 import { t } from '@/lib/i18n';
-import { formatDayAndTime, joinFacts } from '@/lib/i18n/format';
+import { formatCategory, formatDayAndTime, joinFacts } from '@/lib/i18n/format';
 import { categoryIcons } from '@/theme';
 
 export function Highlights({ commonestTrigger, win }: Pick<HomeData, 'commonestTrigger' | 'win'>) {
@@ -18,7 +18,7 @@ export function Highlights({ commonestTrigger, win }: Pick<HomeData, 'commonestT
           icon={categoryIcons[commonestTrigger.category]}
           title={t('home.commonest')}
           detail={t('home.commonestDetail', {
-            trigger: t(`vocabulary.category.${commonestTrigger.category}`),
+            trigger: formatCategory(commonestTrigger.category),
             count: commonestTrigger.count,
           })}
           onPress={() => navigation.navigate('Category', { category: commonestTrigger.category })}

@@ -1,6 +1,7 @@
 import type { Dog } from '@rdt/core';
 
 import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
+import { TipsCard } from '@/components/reactions/TipsCard';
 import { ExportReminder } from '@/components/settings/ExportReminder';
 import { EmptyState } from '@/components/ui';
 import type { HomeData } from '@/lib/db/home';
@@ -9,7 +10,6 @@ import { t } from '@/lib/i18n';
 import { DraftList } from './DraftList';
 import { Highlights } from './Highlights';
 import { StatusCard } from './StatusCard';
-import { TipsCard } from './TipsCard';
 import { UnfinishedList } from './UnfinishedList';
 import { WeekCard } from './WeekCard';
 

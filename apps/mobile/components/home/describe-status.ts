@@ -1,72 +1,11 @@
-import type { Change, Day, Status } from '@rdt/core';
+import type { Day, Status } from '@rdt/core';
 
+import { type StatusText, summariseChange } from '@/components/insights/summarise-change';
 import { t } from '@/lib/i18n';
-import { describeNoVerdict, describeOnlyFrom } from '@/lib/i18n/describe-change';
-import { formatAverage, formatDay, formatRate, formatRecovery } from '@/lib/i18n/format';
-import type { Accent, IconName } from '@/theme';
-
-interface StatusText {
-  icon: IconName;
-  accent: Accent;
-  sentence: string;
-  detail: string;
-  strength?: string;
-  /** How many untouched scores the figures rest on. */
-  presets?: number;
-}
-
-const LOOKS = {
-  improving: { icon: 'trending-down', accent: 'calm' },
-  worsening: { icon: 'trending-up', accent: 'moderate' },
-  steady: { icon: 'trending-neutral', accent: 'tint' },
-} as const;
-
-/** A smaller shift in reactions per walk is left to Insights, to keep the status short. */
-const NOTABLE_RATIO = 1.5;
-
-/** Steady scores can hide that reactions became much rarer, or more frequent. */
-function describeRateShift({ perWalk }: Change): string | null {
-  if (!perWalk) return null;
-  const [earlier, recent] = [perWalk.earlier.rate, perWalk.recent.rate];
-  if (Math.max(earlier, recent) <= NOTABLE_RATIO * Math.min(earlier, recent)) return null;
-  return t('home.status.perWalk', { earlier: formatRate(earlier), recent: formatRate(recent) });
-}
-
-export function describeChange(change: Change, name: string): StatusText {
-  const { verdict, earlier, recent } = change;
-  const presets = earlier.presets + recent.presets;
-
-  if (verdict.kind === 'none') {
-    const { reason } = verdict;
-    const goodNews = reason.kind === 'fewLately' && reason.walksWentOn;
-    return {
-      icon: goodNews ? 'check' : 'paw',
-      accent: goodNews ? 'calm' : 'tint',
-      sentence: t(`home.status.${goodNews ? 'goodNews' : reason.kind}`, { name }),
-      detail: describeNoVerdict(verdict, change),
-      presets: reason.kind === 'fewLately' ? 0 : presets,
-    };
-  }
-
-  const sentences = [
-    t('home.status.averages', {
-      earlier: formatAverage(earlier.average),
-      recent: formatAverage(recent.average),
-    }),
-    verdict.kind === 'steady' ? describeRateShift(change) : describeOnlyFrom(verdict),
-    verdict.kind === 'worsening' && !verdict.onlyFrom && t('home.status.setbacks'),
-  ];
-  return {
-    ...LOOKS[verdict.kind],
-    sentence: t(`home.status.${verdict.kind}`, { name }),
-    detail: sentences.filter(Boolean).join(' '),
-    strength: verdict.kind === 'steady' ? undefined : t(`change.strength.${verdict.strength}`),
-    presets,
-  };
-}
+import { formatDay, formatRecovery } from '@/lib/i18n/format';
 
 export function describeStatus(status: Status, name: string, today: Day): StatusText {
-  if (status.kind === 'change') return describeChange(status.change, name);
+  if (status.kind === 'change') return summariseChange(status.change, name);
   const common = {
     accent: 'moderate',
     sentence: t(`home.status.${status.kind}`, { name }),

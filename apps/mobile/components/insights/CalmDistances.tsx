@@ -3,8 +3,8 @@ import type { CalmDistance } from '@rdt/core';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useOpenEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/i18n/format';
-import { formatCalmFrom, formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory, joinFacts } from '@/lib/i18n/format';
+import { formatCalmFrom } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
 export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: string }) {

@@ -5,8 +5,8 @@ import { Icon, IconTile, Inline, Stack, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/use-large-text';
 import { t } from '@/lib/i18n';
 import { describeOnlyFrom } from '@/lib/i18n/describe-change';
-import { joinFacts } from '@/lib/i18n/format';
-import { formatAverages, formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory, joinFacts } from '@/lib/i18n/format';
+import { formatAverages } from '@/lib/i18n/format-insights';
 import { type Accent, categoryIcons, space } from '@/theme';
 
 interface Props {

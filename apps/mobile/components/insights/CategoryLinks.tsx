@@ -2,7 +2,7 @@ import type { Category } from '@rdt/core';
 
 import { Chip, ChipGroup, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory } from '@/lib/i18n/format';
 import { categoryIcons } from '@/theme';
 
 interface Props {

@@ -1,7 +1,6 @@
 import type { CategoryChange } from '@rdt/core';
 import { useState } from 'react';
 
-import { describeChange } from '@/components/home/describe-status';
 import { PresetNote } from '@/components/reactions/PresetNote';
 import { Card } from '@/components/ui';
 import { t } from '@/lib/i18n';
@@ -11,6 +10,7 @@ import { formatAverages } from '@/lib/i18n/format-insights';
 import { Answer } from './Answer';
 import { Strength } from './ChangeCard';
 import { ChangeFigures } from './ChangeFigures';
+import { summariseChange } from './summarise-change';
 
 /** One category's verdict. It starts folded, to leave the first screen to what the page leads with. */
 export function CategoryVerdict({ change, name }: { change: CategoryChange; name: string }) {
@@ -28,7 +28,7 @@ export function CategoryVerdict({ change, name }: { change: CategoryChange; name
       </Card>
     );
   }
-  const { icon, accent, strength } = describeChange(change, name);
+  const { icon, accent, strength } = summariseChange(change, name);
   return (
     <Card>
       <Answer

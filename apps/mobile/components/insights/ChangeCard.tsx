@@ -1,7 +1,6 @@
 import type { Change, ChangeVerdict } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
-import { describeChange } from '@/components/home/describe-status';
 import { Badge, Inline, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { describeOnlyFrom } from '@/lib/i18n/describe-change';
@@ -9,6 +8,7 @@ import type { Accent } from '@/theme';
 
 import { AnswerCard } from './Answer';
 import { ChangeFigures } from './ChangeFigures';
+import { summariseChange } from './summarise-change';
 
 /** How sure a change is, and what else could account for it. */
 export function Strength({ verdict, accent }: { verdict: ChangeVerdict; accent: Accent }) {
@@ -32,7 +32,7 @@ export function Strength({ verdict, accent }: { verdict: ChangeVerdict; accent: 
 /** The overall verdict. Where there is none, it says why in Home's own words. */
 export function ChangeCard({ change, name }: { change: Change; name: string }) {
   const { verdict } = change;
-  const { icon, accent, sentence, detail } = describeChange(change, name);
+  const { icon, accent, sentence, detail } = summariseChange(change, name);
   return (
     <AnswerCard
       question={t('insights.change.question')}

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { PresetNote } from '@/components/reactions/PresetNote';
 import { Card, type Figure, Figures, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatAverage, joinFacts } from '@/lib/i18n/format';
-import { formatCategory, formatSpan } from '@/lib/i18n/format-insights';
+import { formatAverage, formatCategory, joinFacts } from '@/lib/i18n/format';
+import { formatSpan } from '@/lib/i18n/format-insights';
 import { space } from '@/theme';
 
 import { PageTitle } from './PageTitle';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Hairline } from '@/components/ui';
 import type { InsightsData } from '@/lib/db/insights';
 import { t } from '@/lib/i18n';
-import { formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory } from '@/lib/i18n/format';
 
 import { BelowTheFold } from './BelowTheFold';
 import { CalmDistances } from './CalmDistances';

@@ -3,8 +3,7 @@ import type { MedianRecovery, RecoverySummary } from '@rdt/core';
 import { Card, Text } from '@/components/ui';
 import { useOpenEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
-import { formatRecovery } from '@/lib/i18n/format';
-import { formatCategory } from '@/lib/i18n/format-insights';
+import { formatCategory, formatRecovery } from '@/lib/i18n/format';
 
 import { BarList } from './charts/BarList';
 

@@ -1,6 +1,6 @@
 import type { Dog } from '@rdt/core';
 
-import { TipsCard } from '@/components/home/TipsCard';
+import { TipsCard } from '@/components/reactions/TipsCard';
 import { Section, Stack } from '@/components/ui';
 import type { InsightsData } from '@/lib/db/insights';
 import { t } from '@/lib/i18n';

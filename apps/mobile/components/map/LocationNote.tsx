@@ -33,10 +33,10 @@ export function LocationNote() {
       />
     );
   }
-  if (permission === 'denied') {
+  if (permission === 'denied' || permission === 'approximate') {
     return (
       <Prompt
-        text={t('map.location.denied')}
+        text={t(`map.location.${permission}`)}
         label={t('map.location.openSystemSettings')}
         onPress={openSystemSettings}
       />

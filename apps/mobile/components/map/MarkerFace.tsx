@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { joinFacts } from '@/lib/i18n/format';
+import { formatCategory, joinFacts } from '@/lib/i18n/format';
 import type { Marker } from '@/lib/map/markers';
 import { radius, size, useColors } from '@/theme';
 
@@ -12,7 +12,7 @@ export const ROUTE_END_SIZE = 16;
 export function describeMarker({ pins }: Marker): string {
   if (pins.length > 1) return t('map.cluster', { total: pins.length });
   const { score, category } = pins[0];
-  return joinFacts(t('vocabulary.scoreOf', { score }), t(`vocabulary.category.${category}`));
+  return joinFacts(t('vocabulary.scoreOf', { score }), formatCategory(category));
 }
 
 const formatTotal = (total: number) =>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ReactionRow } from '@/components/reactions/ReactionRow';
 import { Button, Hairline, IconButton, Inline, Loaded, Text } from '@/components/ui';
 import { queryKeys } from '@/hooks/query-keys';
+import { useAnnounce } from '@/hooks/use-announce';
 import { useLogQuery } from '@/hooks/use-log';
 import { useToday } from '@/hooks/use-today';
 import { readReactions } from '@/lib/db/reactions';
@@ -47,6 +48,7 @@ export function PinCard({ pins, opens, atTop, onClose }: Props) {
   const [pages, setPages] = useState(1);
   const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
   const title = pins.length > 1 ? t('map.cluster', { total: pins.length }) : t('map.single');
+  useAnnounce(title);
   return (
     <View
       role="group"

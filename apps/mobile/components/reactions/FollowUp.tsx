@@ -1,7 +1,7 @@
-import { type KnownDistance, KNOWN_DISTANCES, type Reaction } from '@rdt/core';
+import { type Distance, type Reaction } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
-import { Choice, Stack, Text } from '@/components/ui';
+import { Stack, Text } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useDog } from '@/hooks/use-dogs';
 import { useLogWrite } from '@/hooks/use-log';
@@ -12,12 +12,13 @@ import { phoneStamp } from '@/lib/time/phone-clock';
 import type { FollowUp } from '@/stores/notice-store';
 import { space } from '@/theme';
 
+import { DistanceChips } from './DistanceChips';
 import { RecoveryButton } from './RecoveryButton';
 import { ReactionTips } from './Tips';
 
 function HowClose({ reaction }: { reaction: Reaction }) {
   const write = useLogWrite();
-  const answer = useAction((distanceBand: KnownDistance) =>
+  const answer = useAction((distanceBand: Distance) =>
     write((db) => updateReaction(db, reaction.id, { distanceBand }, phoneStamp())),
   );
   return (
@@ -25,14 +26,7 @@ function HowClose({ reaction }: { reaction: Reaction }) {
       <Text variant="footnote" tone="secondary">
         {t('reactions.howClose')}
       </Text>
-      <Choice
-        grow
-        label={t('reactions.distance')}
-        options={KNOWN_DISTANCES}
-        value={reaction.distanceBand === 'unknown' ? null : reaction.distanceBand}
-        labelOf={(distance) => t(`vocabulary.distance.${distance}`)}
-        onChange={answer.run}
-      />
+      <DistanceChips value={reaction.distanceBand} onChange={answer.run} />
     </Stack>
   );
 }

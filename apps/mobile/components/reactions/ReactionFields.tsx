@@ -1,10 +1,11 @@
-import { behavioursFor, CATEGORY_TRAITS, isCalm, KNOWN_DISTANCES, type Stamp } from '@rdt/core';
+import { behavioursFor, CATEGORY_TRAITS, isCalm, type Stamp } from '@rdt/core';
 
 import { Chip, ChipGroup, Choice, Field, Labelled, Stack } from '@/components/ui';
 import type { ReactionForm } from '@/hooks/use-reaction-form';
 import { t } from '@/lib/i18n';
 import { formatBehaviour } from '@/lib/i18n/format';
 
+import { DistanceChips } from './DistanceChips';
 import { RecoveryField } from './RecoveryField';
 import { ScoreField } from './ScoreField';
 import { TriggerChips } from './TriggerChips';
@@ -34,18 +35,11 @@ function DetailField({ form }: { form: ReactionForm }) {
 }
 
 function DistanceField({ form }: { form: ReactionForm }) {
-  const { distanceBand } = form.values;
   return (
     <Labelled label={t('reactions.distance')}>
-      <Choice
-        grow
-        label={t('reactions.distance')}
-        options={KNOWN_DISTANCES}
-        value={distanceBand === 'unknown' ? null : distanceBand}
-        labelOf={(distance) => t(`vocabulary.distance.${distance}`)}
-        onChange={(distance) =>
-          form.set({ distanceBand: distance === distanceBand ? 'unknown' : distance })
-        }
+      <DistanceChips
+        value={form.values.distanceBand}
+        onChange={(distanceBand) => form.set({ distanceBand })}
       />
     </Labelled>
   );

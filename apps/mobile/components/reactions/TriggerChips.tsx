@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Inline } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { formatCategory } from '@/lib/i18n/format';
 import { categoryIcons, space } from '@/theme';
 
 const ROWS = [CATEGORIES.slice(0, 3), CATEGORIES.slice(3)];
@@ -20,7 +21,7 @@ export function TriggerChips(props: { value: Category; onChange: (category: Cate
               key={category}
               grow
               icon={showIcons ? categoryIcons[category] : undefined}
-              label={t(`vocabulary.category.${category}`)}
+              label={formatCategory(category)}
               selected={category === props.value}
               onPress={() => props.onChange(category)}
             />

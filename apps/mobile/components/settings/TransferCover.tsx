@@ -3,17 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Card, Covered, Inline, Text } from '@/components/ui';
+import { useBackButton } from '@/hooks/use-back-button';
 import { t } from '@/lib/i18n';
-import { useTransferStore } from '@/stores/transfer-store';
+import { type Transfer, useTransferStore } from '@/stores/transfer-store';
 import { radius, size, space, useColors } from '@/theme';
 
 // Not a modal: iOS cannot show one while its file picker or share sheet comes or goes.
-function Progress() {
+function Progress({ kind, percent, cancel }: Transfer) {
   const colors = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
-  const transfer = useTransferStore((state) => state.transfer);
-  if (!transfer) return null;
-  const { kind, percent, cancel } = transfer;
+  useBackButton(cancel);
   const title = t(`settings.${kind}.progress`);
   return (
     <View
@@ -51,11 +50,11 @@ function Progress() {
 
 /** Covers the screens while an export or a restore has the log to itself. */
 export function TransferCover({ children }: { children: ReactNode }) {
-  const covered = useTransferStore((state) => state.transfer !== null);
+  const transfer = useTransferStore((state) => state.transfer);
   return (
     <>
-      <Covered covered={covered}>{children}</Covered>
-      <Progress />
+      <Covered covered={transfer !== null}>{children}</Covered>
+      {transfer && <Progress {...transfer} />}
     </>
   );
 }

@@ -18,19 +18,19 @@ export function Badge({ label, accent }: { label: string; accent?: Accent }) {
   );
 }
 
-/** A score in its colour. `shown` is its text when that is not the bare number, as for an average. */
-export function ScoreBadge({ score, shown = String(score) }: { score: number; shown?: string }) {
+/** A score in its colour. */
+export function ScoreBadge({ score }: { score: number }) {
   const band = scoreBand(score);
   const backgroundColor = useColors()[groundOf(band)];
   return (
     <View
       accessible
       role="img"
-      aria-label={t('vocabulary.scoreOf', { score: shown })}
+      aria-label={t('vocabulary.scoreOf', { score })}
       style={[styles.score, { backgroundColor }]}
     >
       <Text variant="bodyStrong" tone={band}>
-        {shown}
+        {score}
       </Text>
     </View>
   );

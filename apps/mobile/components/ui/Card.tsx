@@ -37,7 +37,29 @@ export function RowGroup({ children, style }: Props) {
   );
 }
 
+/** One row of a virtualised list that looks like a single `RowGroup`. */
+export function RowSlice({
+  first,
+  last,
+  children,
+}: {
+  first: boolean;
+  last: boolean;
+  children: ReactNode;
+}) {
+  return (
+    <View
+      style={[{ backgroundColor: useColors().card }, first && styles.top, last && styles.bottom]}
+    >
+      {!first && <Hairline inset={space.lg} />}
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, ...shadow.card },
+  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   padded: { padding: space.lg, gap: space.md },
 });

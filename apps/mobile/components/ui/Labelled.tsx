@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { useAnnounce } from '@/hooks/use-announce';
+
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 export function ErrorText({ message }: { message?: string }) {
+  useAnnounce(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="detail" tone="high">
+    <Text role="alert" variant="detail" tone="high">
       {message}
     </Text>
   );

@@ -60,7 +60,7 @@ export function NoticeBar({ style }: { style?: StyleProp<ViewStyle> }) {
         { maxHeight: height * 0.45, backgroundColor: colors.card, borderColor: colors.hairline },
       ]}
     >
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <Inline wrap gap="none" style={styles.line}>
           <Text
             variant="detailStrong"

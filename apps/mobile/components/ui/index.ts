@@ -1,7 +1,7 @@
 export { Badge, ScoreBadge } from './Badge';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';
-export { Card, Hairline, RowGroup } from './Card';
+export { Card, Hairline, RowGroup, RowSlice } from './Card';
 export { Chip, ChipGroup, Choice } from './Chip';
 export { Covered } from './Covered';
 export { DateField } from './DateField';

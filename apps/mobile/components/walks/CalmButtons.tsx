@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Inline, Tappable, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { formatCategory } from '@/lib/i18n/format';
 import { radius, size, space, useColors } from '@/theme';
 
 const MOST_BUTTONS = 3;
@@ -20,7 +21,7 @@ export function CalmButtons({ likely, onPress }: Props) {
   return (
     <Inline wrap style={styles.row}>
       {CATEGORIES.filter((category) => main.includes(category)).map((category) => {
-        const trigger = t(`vocabulary.category.${category}`);
+        const trigger = formatCategory(category);
         return (
           <Tappable
             key={category}

@@ -11,7 +11,7 @@ export function RecordingNote() {
 
   function reason() {
     if (user && !(user.locationEnabled && user.recordRoutes)) return 'switchedOff';
-    if (permission === 'denied') return 'noPermission';
+    if (permission === 'denied' || permission === 'approximate') return permission;
     return recording === 'foreground' || recording === 'failed' ? recording : null;
   }
   const key = reason();

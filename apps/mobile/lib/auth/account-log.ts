@@ -49,6 +49,9 @@ export function openAccountLog(email: string): Promise<AccountLog> {
   return log;
 }
 
+/** The log that is open, if one is. */
+export const logInUse = (): Promise<AccountLog> | undefined => [...openLogs.values()].pop();
+
 export async function closeAccountLog(email: string): Promise<void> {
   const log = openLogs.get(email);
   openLogs.delete(email);

@@ -7,12 +7,16 @@ import {
   samplesToAdd,
   type Stamp,
   stampAt,
+  type Walk,
 } from '@rdt/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import type { Database, Tx } from './database';
 import { routePoints, users } from './tables';
 import { changeWalk, selectActiveWalks } from './walks';
+
+const isOverdue = (walk: Walk, now: Stamp) =>
+  instantOf(now) - instantOf(walk.startedAt) > LONGEST_WALK;
 
 export const readRoute = (db: Database, walkId: string): Promise<Position[]> =>
   db.read((tx) =>
@@ -23,14 +27,23 @@ export const readRoute = (db: Database, walkId: string): Promise<Position[]> =>
       .orderBy(routePoints.at),
   );
 
+/** The active walks that take route points, and whether any still wants more at `now`. */
+async function recordingWalks(tx: Tx, now: Stamp) {
+  const user = await tx.select().from(users).get();
+  const walks = user?.locationEnabled && user.recordRoutes ? await selectActiveWalks(tx) : [];
+  return { walks, wanted: walks.some((walk) => !isOverdue(walk, now)) };
+}
+
+export const wantsRoute = (db: Database, now: Stamp): Promise<boolean> =>
+  db.read(async (tx) => (await recordingWalks(tx, now)).wanted);
+
 /**
  * Adds the fixes that are due to the route of every active walk, if the settings allow it.
  * Returns how many points it stored, and whether any walk still wants more at `now`.
  */
 export const recordFixes = (db: Database, fixes: readonly Fix[], now: Stamp) =>
   db.write(async (tx) => {
-    const user = await tx.select().from(users).get();
-    const walks = user?.locationEnabled && user.recordRoutes ? await selectActiveWalks(tx) : [];
+    const { walks, wanted } = await recordingWalks(tx, now);
     const { at: nowAt, offset } = readStamp(now);
     const earliest = fixes.reduce((first, fix) => Math.min(first, fix.at), nowAt);
 
@@ -46,16 +59,13 @@ export const recordFixes = (db: Database, fixes: readonly Fix[], now: Stamp) =>
         stored++;
       }
     }
-    const wanted = walks.some((walk) => nowAt - instantOf(walk.startedAt) <= LONGEST_WALK);
     return { stored, wanted };
   });
 
 /** Ends each walk that has run for over 6 hours: at its last route point, or after the 6 hours. */
 export const completeOverdueWalks = (db: Database, now: Stamp): Promise<number> =>
   db.write(async (tx) => {
-    const overdue = (await selectActiveWalks(tx)).filter(
-      (walk) => instantOf(now) - instantOf(walk.startedAt) > LONGEST_WALK,
-    );
+    const overdue = (await selectActiveWalks(tx)).filter((walk) => isOverdue(walk, now));
     for (const walk of overdue) {
       const start = readStamp(walk.startedAt);
       const [last = { at: start.at + LONGEST_WALK, utcOffset: start.offset }] = await tx

@@ -1,9 +1,7 @@
-import { type Category, type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
+import { type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
 
 import { t } from '.';
 import { formatAverage, formatDate, formatTime } from './format';
-
-export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
 
 /** For the end of a sentence, where the unit must not wrap alone. */
 export const formatCalmFrom = (band: KnownDistance): string =>

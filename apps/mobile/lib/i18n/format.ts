@@ -1,6 +1,7 @@
 import {
   behavioursFor,
   CATEGORIES,
+  type Category,
   countedDay,
   dateOfDay,
   type Day,
@@ -84,8 +85,10 @@ export function formatElapsed(milliseconds: number): string {
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
   facts.filter(Boolean).join(' · ');
 
+export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
+
 export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
-  joinFacts(t(`vocabulary.category.${reaction.triggerCategory}`), reaction.triggerDetail);
+  joinFacts(formatCategory(reaction.triggerCategory), reaction.triggerDetail);
 
 export const formatScoreMeaning = (score: number): string =>
   t(`vocabulary.score.${score as Score}`);

@@ -16,6 +16,7 @@ import { updateSettings } from '../db/users';
 import { endWalk, startWalk } from '../db/walks';
 import { positionAtPress } from './position-at-press';
 import './route-task';
+import { locationSource } from './source';
 import { stopTracking, syncTracking } from './tracking';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
@@ -133,6 +134,25 @@ describe('recording', () => {
     expect([gps.task, useWalkStore.getState().recording]).toEqual([null, 'foreground']);
     await stopTracking();
     expect(gps.watchers.size).toBe(0);
+  });
+});
+
+describe('the permission', () => {
+  test.each([
+    ['undetermined', true, 1],
+    ['denied', true, 1],
+    ['denied', false, 0],
+    ['granted', true, 0],
+  ])('when %s, with canAskAgain %s, is asked for %i times', async (status, canAskAgain, times) => {
+    Object.assign(gps, { status, canAskAgain });
+    await locationSource.requestPermission();
+    expect(gps.timesAsked).toBe(times);
+  });
+
+  test('for approximate location is told apart, and records nothing', async () => {
+    gps.precise = false;
+    await syncTracking(db);
+    expect([useWalkStore.getState().permission, gps.task]).toEqual(['approximate', null]);
   });
 });
 

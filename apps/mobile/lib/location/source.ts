@@ -3,6 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 
+import { Failure } from '../errors';
 import { t } from '../i18n';
 import type { LocationSource } from './types';
 
@@ -26,10 +27,16 @@ export const toFix = ({ coords, timestamp }: Location.LocationObject): Fix => ({
 });
 
 export const locationSource: LocationSource = {
-  permission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  async permission() {
+    const { status, ios, android } = await Location.getForegroundPermissionsAsync();
+    const isVague = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
+    return status === 'granted' && isVague ? 'approximate' : status;
+  },
 
   async requestPermission() {
-    await Location.requestForegroundPermissionsAsync();
+    // Once Android's "Only this time" has run out, it reports a refusal that can be asked again.
+    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    if (!granted && canAskAgain) await Location.requestForegroundPermissionsAsync();
   },
 
   openSystemSettings: () => Linking.openSettings(),
@@ -48,6 +55,8 @@ export const locationSource: LocationSource = {
   },
 
   async startBackground() {
+    // Android would register the task all the same, and then never feed it.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Failure('locationOff');
     if (isRunningInExpoGo()) return false;
     await Location.startLocationUpdatesAsync(ROUTE_TASK, {
       ...FREQUENT_FIXES,

@@ -13,8 +13,9 @@ export const locationSource: LocationSource = {
     return state === 'prompt' && refused ? 'denied' : PERMISSIONS[state];
   },
 
-  requestPermission: () =>
-    new Promise((resolve) => {
+  async requestPermission() {
+    if ((await locationSource.permission()) !== 'undetermined') return;
+    await new Promise<void>((resolve) => {
       navigator.geolocation.getCurrentPosition(
         () => resolve(),
         (error) => {
@@ -24,7 +25,8 @@ export const locationSource: LocationSource = {
         // The clock starts once the owner has answered, and the answer is all that is needed.
         { timeout: 1 },
       );
-    }),
+    });
+  },
 
   openSystemSettings: () => Promise.reject(new Failure('browserSettings')),
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useWalkStore } from '@/stores/walk-store';
 
 import type { Database } from '../db/database';
-import { recordFixes } from '../db/routes';
+import { recordFixes, wantsRoute } from '../db/routes';
 import { reportError } from '../diagnostics/report-error';
 import { phoneStamp } from '../time/phone-clock';
 import { locationSource } from './source';
@@ -54,7 +54,7 @@ export const syncTracking = (db: Database): Promise<void> =>
   inTurn(async () => {
     const permission = await locationSource.permission();
     useWalkStore.setState({ permission });
-    const { wanted } = await recordFixes(db, [], phoneStamp());
+    const wanted = await wantsRoute(db, phoneStamp());
     await (wanted && permission === 'granted' ? start(db) : stop());
   });
 

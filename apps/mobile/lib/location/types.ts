@@ -1,10 +1,12 @@
 import type { Fix } from '@rdt/core';
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+/** `approximate` is granted, but too vague for a route or a pin. */
+export type LocationPermission = 'granted' | 'approximate' | 'denied' | 'undetermined';
 
 /** The device's location service. Only `requestPermission` ever shows the owner a question. */
 export interface LocationSource {
   permission(): Promise<LocationPermission>;
+  /** Does nothing if it is held already, or the system will not ask again. */
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
   /** A recent fix that the device has already, if any. */

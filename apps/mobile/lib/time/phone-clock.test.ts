@@ -19,6 +19,23 @@ test.each([
   expect(phoneStamp(Date.parse(instant))).toBe(stamp);
 });
 
+test.each([
+  ['Asia/Tokyo', 'h23'],
+  ['Asia/Seoul', 'h24'],
+  ['Asia/Pyongyang', 'h12'],
+])('the offset in %s is right although the system imposes the %s clock', (timeZone, hourCycle) => {
+  const { DateTimeFormat } = Intl;
+  const imposing = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => new DateTimeFormat(locale, { ...options, hourCycle }));
+  calendar.timeZone = timeZone;
+  const offsets = Array.from({ length: 24 }, (_, hour) =>
+    phoneStamp(Date.UTC(2026, 0, 1, hour)).slice(-6),
+  );
+  imposing.mockRestore();
+  expect([...new Set(offsets)]).toEqual(['+09:00']);
+});
+
 test('today and the first weekday are the phone’s, with Monday where that is unknown', () => {
   jest.useFakeTimers({ now: new Date('2026-06-15T22:30:00Z') });
   expect(dateOfDay(phoneClock().today)).toBe('2026-06-16');

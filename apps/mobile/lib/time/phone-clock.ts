@@ -10,7 +10,6 @@ function wallClockFormat(): Intl.DateTimeFormat {
     wallClockFormats.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone,
-      hour12: false,
       year: 'numeric',
       month: 'numeric',
       day: 'numeric',
@@ -23,9 +22,12 @@ function wallClockFormat(): Intl.DateTimeFormat {
 
 /** Minutes east of UTC in the phone's zone at that instant. */
 function phoneOffsetAt(at: number): number {
-  const figures = wallClockFormat().format(at).match(/\d+/g) ?? [];
-  const [month = 1, day = 1, year = 1970, hour = 0, minute = 0] = figures.map(Number);
-  return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE - Math.floor(at / MINUTE);
+  const text = wallClockFormat().format(at);
+  const figures = (text.match(/\d+/g) ?? []).map(Number);
+  const [month = 1, day = 1, year = 1970, shown = 0, minute = 0] = figures;
+  // iOS may put the owner's choice of 12 or 24 hours in place of the locale's.
+  const hour = /[ap]m/i.test(text) ? (shown % 12) + (/pm/i.test(text) ? 12 : 0) : shown % 24;
+  return Date.UTC(year, month - 1, day, hour, minute) / MINUTE - Math.floor(at / MINUTE);
 }
 
 export const phoneStamp = (at: number = Date.now()): Stamp => stampAt(at, phoneOffsetAt(at));

@@ -1,4 +1,5 @@
 import type { LocationObject } from 'expo-location';
+import { Platform } from 'react-native';
 
 export const Accuracy = { High: 4 };
 export const ActivityType = { Fitness: 3 };
@@ -8,6 +9,8 @@ const fresh = () => ({
   /** What the owner answers when asked. */
   answer: 'granted',
   timesAsked: 0,
+  canAskAgain: true,
+  precise: true,
   servicesOn: true,
   lastKnown: null as LocationObject | null,
   watchers: new Set<(location: LocationObject) => void>(),
@@ -23,7 +26,16 @@ function requireAccess() {
   if (!gps.servicesOn) throw new Error('Location services are disabled');
 }
 
-export const getForegroundPermissionsAsync = async () => ({ status: gps.status });
+export const getForegroundPermissionsAsync = async () => ({
+  status: gps.status,
+  granted: gps.status === 'granted',
+  canAskAgain: gps.canAskAgain,
+  ...(Platform.OS === 'ios'
+    ? { ios: { accuracy: gps.precise ? 'full' : 'reduced' } }
+    : { android: { accuracy: gps.precise ? 'fine' : 'coarse' } }),
+});
+
+export const hasServicesEnabledAsync = async () => gps.servicesOn;
 
 export async function requestForegroundPermissionsAsync() {
   gps.timesAsked++;
@@ -43,7 +55,8 @@ export async function watchPositionAsync(_: object, watcher: (location: Location
 }
 
 export async function startLocationUpdatesAsync(_: string, options: Record<string, unknown>) {
-  requireAccess();
+  // With location off, Android registers a task that it never feeds.
+  if (gps.servicesOn || Platform.OS === 'ios') requireAccess();
   if (!options.foregroundService) throw new Error('Not authorized to use background location');
   gps.task = options;
 }

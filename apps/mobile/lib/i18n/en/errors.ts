@@ -3,6 +3,7 @@ export const errors = {
     newerDatabase: 'This log was written by a newer version of the app. Update the app to open it.',
     otherTab: 'The log is open in another tab. Close that tab, then try again.',
     browserSettings: 'Allow location for this site from the icon beside the browser’s address bar.',
+    locationOff: 'Location is switched off on this phone.',
     recordGone: 'This record has been deleted.',
     invalidCode: 'That code is wrong or has expired. Check it, or send a new one.',
     offline: 'Connect to sign in',

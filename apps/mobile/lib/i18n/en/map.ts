@@ -17,6 +17,7 @@ export const map = {
   noMatches: 'No pins match these filters',
   location: {
     denied: 'Location is not allowed, so new reactions get no pin.',
+    approximate: 'Only approximate location is allowed. Turn on Precise Location to get pins.',
     openSystemSettings: 'Open system settings',
     switchedOff: 'Location is off in Settings, so new reactions get no pin.',
     openSettings: 'Go to Settings',

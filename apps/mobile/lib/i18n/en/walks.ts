@@ -17,7 +17,8 @@ export const walks = {
   recording: {
     foreground: 'The route is recorded only while the app is open.',
     failed: 'The route cannot be recorded. Check that location is on for this phone.',
-    noPermission: 'Location is not allowed, so this walk is saved without a route.',
+    approximate: 'Only approximate location is allowed. A route needs Precise Location.',
+    denied: 'Location is not allowed, so this walk is saved without a route.',
     switchedOff: 'Route recording is off in Settings.',
   },
   time: 'Time',

@@ -1,10 +1,11 @@
 import { CATEGORY_TRAITS, type Dog, type HomeSummary, likelyCategories } from '@rdt/core';
 
-import { ComparisonTip, RestTip, Tip } from '@/components/reactions/Tips';
 import { Card } from '@/components/ui';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
+
+import { ComparisonTip, RestTip, Tip } from './Tips';
 
 export function TipsCard({
   dog,

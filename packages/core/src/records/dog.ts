@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { CATEGORIES } from '../categories';
-import { brokenRule, id, line, optionalLine, optionalText, orNull, stamp } from './fields';
+import { id, line, optionalLine, optionalText, orNull, stamp } from './fields';
+import { notAfter } from './past';
 import { MAX_DETAIL_LENGTH } from './reaction';
 
 export const SEXES = ['male', 'female', 'unknown'] as const;
@@ -24,10 +25,7 @@ export const dogSchema = z.object({
 
 /** The dog form's rules on a given `YYYY-MM-DD` date. */
 export const dogFormSchema = (today: string) =>
-  dogSchema.refine(
-    ({ birthDate }) => birthDate === null || birthDate <= today,
-    brokenRule('future', 'birthDate', 'the birth date is in the future'),
-  );
+  notAfter(dogSchema, ['birthDate'], Date.parse(today));
 
 /** A custom entry under a category, as it is typed. */
 export const ownTriggerSchema = z.object({

@@ -1,22 +1,30 @@
 import type { z } from 'zod';
 
-import { instantOf, type Stamp } from '../stamp';
+import { instantOf } from '../stamp';
 import { brokenRule } from './fields';
 
-/** A form's schema: the record's own, with the named times refused when they lie after `now`. */
+/** A date before 1970 is a slip, such as a year typed with two digits. */
+const isAncient = (time: string) => instantOf(time) < 0;
+
+/**
+ * A form's schema: the record's own, with the named times or dates refused when they lie after `now`
+ * or cannot be meant.
+ */
 export function notAfter<
   Field extends string,
-  Schema extends z.ZodType<Record<Field, Stamp | null>>,
+  Schema extends z.ZodType<Record<Field, string | null>>,
 >(schema: Schema, fields: readonly Field[], now: number): Schema {
-  return fields.reduce(
-    (checked, field) =>
-      checked.refine(
-        (record) => {
-          const time = record[field];
-          return time === null || instantOf(time) <= now;
-        },
+  return fields.reduce((checked, field) => {
+    const unless =
+      (isWrong: (time: string) => boolean) => (record: Record<Field, string | null>) => {
+        const time = record[field];
+        return time === null || !isWrong(time);
+      };
+    return checked
+      .refine(
+        unless((time) => instantOf(time) > now),
         brokenRule('future', field, 'the time is in the future'),
-      ),
-    schema,
-  );
+      )
+      .refine(unless(isAncient), brokenRule('ancient', field, 'the year is too long ago'));
+  }, schema);
 }

@@ -58,6 +58,7 @@ test.each([
   { recoveryMinutes: NaN },
   { occurredAt: '2026-06-15T12:00:00' },
   { occurredAt: '2026-06-15T12:00:01+02:00' },
+  { occurredAt: '0026-06-15T12:00:00+02:00' },
   { triggerDetail: 'x'.repeat(81) },
 ])('a reaction form refuses %o', (fields) => {
   const schema = notAfter(reactionSchema, ['occurredAt'], Date.parse(NOW));

@@ -148,16 +148,21 @@ describe('with no verdict', () => {
     });
   });
 
+  test('two bad reactions after a calm month are not good news', () => {
+    const { change } = insightsOf([...earlier([3, 3, 3]), ...recent([10, 10])], dailyWalks(0, 10));
+    expect(change.verdict.reason).toMatchObject({ kind: 'fewLately', goodNews: false });
+  });
+
   test('few reactions lately are good news if walks went on', () => {
     const reasonWith = (walks) => insightsOf(earlier(USUAL), walks).change.verdict.reason;
     expect(reasonWith(dailyWalks(0, 10))).toMatchObject({
       kind: 'fewLately',
-      walksWentOn: true,
+      goodNews: true,
       moreLogsHelp: false,
     });
     expect(reasonWith([])).toEqual({
       kind: 'fewLately',
-      walksWentOn: false,
+      goodNews: false,
       lastDay: clock.today - 28,
       moreLogsHelp: true,
     });

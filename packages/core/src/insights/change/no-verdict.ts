@@ -1,6 +1,13 @@
 import { countedDay } from '../../calendar';
+import { isCalm } from '../../scores';
 import type { Day } from '../../stamp';
-import { CHANGE_WINDOW_DAYS, FEWEST_FOR_VERDICT, FEWEST_WALKS, type Windows } from './windows';
+import {
+  CHANGE_WINDOW_DAYS,
+  FEWEST_FOR_VERDICT,
+  FEWEST_WALKS,
+  type Window,
+  type Windows,
+} from './windows';
 
 export type NoVerdictReason = {
   /** Whether to ask for more logs. False when only time can bring a verdict. */
@@ -14,8 +21,8 @@ export type NoVerdictReason = {
     }
   | {
       kind: 'fewLately';
-      /** At least 3 walks in the last 28 days, which makes few reactions good news. */
-      walksWentOn: boolean;
+      /** Walks went on, and reactions of 4 or more became fewer or there were none. */
+      goodNews: boolean;
       /** The dog's latest day with a reaction or a walk. */
       lastDay: Day;
     }
@@ -33,6 +40,8 @@ function firstComparison({ clock, earlier, recent }: Windows): Day | null {
   return null;
 }
 
+const notCalm = ({ logs }: Window) => logs.filter(({ score }) => !isCalm(score)).length;
+
 export function noVerdictReason(windows: Windows): NoVerdictReason {
   const { clock, history, earlier, recent } = windows;
   const firstDay = history.firstDay ?? clock.today;
@@ -41,7 +50,7 @@ export function noVerdictReason(windows: Windows): NoVerdictReason {
     const walksWentOn = recent.walks >= FEWEST_WALKS;
     return {
       kind: 'fewLately',
-      walksWentOn,
+      goodNews: walksWentOn && notCalm(recent) < Math.max(1, notCalm(earlier)),
       lastDay: countedDay(history.lastDay ?? firstDay, clock),
       moreLogsHelp: !walksWentOn && earlier.logs.length >= FEWEST_FOR_VERDICT,
     };

@@ -41,7 +41,7 @@ const STATUSES = {
       ),
     },
     'A restful day would suit Biscuit',
-    'Today, a reaction took 80 min to settle.',
+    'Today: a reaction took 80 min to settle.',
   ],
   'a clear improvement': [
     { reactions: [...daily(30, around(7, 21)), ...daily(1, around(4, 21))] },
@@ -52,6 +52,11 @@ const STATUSES = {
     { reactions: [...daily(30, [3, 6, 4]), ...daily(1, [4, 7, 5])] },
     'It has been a harder month for Biscuit',
     'Early sign',
+  ],
+  'a higher but calm month': [
+    { reactions: [...daily(30, [1, 1, 1]), ...daily(1, [2, 2, 2])] },
+    'a little higher',
+    'Every recent log is still calm.',
   ],
   'more calm taps': [
     {
@@ -74,7 +79,7 @@ const STATUSES = {
   ],
   'quiet walks': [
     { walks: recentWalks, reactions: daily(30, [7, 7, 7]) },
-    'A calm few weeks for Biscuit',
+    'Few reactions lately for Biscuit',
     'which is good news',
   ],
   'a thin earlier window': [
@@ -84,7 +89,7 @@ const STATUSES = {
   ],
   'a long gap': [
     { reactions: daily(100, [7, 7, 7]) },
-    'Little logged lately',
+    'Too few recent logs to compare',
     'Nothing has been logged since 7 Mar 2026',
   ],
 };

@@ -228,6 +228,8 @@ test('a long list keeps its place after Back, and follows a deletion', async ({ 
     await expect(row(250)).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [50] });
   await row(250).click();
+  // Long enough for the hidden list to measure itself again.
+  await page.waitForTimeout(1000);
   await owner.tap('Back');
   await expect(row(250)).toBeInViewport();
   await expect(row(50)).toHaveCount(0);

@@ -213,6 +213,11 @@ test('any past time can be logged, and a future one or bad minutes are refused i
   await expect(owner.text('This cannot be in the future.')).toBeVisible();
   await expect(owner.text('Enter whole minutes from 0 to 240.')).toBeVisible();
 
+  await page.getByLabel('Date', { exact: true }).fill('0026-06-13');
+  await owner.field('Recovery minutes').fill('5');
+  await owner.tap('Save');
+  await expect(owner.text('Check the year.')).toBeVisible();
+
   await page.getByLabel('Date', { exact: true }).fill('2026-06-13');
   await owner.field('Recovery minutes').fill(' 12 ');
   await owner.tap('Save');
@@ -249,6 +254,17 @@ test('typed text is offered back with its own time and dog, also after a restart
   await owner.switchTo('Biscuit');
   await owner.open('History');
   await expect(owner.button(/^Dog 12:00.*Score 4/)).toBeVisible();
+});
+
+test('a slip neither overwrites nor throws away a filled-in sheet', async ({ owner, page }) => {
+  await owner.onboard();
+  await owner.tap('Log reaction');
+  await owner.fillSheet({ trigger: 'Person', score: 9, chips: ['Runner'] });
+  await expect(owner.button('Stayed calm')).toBeHidden();
+
+  await page.mouse.click(200, 60);
+  await owner.tap('Continue', 'Save');
+  await expect(owner.text('Saved: Person · Runner, score 9')).toBeVisible();
 });
 
 test('a failing disk shows an error and loses no typed text', async ({ owner, page }) => {

@@ -12,7 +12,7 @@ test.beforeEach(async ({ owner }) => {
 
 test('acceptance 8: recovery above median', async ({ owner, page }) => {
   await owner.log({ score: 5, recovery: 10 });
-  await expect(page.getByRole('status')).toContainText('First recovery time saved');
+  await expect(page.getByRole('status')).toContainText('First recovery time');
   await owner.log({ score: 5, recovery: 25 });
 
   const tip = [

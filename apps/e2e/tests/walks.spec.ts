@@ -70,6 +70,8 @@ test('starting a second walk asks first, and another dog’s walk has its banner
   await owner.log({}, 'Reaction!');
   await owner.tap('Back');
   await expect(page.getByRole('group', { name: 'Reactions: 0' })).toBeVisible();
+  await owner.tap('Biscuit is recovering');
+  await expect(owner.button('Settled')).toBeVisible();
 });
 
 test('a walk left running is completed when the app next opens', async ({ owner, page }) => {
@@ -79,6 +81,23 @@ test('a walk left running is completed when the app next opens', async ({ owner,
   await owner.returnToApp();
 
   await expect(page.getByRole('group', { name: 'Duration: 6 h' })).toBeVisible();
+  await expect(owner.text('has been ended for you')).toBeVisible();
   await owner.tap('Back');
   await expect(owner.button(/is on a walk/)).toBeHidden();
+});
+
+test('setting the end time back to what it was keeps the walk’s last reaction', async ({
+  owner,
+  page,
+}) => {
+  await owner.tap('Start walk');
+  await owner.setTime('2026-06-15T09:30:20+02:00');
+  await owner.log({ score: 2 }, 'Reaction!');
+  await owner.tap('End walk');
+  for (const time of ['09:29', '09:30']) await page.getByLabel('End time').fill(time);
+  await owner.tap('Save');
+
+  await owner.open('History');
+  await owner.tap(/^Walk/);
+  await expect(page.getByRole('group', { name: 'Reactions: 1' })).toBeVisible();
 });

@@ -4,7 +4,7 @@ import { DogSwitcher } from '@/components/dogs/DogSwitcher';
 import { EvidenceHeader } from '@/components/insights/EvidenceHeader';
 import { EvidenceRow } from '@/components/insights/EvidenceRow';
 import { BackButton } from '@/components/shell/BarButtons';
-import { EmptyState, Loaded, pageContent, Screen } from '@/components/ui';
+import { EmptyState, ListCell, Loaded, pageContent, Screen } from '@/components/ui';
 import { useActiveDog } from '@/hooks/use-dogs';
 import { useEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
@@ -30,6 +30,7 @@ export function EvidenceScreen({ route }: ScreenProps<'Evidence'>) {
                 last={index === reactions.length - 1}
               />
             )}
+            CellRendererComponent={ListCell}
             ListHeaderComponent={<EvidenceHeader {...{ title, selection, figures }} />}
             ListEmptyComponent={
               query.isFetching ? null : (

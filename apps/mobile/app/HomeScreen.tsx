@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
+import { Banners } from '@/components/home/Banners';
 import { HomeSummary } from '@/components/home/HomeSummary';
-import { WalkBanners } from '@/components/home/WalkBanners';
 import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { Button, ButtonPair, Loaded, Screen } from '@/components/ui';
@@ -40,7 +40,7 @@ export function HomeScreen() {
       <View role="heading" aria-level={1}>
         <DogSwitcher large />
       </View>
-      <WalkBanners />
+      <Banners />
       {largeText && timer}
       <Loaded query={home}>{(data) => <HomeSummary dog={dog} home={data} />}</Loaded>
     </Screen>

@@ -6,7 +6,17 @@ import { RecoveryButton } from '@/components/reactions/RecoveryButton';
 import { firstAdvice, ReactionTips } from '@/components/reactions/Tips';
 import { BackButton } from '@/components/shell/BarButtons';
 import { RecordScreen } from '@/components/shell/RecordScreen';
-import { Button, ButtonPair, Card, NoteCard, Screen, Section, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonPair,
+  Card,
+  FollowUpContext,
+  NoteCard,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useDog } from '@/hooks/use-dogs';
 import { useReaction } from '@/hooks/use-reaction';
@@ -87,10 +97,17 @@ function ReactionDetail({
   );
 }
 
+/** The screen shows the guidance itself, so a notice need not lie over it with the same. */
+const noFollowUp = () => null;
+
 export function ReactionDetailScreen({ route }: ScreenProps<'ReactionDetail'>) {
   return (
     <RecordScreen query={useReaction(route.params.reactionId)}>
-      {(found) => <ReactionDetail {...found} />}
+      {(found) => (
+        <FollowUpContext value={noFollowUp}>
+          <ReactionDetail {...found} />
+        </FollowUpContext>
+      )}
     </RecordScreen>
   );
 }

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 
 import { updateSettings } from '@/lib/db/users';
 import { useDogStore } from '@/stores/dog-store';
-import { clearFollowUp } from '@/stores/notice-store';
+import { clearConfirmation } from '@/stores/notice-store';
 
 import { useAccount } from './use-account';
 import { showFailure } from './use-action';
@@ -25,7 +25,7 @@ export const useActiveDog = (): Dog => useDog(useDogStore((state) => state.activ
 export function useSwitchDog(): (dogId: string) => void {
   const { db } = useAccount();
   return (activeDogId) => {
-    clearFollowUp();
+    clearConfirmation();
     useDogStore.setState({ activeDogId });
     updateSettings(db, { activeDogId }).catch(showFailure);
   };

@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
+
 import { t } from '@/lib/i18n';
+import { clearConfirmation } from '@/stores/notice-store';
 import { ask } from '@/stores/question-store';
 
 import { useBackButton } from './use-back-button';
@@ -16,5 +19,6 @@ export function useLeaveForm(isDirty: boolean, leave: () => void): () => void {
     if (answer) leave();
   }
   useBackButton(askAndLeave);
+  useEffect(() => clearConfirmation(), []);
   return askAndLeave;
 }

@@ -59,6 +59,7 @@ export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
     try {
       await write(syncDraft);
       if (hasTypedText) showNotice({ message: t('reactions.draft.kept'), action });
+      else if (form.isDirty) showNotice({ message: t('reactions.draft.closed'), action });
     } catch (error) {
       const message = t('reactions.draft.notKept', { reason: describeError(error) });
       showNotice({ message, isError: true, action });

@@ -2,8 +2,10 @@ import { SECOND } from '@rdt/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { completeOverdueWalks } from '@/lib/db/routes';
+import { t } from '@/lib/i18n';
 import { syncTracking } from '@/lib/location/tracking';
 import { phoneStamp } from '@/lib/time/phone-clock';
+import { showNotice } from '@/stores/notice-store';
 import { useWalkStore } from '@/stores/walk-store';
 
 import { useAccount } from './use-account';
@@ -25,9 +27,13 @@ export function useWalkUpkeep(): void {
   const walkCount = useActiveWalks().data?.length;
   const user = useUser().data;
 
+  async function completeForgotten() {
+    if ((await completeOverdueWalks(db, phoneStamp())) === 0) return;
+    await refresh();
+    showNotice({ message: t('walks.completedForYou') });
+  }
   function tidyUp() {
-    completeOverdueWalks(db, phoneStamp())
-      .then((completed) => (completed > 0 ? refresh() : undefined))
+    completeForgotten()
       .then(() => syncTracking(db))
       .catch(showFailure);
   }

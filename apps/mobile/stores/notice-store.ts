@@ -29,7 +29,12 @@ export const showNotice = (notice: Notice) =>
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null });
 
-/** A follow-up is large, and belongs to the screen and the dog that it was shown for. */
+/** A follow-up is large, and belongs to the screen that it was shown for. */
 export function clearFollowUp(): void {
   if (useNoticeStore.getState().notice?.followUp) clearNotice();
+}
+
+/** For a move to a form or another dog, where "Undo" would seem to be about something else. */
+export function clearConfirmation(): void {
+  if (!useNoticeStore.getState().notice?.isError) clearNotice();
 }

@@ -1,7 +1,7 @@
 import type { Position, Reaction } from '@rdt/core';
 import { create } from 'zustand';
 
-import { clearNotice } from './notice-store';
+import { clearConfirmation } from './notice-store';
 import { shieldTaps } from './tap-shield-store';
 
 export interface SheetOpening {
@@ -15,7 +15,7 @@ export const useSheetStore = create<{ open: SheetOpening | null }>(() => ({ open
 
 export function openSheet(open: SheetOpening): void {
   shieldTaps();
-  clearNotice();
+  clearConfirmation();
   useSheetStore.setState({ open });
 }
 

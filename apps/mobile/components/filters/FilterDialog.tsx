@@ -29,7 +29,11 @@ export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onCl
   }
 
   return (
-    <Dialog title={t('history.filter.title')} onClose={onClose}>
+    <Dialog
+      title={t('history.filter.title')}
+      onClose={onClose}
+      action={<Button label={t('history.filter.apply')} disabled={!record} onPress={apply} />}
+    >
       <Labelled label={t('history.filter.category')}>
         <Choice
           grow
@@ -55,7 +59,6 @@ export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onCl
         error={errors.to}
         onChange={(to) => set({ to })}
       />
-      <Button label={t('history.filter.apply')} disabled={!record} onPress={apply} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, type ViewToken } from 'react-native';
 
-import { Loaded, pageContent } from '@/components/ui';
+import { ListCell, Loaded, pageContent } from '@/components/ui';
 import { type HistoryRow, useHistory } from '@/hooks/use-history';
 import type { Search } from '@/lib/db/filter-sql';
 
@@ -39,6 +39,7 @@ export function HistoryList({ search, header, empty }: Props) {
         <FlatList
           data={rows}
           renderItem={renderRow}
+          CellRendererComponent={ListCell}
           ListHeaderComponent={header}
           ListEmptyComponent={isEmpty ? empty : null}
           onViewableItemsChanged={noteView}

@@ -1,9 +1,10 @@
-import { instantOf, MINUTE, type Walk } from '@rdt/core';
+import { type Dog, instantOf, MINUTE, timerPhase, type Walk } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup } from '@/components/ui';
-import { useDog } from '@/hooks/use-dogs';
+import { useActiveDog, useDog, useDogs, useSwitchDog } from '@/hooks/use-dogs';
 import { useNow } from '@/hooks/use-now';
+import { useTimedReaction } from '@/hooks/use-timed-reaction';
 import { useActiveWalks } from '@/hooks/use-walks';
 import { t } from '@/lib/i18n';
 import { formatDuration, joinFacts } from '@/lib/i18n/format';
@@ -26,7 +27,36 @@ function WalkBanner({ walk }: { walk: Walk }) {
   );
 }
 
-/** One for each running walk, whichever dog's it is. */
-export function WalkBanners() {
-  return useActiveWalks().data?.map((walk) => <WalkBanner key={walk.id} walk={walk} />);
+function RecoveryBanner({ dog }: { dog: Dog }) {
+  const timed = useTimedReaction(dog.id);
+  const now = useNow(MINUTE);
+  const switchDog = useSwitchDog();
+  const backgroundColor = useColors().moderateGround;
+  if (!timed || timerPhase(instantOf(timed.occurredAt), now).kind === 'lapsed') return null;
+  return (
+    <RowGroup style={{ backgroundColor }}>
+      <Row
+        icon="timer-sand"
+        accent="moderate"
+        title={t('home.status.recovering', { name: dog.name })}
+        onPress={() => switchDog(dog.id)}
+      />
+    </RowGroup>
+  );
+}
+
+/** What is running and would otherwise be out of sight: any dog's walk, and other dogs' timers. */
+export function Banners() {
+  const { id } = useActiveDog();
+  const others = useDogs().filter((dog) => dog.id !== id);
+  return (
+    <>
+      {useActiveWalks().data?.map((walk) => (
+        <WalkBanner key={walk.id} walk={walk} />
+      ))}
+      {others.map((dog) => (
+        <RecoveryBanner key={dog.id} dog={dog} />
+      ))}
+    </>
+  );
 }

@@ -15,7 +15,10 @@ export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
   const figure = (label: string, show: (days: WindowFigures) => string): Figure => ({
     label,
     value: show(week),
-    notes: weekBefore ? [t('home.week.was', { value: show(weekBefore) })] : [],
+    notes:
+      weekBefore && show(weekBefore) !== t('common.none')
+        ? [t('home.week.was', { value: show(weekBefore) })]
+        : [],
   });
   const figures = [
     // A dog that is never walked gets no zero to feel bad about.

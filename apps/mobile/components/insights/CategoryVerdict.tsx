@@ -44,7 +44,7 @@ export function CategoryVerdict({ change, name }: { change: CategoryChange; name
         onPress={() => setUnfolded(!unfolded)}
       />
       {'strength' in verdict && (unfolded || verdict.onlyFrom) && (
-        <Strength verdict={verdict} accent={accent} />
+        <Strength change={change} accent={accent} />
       )}
       {unfolded ? (
         <ChangeFigures change={change} />

@@ -1,9 +1,9 @@
-import type { Change, ChangeVerdict } from '@rdt/core';
+import type { Change } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Inline, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { describeOnlyFrom } from '@/lib/i18n/describe-change';
+import { describeCaveat } from '@/lib/i18n/describe-change';
 import type { Accent } from '@/theme';
 
 import { AnswerCard } from './Answer';
@@ -11,9 +11,10 @@ import { ChangeFigures } from './ChangeFigures';
 import { summariseChange } from './summarise-change';
 
 /** How sure a change is, and what else could account for it. */
-export function Strength({ verdict, accent }: { verdict: ChangeVerdict; accent: Accent }) {
-  const caveat =
-    describeOnlyFrom(verdict) ?? (verdict.kind === 'worsening' && t('home.status.setbacks'));
+export function Strength({ change, accent }: { change: Change; accent: Accent }) {
+  const { verdict } = change;
+  if (!('strength' in verdict)) return null;
+  const caveat = describeCaveat(verdict, change);
   return (
     <>
       <Inline wrap>
@@ -45,7 +46,7 @@ export function ChangeCard({ change, name }: { change: Change; name: string }) {
           {detail}
         </Text>
       )}
-      {'strength' in verdict && <Strength verdict={verdict} accent={accent} />}
+      <Strength change={change} accent={accent} />
       <ChangeFigures change={change} />
     </AnswerCard>
   );

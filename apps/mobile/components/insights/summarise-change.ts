@@ -1,7 +1,7 @@
 import type { Change } from '@rdt/core';
 
 import { t } from '@/lib/i18n';
-import { describeNoVerdict, describeOnlyFrom } from '@/lib/i18n/describe-change';
+import { describeCaveat, describeNoVerdict, isStillCalm } from '@/lib/i18n/describe-change';
 import { formatAverage, formatRate } from '@/lib/i18n/format';
 import type { Accent, IconName } from '@/theme';
 
@@ -39,7 +39,7 @@ export function summariseChange(change: Change, name: string): StatusText {
 
   if (verdict.kind === 'none') {
     const { reason } = verdict;
-    const goodNews = reason.kind === 'fewLately' && reason.walksWentOn;
+    const goodNews = reason.kind === 'fewLately' && reason.goodNews;
     return {
       icon: goodNews ? 'check' : 'paw',
       accent: goodNews ? 'calm' : 'tint',
@@ -54,12 +54,14 @@ export function summariseChange(change: Change, name: string): StatusText {
       earlier: formatAverage(earlier.average),
       recent: formatAverage(recent.average),
     }),
-    verdict.kind === 'steady' ? describeRateShift(change) : describeOnlyFrom(verdict),
-    verdict.kind === 'worsening' && !verdict.onlyFrom && t('home.status.setbacks'),
+    verdict.kind === 'steady' ? describeRateShift(change) : describeCaveat(verdict, change),
   ];
   return {
     ...LOOKS[verdict.kind],
-    sentence: t(`home.status.${verdict.kind}`, { name }),
+    sentence: t(
+      `home.status.${verdict.kind === 'worsening' && isStillCalm(change) ? 'stillCalm' : verdict.kind}`,
+      { name },
+    ),
     detail: sentences.filter(Boolean).join(' '),
     strength: verdict.kind === 'steady' ? undefined : t(`change.strength.${verdict.strength}`),
     presets,

@@ -6,7 +6,7 @@ import { type Camera, clampZoom, MAX_ZOOM, TILE } from '@/lib/map/camera';
 import { useColors } from '@/theme';
 
 import { GoogleMarker, toLatLng } from './GoogleMarker';
-import { describeMarker, MarkerFace, RouteEnd } from './MarkerFace';
+import { describeMarker, MarkerFace, markerScore, RouteEnd } from './MarkerFace';
 import { ROUTE_WIDTH, type SurfaceProps } from './surface-props';
 
 // Android reads every one of these fields, and crashes on a missing one.
@@ -85,7 +85,7 @@ export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
         const selected = marker.key === selectedKey;
         return (
           <GoogleMarker
-            key={[marker.key, marker.pins[0].score, selected, scheme].join()}
+            key={[marker.key, markerScore(marker), selected, scheme].join()}
             position={marker}
             label={describeMarker(marker)}
             onPress={() => onPress(marker)}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatCategory, joinFacts } from '@/lib/i18n/format';
 import type { Marker } from '@/lib/map/markers';
-import { radius, size, useColors } from '@/theme';
+import { groundOf, radius, size, useColors } from '@/theme';
 
 export const ROUTE_END_SIZE = 16;
 
@@ -15,30 +15,41 @@ export function describeMarker({ pins }: Marker): string {
   return joinFacts(t('vocabulary.scoreOf', { score }), formatCategory(category));
 }
 
+/** A pin's score, or a cluster's rounded average. */
+export const markerScore = ({ pins }: Marker): number =>
+  Math.round(pins.reduce((sum, { score }) => sum + score, 0) / pins.length);
+
 const formatTotal = (total: number) =>
   t('map.clusterFace', {
     total: total < 1000 ? total : t('map.thousands', { thousands: Math.floor(total / 1000) }),
   });
 
-/** A score in a disc of its colour, or a count in a plain box that cannot be taken for one. */
-export function MarkerFace({ marker: { pins }, selected }: { marker: Marker; selected: boolean }) {
+/** A score in a disc of its colour, or a count over its average in a box that cannot be taken for one. */
+export function MarkerFace({ marker, selected }: { marker: Marker; selected: boolean }) {
+  const { pins } = marker;
   const colors = useColors();
-  const { score } = pins[0];
+  const score = markerScore(marker);
+  const band = scoreBand(score);
   const single = pins.length === 1;
   const look = single
-    ? [styles.disc, { backgroundColor: colors[scoreBand(score)], borderColor: colors.card }]
-    : [styles.box, { backgroundColor: colors.card, borderColor: colors.tint }];
+    ? [styles.disc, { backgroundColor: colors[band], borderColor: colors.card }]
+    : [styles.box, { backgroundColor: colors[groundOf(band)], borderColor: colors[band] }];
   return (
     <View style={styles.target}>
       <View style={[styles.face, look, selected && { borderColor: colors.text, borderWidth: 3 }]}>
         <Text
           variant="detailStrong"
-          tone={single ? 'onSolid' : 'tint'}
+          tone={single ? 'onSolid' : 'text'}
           allowFontScaling={false}
           style={single ? styles.score : styles.total}
         >
           {single ? score : formatTotal(pins.length)}
         </Text>
+        {!single && (
+          <Text variant="detailStrong" tone={band} allowFontScaling={false} style={styles.average}>
+            {t('map.clusterAverage', { average: score })}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -59,9 +70,10 @@ const styles = StyleSheet.create({
   },
   face: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
   disc: { width: 36, height: 36, borderRadius: radius.round },
-  box: { width: size.target, height: 32, borderRadius: radius.tile },
+  box: { width: size.target, height: 40, borderRadius: radius.tile },
   score: { fontSize: 15, lineHeight: 20 },
-  total: { fontSize: 13, lineHeight: 18 },
+  total: { fontSize: 13, lineHeight: 16 },
+  average: { fontSize: 11, lineHeight: 14 },
   end: {
     width: ROUTE_END_SIZE,
     height: ROUTE_END_SIZE,

@@ -1,3 +1,4 @@
+import { isCalm } from '@rdt/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
@@ -39,7 +40,10 @@ export function QuickReactionSheet(opening: SheetOpening) {
   const later = (
     <Button variant="plain" small label={t('reactions.saveForLater')} onPress={saveForLater} />
   );
-  const calm = (
+  // Beside Save, it would be one slip from overwriting a reaction that the owner has described.
+  const { score, scoreSource, recoveryMinutes } = form.values;
+  const couldBeCalm = recoveryMinutes === null && (scoreSource === 'preset' || isCalm(score));
+  const calm = couldBeCalm && (
     <Button variant="soft" accent="calm" label={t('reactions.stayedCalm')} onPress={saveAsCalm} />
   );
 

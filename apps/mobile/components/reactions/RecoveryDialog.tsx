@@ -43,9 +43,9 @@ export function RecoveryDialog({ reaction, timed, onClose }: Props) {
       }
       message={timed ? t('reactions.timer.lateMessage', { name }) : undefined}
       onClose={onClose}
+      action={<SaveButton onPress={save.run} failure={save.error} errors={{}} />}
     >
       <RecoveryField value={minutes} invalid={tried && valid === null} onChange={setMinutes} />
-      <SaveButton onPress={save.run} failure={save.error} errors={{}} />
     </Dialog>
   );
 }

@@ -86,6 +86,8 @@ export function ComparisonTip({
     name,
     median: formatRecovery(comparison.earlierMedian),
   });
+  // More distance is little help in a thunderstorm, so there the trigger's own line leads.
+  const lines = [t('guidance.aboveMedian.advice'), forTrigger];
   switch (comparison.kind) {
     case 'aboveMedian':
       return (
@@ -94,7 +96,7 @@ export function ComparisonTip({
           accent="moderate"
           title={title}
           why={why}
-          advice={`${t('guidance.aboveMedian.advice')} ${forTrigger}`}
+          advice={(CATEGORY_TRAITS[category].distanceMatters ? lines : lines.reverse()).join(' ')}
         />
       );
     case 'quicker':

@@ -16,7 +16,9 @@ export function MenuButton() {
 /** Goes back to where the owner came from, unless it is given another way out. */
 export function BackButton({ onPress }: { onPress?: () => void }) {
   const navigation = useNavigation();
-  return (
-    <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? navigation.goBack} />
-  );
+  function back() {
+    clearFollowUp();
+    navigation.goBack();
+  }
+  return <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? back} />;
 }

@@ -17,13 +17,15 @@ interface Props {
   message?: string;
   closeLabel?: string;
   onClose: () => void;
+  /** The main button. It stays in view when the rest has to scroll. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
 const PLAIN_INPUT = { Input: TextInput };
 
 /** A card over the screen, low enough for a thumb. It is open while it is mounted. */
-export function Dialog({ title, message, closeLabel, onClose, children }: Props) {
+export function Dialog({ title, message, closeLabel, onClose, action, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
@@ -48,8 +50,11 @@ export function Dialog({ title, message, closeLabel, onClose, children }: Props)
               </Text>
             ) : null}
             <InputContext value={PLAIN_INPUT}>{children}</InputContext>
-            <Button variant="plain" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
           </FormScroll>
+          <View style={styles.buttons}>
+            {action}
+            <Button variant="plain" label={closeLabel ?? t('common.cancel')} onPress={onClose} />
+          </View>
         </View>
       </KeyboardAvoidingView>
       <TapShield />
@@ -73,5 +78,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     ...shadow.raised,
   },
-  content: { padding: space.lg, paddingTop: space.xl, paddingBottom: space.sm, gap: space.md },
+  content: { padding: space.lg, paddingTop: space.xl, paddingBottom: 0, gap: space.md },
+  buttons: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    gap: space.xs,
+  },
 });

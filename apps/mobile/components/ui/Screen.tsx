@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: size.column },
   bar: {
-    minHeight: size.target + space.xs,
+    minHeight: size.target + space.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -7,14 +7,13 @@ import type { WallClockInputProps } from './wall-clock-input';
 
 export function WallClockInput({ mode, label, value, onChange }: WallClockInputProps) {
   const colors = useColors();
-  // The browser reports a half-typed value as empty, or with a year such as 0002.
+  // The browser reports a half-typed value as empty.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   return (
     <input
       type={mode}
       aria-label={label}
       value={halfTyped ?? value ?? ''}
-      min={mode === 'date' ? '1970-01-01' : undefined}
       max={mode === 'date' ? '9999-12-31' : undefined}
       onChange={({ target }) => {
         const whole = target.value !== '' && target.validity.valid;

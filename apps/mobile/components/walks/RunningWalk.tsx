@@ -2,13 +2,11 @@ import { WalkMap } from '@/components/map/WalkMap';
 import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
 import { BackButton } from '@/components/shell/BarButtons';
 import { Button, NoteCard, Screen, Stack, Text } from '@/components/ui';
-import { queryKeys } from '@/hooks/query-keys';
 import { useDog } from '@/hooks/use-dogs';
 import { useLargeText } from '@/hooks/use-large-text';
-import { useLogQuery } from '@/hooks/use-log';
 import { useLogReaction } from '@/hooks/use-log-reaction';
+import { useTimedReaction } from '@/hooks/use-timed-reaction';
 import { useEndWalk } from '@/hooks/use-walk-actions';
-import { timedReaction } from '@/lib/db/recoveries';
 import { t } from '@/lib/i18n';
 import { space } from '@/theme';
 
@@ -21,7 +19,7 @@ import { WalkReactions } from './WalkReactions';
 export function RunningWalk({ walk, reactions }: WalkWithReactions) {
   const dog = useDog(walk.dogId);
   const { likelyCategories, openSheet, logCalm } = useLogReaction(dog);
-  const timed = useLogQuery(queryKeys.timer(dog.id), (db) => timedReaction(db, dog.id)).data;
+  const timed = useTimedReaction(dog.id);
   const end = useEndWalk(walk);
   // Large text would leave the page no room, so then only "Reaction!" stays pinned.
   const largeText = useLargeText();

@@ -11,7 +11,7 @@ function whyNoVerdict({ reason }: NoVerdict, { recent }: Change): string {
     return t(reason.moreLogsHelp ? 'change.needsLogs' : `change.${reason.kind}`, { date });
   }
   const reactions = t('reactions.count', { count: recent.count });
-  if (reason.walksWentOn) {
+  if (reason.goodNews) {
     return t('change.goodNews', { reactions, walks: t('walks.count', { count: recent.walks }) });
   }
   if (recent.count + recent.walks > 0) return t('change.fewLately', { reactions });
@@ -33,6 +33,14 @@ export function describeNoVerdict(verdict: NoVerdict, change: Change): string {
     .join(' ');
 }
 
+export const isStillCalm = ({ recent }: Change): boolean => recent.calm === recent.count;
+
 /** What accounts for a change other than the dog, if anything does. */
 export const describeOnlyFrom = ({ kind, onlyFrom }: ChangeVerdict): string | null =>
   onlyFrom && t(`change.onlyFrom.${kind}.${onlyFrom}`);
+
+/** That, or else a kind word about a worse month. */
+export function describeCaveat(verdict: ChangeVerdict, change: Change): string | null {
+  if (verdict.onlyFrom || verdict.kind === 'improving') return describeOnlyFrom(verdict);
+  return t(isStillCalm(change) ? 'change.stillCalm' : 'change.setbacks');
+}

@@ -46,7 +46,8 @@ export function withWallClock(stamp: Stamp, wallClock: string): Stamp {
   const { at, offset } = readStamp(stamp);
   const asUtc = Date.parse(`${wallClock}:00Z`);
   const newOffset =
-    offset === phoneOffsetAt(at)
+    // A year passes through 0002 and 0020 while it is being typed.
+    asUtc >= 0 && offset === phoneOffsetAt(at)
       ? phoneOffsetAt(asUtc - phoneOffsetAt(asUtc - offset * MINUTE) * MINUTE)
       : offset;
   return stampAt(asUtc - newOffset * MINUTE, newOffset);

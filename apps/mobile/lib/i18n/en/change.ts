@@ -10,6 +10,8 @@ export const change = {
       mix: 'This comes from a different mix of triggers, not from stronger reactions to each.',
     },
   },
+  setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',
+  stillCalm: 'Every recent log is still calm.',
   soFar_one: 'So far: 1 reaction, scored {{sum}}.',
   soFar_other: 'So far: {{count}} reactions, average score {{average}}.',
   soFarNone: 'No reactions logged so far.',
@@ -19,7 +21,7 @@ export const change = {
   needsLogs: 'With 3 or more logs, a four-week comparison can start on {{date}}.',
   goodNews:
     '{{reactions}} in the last 4 weeks, over {{walks}}: too few to compare scores, which is good news.',
-  fewLately: '{{reactions}} in the last 4 weeks: too few to compare scores.',
+  fewLately: '{{reactions}} in the last 4 weeks. A comparison needs 3.',
   nothingSince: 'Nothing has been logged since {{date}}, so there is nothing to compare.',
   logsHelp: 'Calm moments count too.',
 } as const;

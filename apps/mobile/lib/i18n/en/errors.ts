@@ -21,6 +21,7 @@ export const errors = {
     tooMany: 'Choose at most {{max}}.',
     invalid: 'This is not valid.',
     future: 'This cannot be in the future.',
+    ancient: 'Check the year. It needs all four digits.',
     endBeforeStart: 'The walk cannot end before it starts.',
     reversedRange: 'The start date cannot be after the end date.',
   },

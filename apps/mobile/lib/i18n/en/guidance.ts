@@ -18,8 +18,8 @@ export const guidance = {
     title: 'Settled in the usual time',
   },
   first: {
-    title: 'First recovery time saved',
-    why: '{{recovery}}. The next ones will be compared with this.',
+    title: 'First recovery time',
+    why: '{{recovery}}. There is no earlier one to compare it with.',
   },
   general: {
     title: 'Recovery tip',

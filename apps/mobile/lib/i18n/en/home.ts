@@ -5,7 +5,7 @@ export const home = {
     recovering: '{{name}} is recovering',
     recoveringDetail: 'Give them space and time. Tap “Settled” when they are back to normal.',
     rest: 'A restful day would suit {{name}}',
-    restDetail: '{{day}}, a reaction took {{recovery}} to settle.',
+    restDetail: '{{day}}: a reaction took {{recovery}} to settle.',
     hardDay: 'Today has been a lot for {{name}}',
     hardDayDetail:
       '{{count}} reactions of 4 or more. Hard days happen, so keep the rest of it easy.',
@@ -14,11 +14,11 @@ export const home = {
     steady: '{{name}} is holding steady',
     averages: 'Average {{recent}} in the last 4 weeks, {{earlier}} in the 4 before.',
     perWalk: 'Reactions of 4 or more per walk went from {{earlier}} to {{recent}}.',
-    setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',
+    stillCalm: '{{name}}’s scores are a little higher',
     tooYoung: 'Getting to know {{name}}',
     earlierThin: 'Building a picture of {{name}}',
-    goodNews: 'A calm few weeks for {{name}}',
-    fewLately: 'Little logged lately',
+    goodNews: 'Few reactions lately for {{name}}',
+    fewLately: 'Too few recent logs to compare',
   },
   week: {
     title: 'Last 7 days',

@@ -68,7 +68,7 @@ export const insights = {
     calmOf: '{{calm}} of {{count}} logs there were calm',
     caution: 'Days differ. Start farther away, at {{name}}’s pace.',
     notYet: 'Still finding a calm distance',
-    notYetWhy: 'It takes 5 logs at one distance, 4 in 5 of them calm. Log calm passes too.',
+    notYetWhy: 'One shows once 5 logs at a distance are mostly calm. Log calm passes too.',
     unlogged: 'Add a distance when you log, and calm passes too, to learn how close works.',
     aside: 'Distance',
     asideAnswer: 'Average score by distance',

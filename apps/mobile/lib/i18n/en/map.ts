@@ -9,6 +9,7 @@ export const map = {
   single: 'Reaction here',
   cluster: '{{total}} reactions here',
   clusterFace: '×{{total}}',
+  clusterAverage: 'avg {{average}}',
   thousands: '{{thousands}}k',
   showMore: 'Show more',
   unlocated: '{{total}} reactions without location',

@@ -62,6 +62,7 @@ export const reactions = {
   draft: {
     title: 'Typed but not saved',
     kept: 'What you typed is kept on Home',
+    closed: 'Closed without saving',
     notKept: 'What you typed could not be kept. {{reason}}',
     resume: 'Continue',
     discard: 'Discard',

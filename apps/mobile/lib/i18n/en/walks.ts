@@ -43,6 +43,8 @@ export const walks = {
   startTime: 'Start time',
   endDate: 'End date',
   endTime: 'End time',
+  completedForYou:
+    'A walk left running has been ended for you. You can correct its times in History.',
   saved: 'Walk saved',
   deleted: 'Walk deleted',
   delete: {

@@ -53,6 +53,8 @@ export function Sheet({ label, height, onClose, children }: Props) {
         // Only the handle drags it, so a slip of the thumb on a chip or the slider cannot close it.
         enableContentPanningGesture={false}
         enableOverDrag={false}
+        // Otherwise it keeps spare room below the screen, into which a browser can scroll it.
+        overDragResistanceFactor={0}
         keyboardBehavior="fillParent"
         keyboardBlurBehavior="restore"
         animationConfigs={OPENING}

@@ -55,8 +55,8 @@ export function RunningWalk({ walk, reactions }: WalkWithReactions) {
       </Text>
       {largeText && controls}
       <RunningWalkFigures walk={walk} reactions={reactions} />
-      <WalkMap walk={walk} reactions={reactions} />
       <NoteCard title={t('dogs.thresholdNotes')} text={dog.thresholdNotes} />
+      <WalkMap walk={walk} reactions={reactions} />
       <RecordingNote />
       <WalkReactions reactions={[...reactions].reverse()} />
     </Screen>

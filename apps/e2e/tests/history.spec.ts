@@ -286,7 +286,12 @@ test('10,000 reactions come in pages, and the list keeps its place', async ({ ow
   await owner.tap('Back');
   await expect.poll(() => row.boundingBox()).toEqual(place);
 
-  await numbered(page, 301).click();
+  // A tap while the list is still settling, so that its last scroll report comes once it is hidden.
+  await numbered(page, 301).evaluate((next) => {
+    next.scrollIntoView({ block: 'center' });
+    requestAnimationFrame(() => next.click());
+  });
+  await page.waitForTimeout(500);
   await owner.tap('Delete');
   await expect(row).toBeInViewport();
   await expect(numbered(page, 301)).toBeHidden();

@@ -1,10 +1,10 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
 import { EvidenceHeader } from '@/components/insights/EvidenceHeader';
 import { EvidenceRow } from '@/components/insights/EvidenceRow';
 import { BackButton } from '@/components/shell/BarButtons';
-import { EmptyState, ListCell, Loaded, pageContent, Screen } from '@/components/ui';
+import { EmptyState, List, Loaded, pageContent, Screen } from '@/components/ui';
 import { useActiveDog } from '@/hooks/use-dogs';
 import { useEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
@@ -19,7 +19,7 @@ export function EvidenceScreen({ route }: ScreenProps<'Evidence'>) {
     <Screen scrolls={false} leading={<BackButton />} trailing={<DogSwitcher />}>
       <Loaded query={query}>
         {({ figures, reactions }) => (
-          <FlatList
+          <List
             key={dog.id}
             tabIndex={0}
             data={reactions}
@@ -30,7 +30,6 @@ export function EvidenceScreen({ route }: ScreenProps<'Evidence'>) {
                 last={index === reactions.length - 1}
               />
             )}
-            CellRendererComponent={ListCell}
             ListHeaderComponent={<EvidenceHeader {...{ title, selection, figures }} />}
             ListEmptyComponent={
               query.isFetching ? null : (

@@ -1,5 +1,6 @@
 import type { ScoreBand } from '@rdt/core';
-import { useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 const light = {
   page: '#f2f2f7',
@@ -51,4 +52,14 @@ export type Tone = 'text' | 'secondary' | 'onSolid' | Accent;
 
 export const groundOf = (accent: Accent) => `${accent}Ground` as const;
 
-export const useColors = (): Colors => (useColorScheme() === 'dark' ? dark : light);
+function watchScheme(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** On the web, `useColorScheme` misses a change that comes between a first render and its effects. */
+export const useScheme = () => useSyncExternalStore(watchScheme, readScheme);
+
+export const useColors = (): Colors => (useScheme() === 'dark' ? dark : light);

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
-import { FlatList, type ListRenderItemInfo, StyleSheet, type ViewToken } from 'react-native';
+import { type ListRenderItemInfo, StyleSheet, type ViewToken } from 'react-native';
 
-import { ListCell, Loaded, pageContent } from '@/components/ui';
+import { List, Loaded, pageContent } from '@/components/ui';
 import { type HistoryRow, useHistory } from '@/hooks/use-history';
 import type { Search } from '@/lib/db/filter-sql';
 
@@ -36,10 +36,9 @@ export function HistoryList({ search, header, empty }: Props) {
   return (
     <Loaded query={history}>
       {(rows) => (
-        <FlatList
+        <List
           data={rows}
           renderItem={renderRow}
-          CellRendererComponent={ListCell}
           ListHeaderComponent={header}
           ListEmptyComponent={isEmpty ? empty : null}
           onViewableItemsChanged={noteView}

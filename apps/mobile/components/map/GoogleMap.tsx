@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import MapView, { type Details, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import { type Camera, clampZoom, MAX_ZOOM, TILE } from '@/lib/map/camera';
-import { useColors } from '@/theme';
+import { useColors, useScheme } from '@/theme';
 
 import { GoogleMarker, toLatLng } from './GoogleMarker';
 import { describeMarker, MarkerFace, markerScore, RouteEnd } from './MarkerFace';
@@ -20,7 +20,7 @@ const toNative = (camera: Camera) => ({
 export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
   const { camera, view, route, markers, selectedKey, onMove, onPress } = props;
   const colors = useColors();
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useScheme();
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(() => toNative(camera));
   const [ready, setReady] = useState(false);

@@ -1,6 +1,4 @@
-import { useColorScheme } from 'react-native';
-
-import { size, useColors } from '@/theme';
+import { size, useColors, useScheme } from '@/theme';
 
 import type { SliderProps } from './slider-props';
 
@@ -19,7 +17,7 @@ export function Slider({ label, valueText, min, max, value, accent, onChange }: 
         height: size.target,
         margin: 0,
         accentColor: useColors()[accent],
-        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+        colorScheme: useScheme(),
       }}
     />
   );

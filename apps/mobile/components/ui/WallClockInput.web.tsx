@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { radius, size, space, type, useColors } from '@/theme';
+import { radius, size, space, type, useColors, useScheme } from '@/theme';
 
 import type { WallClockInputProps } from './wall-clock-input';
 
@@ -33,7 +32,7 @@ export function WallClockInput({ mode, label, value, onChange }: WallClockInputP
         fontSize: type.detail.style.fontSize,
         color: colors.text,
         background: colors.fill,
-        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+        colorScheme: useScheme(),
       }}
     />
   );

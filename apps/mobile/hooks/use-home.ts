@@ -1,4 +1,4 @@
-import { instantOf, MINUTE, timerPhase } from '@rdt/core';
+import { isStillTiming, MINUTE } from '@rdt/core';
 import { useEffect } from 'react';
 
 import { loadHome } from '@/lib/db/home';
@@ -20,10 +20,7 @@ export function useHome(dogId: string) {
   // The one thing on Home that changes with time alone, midnight aside.
   const now = useNow(MINUTE);
   const { data, refetch } = query;
-  const timerLapsed =
-    data?.status.kind === 'recovering' &&
-    data.timed !== null &&
-    timerPhase(instantOf(data.timed.occurredAt), now).kind === 'lapsed';
+  const timerLapsed = data?.status.kind === 'recovering' && !isStillTiming(data.timed, now);
   useEffect(() => {
     if (timerLapsed) void refetch();
   }, [timerLapsed, refetch]);

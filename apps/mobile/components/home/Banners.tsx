@@ -1,4 +1,4 @@
-import { type Dog, instantOf, MINUTE, timerPhase, type Walk } from '@rdt/core';
+import { type Dog, instantOf, isStillTiming, MINUTE, type Walk } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup } from '@/components/ui';
@@ -32,7 +32,7 @@ function RecoveryBanner({ dog }: { dog: Dog }) {
   const now = useNow(MINUTE);
   const switchDog = useSwitchDog();
   const backgroundColor = useColors().moderateGround;
-  if (!timed || timerPhase(instantOf(timed.occurredAt), now).kind === 'lapsed') return null;
+  if (!isStillTiming(timed ?? null, now)) return null;
   return (
     <RowGroup style={{ backgroundColor }}>
       <Row

@@ -3,7 +3,7 @@ import type { CalmDistance } from '@rdt/core';
 import { Row, RowGroup, Section } from '@/components/ui';
 import { useOpenEvidence } from '@/hooks/use-evidence';
 import { t } from '@/lib/i18n';
-import { formatCategory, joinFacts } from '@/lib/i18n/format';
+import { formatCategory, formatDistance, joinFacts } from '@/lib/i18n/format';
 import { formatCalmFrom } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
@@ -17,7 +17,7 @@ export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: st
     >
       <RowGroup>
         {bands.map(({ category, calm, count, selection, ...band }) => {
-          const distance = t(`vocabulary.distance.${band.distance}`);
+          const distance = formatDistance(band.distance);
           return (
             <Row
               key={category}

@@ -1,6 +1,7 @@
 import { CATEGORY_TRAITS, type CategoryInsights, type DistanceFigures } from '@rdt/core';
 
 import { t } from '@/lib/i18n';
+import { formatDistance } from '@/lib/i18n/format';
 import { formatCalmFrom, formatShare } from '@/lib/i18n/format-insights';
 
 import { AnswerCard } from './Answer';
@@ -10,7 +11,7 @@ type Props = Pick<CategoryInsights, 'category' | 'distances' | 'usuallyCalmFrom'
   name: string;
 };
 
-const nameOf = ({ distance }: DistanceFigures) => t(`vocabulary.distance.${distance}`);
+const nameOf = ({ distance }: DistanceFigures) => formatDistance(distance);
 
 export function DistanceCard({ category, distances, usuallyCalmFrom: band, name }: Props) {
   const { distanceMatters, leadsWith } = CATEGORY_TRAITS[category];

@@ -5,7 +5,12 @@ import { Row, RowGroup } from '@/components/ui';
 import { useDog } from '@/hooks/use-dogs';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/lib/i18n';
-import { formatBehaviour, formatDayAndTime, formatPosition } from '@/lib/i18n/format';
+import {
+  formatBehaviour,
+  formatDayAndTime,
+  formatDistance,
+  formatPosition,
+} from '@/lib/i18n/format';
 
 /** The fields of a reaction that fit on a row. Empty ones are left out. */
 export function ReactionFacts({ reaction }: { reaction: Reaction }) {
@@ -15,7 +20,7 @@ export function ReactionFacts({ reaction }: { reaction: Reaction }) {
     [t('reactions.dog'), useDog(reaction.dogId).name],
     [t('reactions.when.label'), formatDayAndTime(reaction.occurredAt, useToday())],
     [t('reactions.detail'), reaction.triggerDetail],
-    [t('reactions.distance'), t(`vocabulary.distance.${reaction.distanceBand}`)],
+    [t('reactions.distance'), formatDistance(reaction.distanceBand)],
     [t('reactions.behaviours'), reaction.behaviours.map(formatBehaviour).join(', ')],
     [t('reactions.location'), formatPosition(reaction)],
   ] as const;

@@ -1,4 +1,4 @@
-import { instantOf, type Reaction, SECOND, timerPhase } from '@rdt/core';
+import { instantOf, isStillTiming, type Reaction, SECOND, timerPhase } from '@rdt/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +30,7 @@ export function RecoveryTimer({ reaction }: { reaction: Reaction }) {
 
   return (
     <>
-      {timerPhase(at, now).kind !== 'lapsed' && (
+      {isStillTiming(reaction, now) && (
         <Inline wrap gap="none" style={[styles.bar, { backgroundColor: colors.moderateGround }]}>
           <Stack gap="none" role="timer" style={styles.reading}>
             <Text variant="footnoteStrong" tone="moderate">

@@ -1,17 +1,18 @@
 import { type Dog, dogSchema } from '@rdt/core';
 import { eq, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import type { Database, Tx } from './database';
 import { dogColumns, dogRow } from './rows';
 import { dogs } from './tables';
 
-export const listDogs = (db: Database): Promise<Dog[]> =>
-  db.read((tx) =>
-    tx
-      .select(dogColumns)
-      .from(dogs)
-      .orderBy(sql`rowid`),
-  );
+/** In the order in which they were added. */
+export const selectDogs = (tx: Tx) =>
+  tx
+    .select(dogColumns)
+    .from(dogs)
+    .orderBy(sql`rowid`);
+
+export const listDogs = (db: Database): Promise<Dog[]> => db.read(selectDogs);
 
 export const saveDog = (db: Database, dog: Dog) =>
   db.erase((tx) => {

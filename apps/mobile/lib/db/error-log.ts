@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database, Tx } from './database';
 import { errorLog, users } from './tables';
+import { findUser } from './users';
 
 const ERRORS_KEPT = 200;
 
@@ -16,7 +17,7 @@ export const selectErrors = (tx: Tx): Promise<LoggedError[]> =>
 /** Does nothing unless diagnostics is on. The oldest entry makes room. */
 export const logError = (db: Database, entry: LoggedError) =>
   db.write(async (tx) => {
-    if (!(await tx.select().from(users).get())?.diagnosticsOptIn) return;
+    if (!(await findUser(tx))?.diagnosticsOptIn) return;
     await tx.insert(errorLog).values(entry);
     await tx.delete(errorLog).where(sql`id <= (SELECT max(id) FROM errorLog) - ${ERRORS_KEPT}`);
   });

@@ -4,9 +4,11 @@ import { and, count, eq, lt, sql } from 'drizzle-orm';
 
 import { placeholders } from './bulk';
 import type { Database, Tx } from './database';
+import { selectDogs } from './dogs';
 import { selectErrors } from './error-log';
-import { dogColumns, reactionColumns, walkColumns } from './rows';
-import { dogs, reactions, users, walks } from './tables';
+import { reactionColumns, walkColumns } from './rows';
+import { reactions, walks } from './tables';
+import { findUser } from './users';
 
 const WALKS_PER_PAGE = 25;
 const REACTIONS_PER_PAGE = 2000;
@@ -90,11 +92,8 @@ export const readWholeLog = (
   work: (contents: Omit<ExportContents, 'readPhoto'>) => Promise<void>,
 ) =>
   db.read(async (tx) => {
-    const user = await tx.select().from(users).get();
-    const allDogs = await tx
-      .select(dogColumns)
-      .from(dogs)
-      .orderBy(sql`rowid`);
+    const user = await findUser(tx);
+    const allDogs = await selectDogs(tx);
     const dogIds = allDogs.map(({ id }) => id);
     const errors = user?.diagnosticsOptIn ? await selectErrors(tx) : null;
     await work({ dogs: allDogs, pages: pagesOf(tx, dogIds), errors });

@@ -1,4 +1,4 @@
-import { type Clock, homeStart, instantOf, summariseHome, timerPhase } from '@rdt/core';
+import { type Clock, homeStart, isStillTiming, summariseHome } from '@rdt/core';
 
 import type { Database } from './database';
 import { loadHistory } from './dog-history';
@@ -16,8 +16,7 @@ export async function loadHome(db: Database, dogId: string, clock: Clock) {
     latestWin(db, dogId),
     unfinishedReactions(db, dogId, UNFINISHED_SHOWN),
   ]);
-  const recovering =
-    timed !== null && timerPhase(instantOf(timed.occurredAt), clock.at).kind !== 'lapsed';
+  const recovering = isStillTiming(timed, clock.at);
   return { ...summariseHome(history, clock, { recovering }), timed, win, unfinished };
 }
 

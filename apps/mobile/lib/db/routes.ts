@@ -12,7 +12,8 @@ import {
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Database, Tx } from './database';
-import { routePoints, users } from './tables';
+import { routePoints } from './tables';
+import { findUser } from './users';
 import { changeWalk, selectActiveWalks } from './walks';
 
 const isOverdue = (walk: Walk, now: Stamp) =>
@@ -29,7 +30,7 @@ export const readRoute = (db: Database, walkId: string): Promise<Position[]> =>
 
 /** The active walks that take route points, and whether any still wants more at `now`. */
 async function recordingWalks(tx: Tx, now: Stamp) {
-  const user = await tx.select().from(users).get();
+  const user = await findUser(tx);
   const walks = user?.locationEnabled && user.recordRoutes ? await selectActiveWalks(tx) : [];
   return { walks, wanted: walks.some((walk) => !isOverdue(walk, now)) };
 }

@@ -1,6 +1,6 @@
 import type { Account, Stamp, User } from '@rdt/core';
 
-import type { Database } from './database';
+import type { Database, Tx } from './database';
 import { users } from './tables';
 
 export interface LocalUser extends User {
@@ -14,8 +14,10 @@ export type Settings = Omit<LocalUser, keyof Account>;
 export const ensureUser = (db: Database, account: Account) =>
   db.write((tx) => tx.insert(users).values(account).onConflictDoNothing());
 
-export const readUser = (db: Database): Promise<LocalUser | null> =>
-  db.read(async (tx) => (await tx.select().from(users).get()) ?? null);
+export const findUser = async (tx: Tx): Promise<LocalUser | null> =>
+  (await tx.select().from(users).get()) ?? null;
+
+export const readUser = (db: Database) => db.read(findUser);
 
 export const updateSettings = (db: Database, changes: Partial<Settings>) =>
   db.write((tx) => tx.update(users).set(changes));

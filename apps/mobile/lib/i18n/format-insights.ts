@@ -1,12 +1,12 @@
 import { type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
 
 import { t } from '.';
-import { formatAverage, formatDate, formatTime } from './format';
+import { formatAverage, formatDate, formatDistance, formatTime } from './format';
 
 /** For the end of a sentence, where the unit must not wrap alone. */
 export const formatCalmFrom = (band: KnownDistance): string =>
   t('insights.distance.calmFrom', {
-    distance: t(`vocabulary.distance.${band}`).replace(' ', '\u00a0'),
+    distance: formatDistance(band).replace(' ', '\u00a0'),
   });
 
 export const formatCount = (count: number): string => t('reactions.count', { count });

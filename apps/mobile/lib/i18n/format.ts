@@ -5,6 +5,7 @@ import {
   countedDay,
   dateOfDay,
   type Day,
+  type Distance,
   instantOf,
   MAX_RECOVERY_MINUTES,
   MINUTE,
@@ -86,6 +87,8 @@ export const joinFacts = (...facts: (string | null | undefined | false)[]): stri
   facts.filter(Boolean).join(' · ');
 
 export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
+
+export const formatDistance = (distance: Distance): string => t(`vocabulary.distance.${distance}`);
 
 export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
   joinFacts(formatCategory(reaction.triggerCategory), reaction.triggerDetail);

@@ -1,5 +1,5 @@
-import { MAX_RECOVERY_MINUTES } from '../records';
-import { MINUTE } from '../stamp';
+import { MAX_RECOVERY_MINUTES, type Reaction } from '../records';
+import { instantOf, MINUTE } from '../stamp';
 import { needsRest } from './guidance';
 
 export type TimerPhase =
@@ -15,3 +15,7 @@ export function timerPhase(reactionAt: number, now: number): TimerPhase {
   if (minutes > MAX_RECOVERY_MINUTES) return { kind: 'lapsed' };
   return { kind: needsRest(minutes) ? 'late' : 'running', minutes };
 }
+
+/** Whether there is a timed reaction, and it is not yet too long ago to time. */
+export const isStillTiming = (timed: Pick<Reaction, 'occurredAt'> | null, now: number): boolean =>
+  timed !== null && timerPhase(instantOf(timed.occurredAt), now).kind !== 'lapsed';

@@ -10,7 +10,7 @@ import {
   TRIGGER_DAYS,
 } from '@rdt/core';
 
-import { loadHistory } from '@/lib/db/dog-history';
+import { loadLogs } from '@/lib/db/dog-history';
 import { usualDetails } from '@/lib/db/usual-details';
 import { t } from '@/lib/i18n';
 import { phoneClock } from '@/lib/time/phone-clock';
@@ -25,8 +25,8 @@ const OWN_DETAILS_OFFERED = 5;
 export function useLikelyCategories(dog: Dog) {
   const query = useLogQuery(queryKeys.mainTriggers(dog.id, useToday()), async (db) => {
     const clock = phoneClock();
-    const history = await loadHistory(db, dog.id, lastDaysStart(clock, TRIGGER_DAYS));
-    return mainTriggers(history, clock).map(({ category }) => category);
+    const logs = await loadLogs(db, dog.id, lastDaysStart(clock, TRIGGER_DAYS));
+    return mainTriggers({ logs }, clock).map(({ category }) => category);
   });
   return {
     categories: query.data && likelyCategories(query.data, dog.knownTriggers),

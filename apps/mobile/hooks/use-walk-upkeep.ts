@@ -41,9 +41,11 @@ export function useWalkUpkeep(): void {
   useEffect(() => opened(), []);
   useForeground(tidyUp);
 
+  // At launch `tidyUp` syncs, so this need not also do it for each value that is still being read.
+  const isRead = walkCount !== undefined && user !== undefined;
   useEffect(() => {
-    syncTracking(db).catch(showFailure);
-  }, [db, walkCount, user?.locationEnabled, user?.recordRoutes]);
+    if (isRead) syncTracking(db).catch(showFailure);
+  }, [db, isRead, walkCount, user?.locationEnabled, user?.recordRoutes]);
 
   // Switching location on from the quick settings does not take the app out of the front.
   const failed = useWalkStore((state) => state.recording === 'failed');

@@ -11,7 +11,7 @@ import {
 } from '@rdt/core';
 import { sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import type { Database, Tx } from './database';
 
 // Home and Insights read thousands of rows here on an engine with no JIT, so the rows come as plain
 // arrays: building each through the query builder costs more than all the statistics.
@@ -52,17 +52,26 @@ const rowToLog = (row: LogRow): Log => ({
 /** No time zone starts a day as much as a day before UTC does. */
 export const earliestInstantOf = (day: Day): number => (day - 1) * DAY;
 
+const since = (dogId: string, from: Day) =>
+  sql`dogId = ${dogId} AND at >= ${earliestInstantOf(from)} ORDER BY at, id`;
+
+const logsSince = async (tx: Tx, dogId: string, from: Day): Promise<Log[]> =>
+  (
+    await tx.values<LogRow>(sql`SELECT ${LOG_COLUMNS} FROM reactions WHERE ${since(dogId, from)}`)
+  ).map(rowToLog);
+
+/** The logs of `loadHistory` alone. */
+export const loadLogs = (db: Database, dogId: string, from: Day) =>
+  db.read((tx) => logsSince(tx, dogId, from));
+
 /** The dog's history from `from` on, at a cost that does not depend on what lies before it. */
 export const loadHistory = (db: Database, dogId: string, from: Day): Promise<DogHistory> =>
   db.read(async (tx) => {
     const ofDog = sql`dogId = ${dogId}`;
-    const inRange = sql`${ofDog} AND at >= ${earliestInstantOf(from)} ORDER BY at, id`;
 
-    const logs = await tx.values<LogRow>(
-      sql`SELECT ${LOG_COLUMNS} FROM reactions WHERE ${inRange}`,
-    );
+    const logs = await logsSince(tx, dogId, from);
     const walks = await tx.values<[string, number, Day, number]>(
-      sql`SELECT id, at, day, isWin FROM walks WHERE ${inRange}`,
+      sql`SELECT id, at, day, isWin FROM walks WHERE ${since(dogId, from)}`,
     );
     const recoveries = await tx.values<LogRow>(sql`
       SELECT ${LOG_COLUMNS} FROM reactions WHERE ${ofDog} AND recoveryMinutes IS NOT NULL
@@ -79,7 +88,7 @@ export const loadHistory = (db: Database, dogId: string, from: Day): Promise<Dog
         EXISTS (SELECT 1 FROM walks WHERE ${ofDog})`);
 
     return {
-      logs: logs.map(rowToLog),
+      logs,
       walks: walks.map((row) => ({ id: row[0], at: row[1], day: row[2], isWin: row[3] === 1 })),
       recoveries: recoveries.map(rowToLog).reverse(),
       firstDay,

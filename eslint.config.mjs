@@ -1,5 +1,6 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import importSort from 'eslint-plugin-simple-import-sort';
 
 const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
@@ -16,6 +17,10 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    plugins: { 'simple-import-sort': importSort },
+    rules: { 'simple-import-sort/imports': 'error' },
   },
   {
     files: ['**/*.{ts,tsx}'],

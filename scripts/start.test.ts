@@ -1,6 +1,7 @@
-import getPort from 'get-port';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+
+import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { clientOf } from '../apps/api/src/testing/client';

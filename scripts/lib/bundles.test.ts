@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { expect, onTestFinished, test } from 'vitest';
 
 import { temporaryFolder } from '../../apps/api/src/testing/folders';

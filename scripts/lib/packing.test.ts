@@ -1,6 +1,7 @@
 import { lstatSync, mkdirSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+
 import { expect, test } from 'vitest';
 
 import { temporaryFolder } from '../../apps/api/src/testing/folders';

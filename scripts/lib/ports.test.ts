@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+
 import { expect, onTestFinished, test } from 'vitest';
 
 import { choosePort } from './ports.mjs';

@@ -1,7 +1,8 @@
-import { SECOND } from '@rdt/core';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+
+import { SECOND } from '@rdt/core';
 
 import { version } from '../../../package.json';
 import { readConfig } from './config';

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import { clockAt, groupBy, historyOf } from '@rdt/core';
+import { clockAt, groupBy, timelineOf } from '@rdt/core';
 
 import { fromCaller, readNow, runCommand } from './command';
 import { readRecords } from './read-exports';
@@ -21,7 +21,7 @@ await runCommand(async () => {
   const reactions = groupBy(records.reactions, ({ dogId }) => dogId);
   const walks = groupBy(records.walks, ({ dogId }) => dogId);
   for (const { id } of records.dogs) {
-    const history = historyOf(reactions.get(id) ?? [], walks.get(id) ?? []);
-    console.log(JSON.stringify(reportOf(id, history, clock)));
+    const timeline = timelineOf(reactions.get(id) ?? [], walks.get(id) ?? []);
+    console.log(JSON.stringify(reportOf(id, timeline, clock)));
   }
 });

@@ -2,22 +2,22 @@ import {
   type Clock,
   computeInsights,
   DEFAULT_INSIGHT_RANGE,
-  type DogHistory,
   isClear,
   type PatternSide,
   summariseHome,
+  type Timeline,
 } from '@rdt/core';
 
 const sideOf = ({ count, average }: PatternSide) => ({ count, averageScore: average });
 
 /** What Home and Insights would show for one dog, unrounded. */
-export function reportOf(dogId: string, history: DogHistory, clock: Clock) {
-  const home = summariseHome(history, clock, { recovering: false });
-  const insights = computeInsights(history, clock, DEFAULT_INSIGHT_RANGE);
+export function reportOf(dogId: string, timeline: Timeline, clock: Clock) {
+  const home = summariseHome(timeline, clock, { recovering: false });
+  const insights = computeInsights(timeline, clock, DEFAULT_INSIGHT_RANGE);
   const { verdict } = insights.change;
   return {
     dogId,
-    enoughData: history.enoughData,
+    enoughData: timeline.enoughData,
     week: { walks: home.week.walks, reactions: home.week.count, averageScore: home.week.average },
     commonestTrigger: home.commonestTrigger?.category ?? null,
     mostChallenging: insights.mostChallenging,

@@ -1,5 +1,5 @@
-import { DAY, type ExportFile, HOUR, instantOf, type Reaction, stampAt } from '@rdt/core';
 import { expect, type Page } from '@playwright/test';
+import { DAY, type ExportFile, HOUR, instantOf, type Reaction, stampAt } from '@rdt/core';
 
 import type { Owner } from './owner';
 import { aReaction, aWalk } from './records';

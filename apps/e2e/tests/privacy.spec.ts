@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { simulateHistory } from '@rdt/simulator';
+import { simulateRecords } from '@rdt/simulator';
 
 import { downloadExport } from '../support/exports';
 import { expect, test } from '../support/fixtures';
@@ -12,7 +12,7 @@ const HERE = { latitude: 48.2082, longitude: 16.3738 };
 
 async function tour(owner) {
   await owner.onboard('Biscuit', ['Noise']);
-  await owner.restore(simulateHistory({ reactions: 80, walks: 40, days: 60, now: NOW }));
+  await owner.restore(simulateRecords({ reactions: 80, walks: 40, days: 60, now: NOW }));
   await owner.tap('Start walk');
   await owner.log({ score: 8, note: 'secret note', recovery: 12 }, 'Reaction!');
   await owner.tap('End walk', 'Save');

@@ -1,4 +1,4 @@
-import { simulateHistory } from '@rdt/simulator';
+import { simulateRecords } from '@rdt/simulator';
 
 import { doubleTextSize, expectAccessible, expectNothingClipped } from '../support/accessibility';
 import { downloadExport } from '../support/exports';
@@ -82,7 +82,7 @@ test('acceptance 12: export', async ({ owner }) => {
 
 test('the exported zip brings the log back after everything was deleted', async ({ owner }) => {
   await owner.arrive();
-  await owner.restore(simulateHistory({ reactions: 60, walks: 30, days: 30, now: TIME }));
+  await owner.restore(simulateRecords({ reactions: 60, walks: 30, days: 30, now: TIME }));
   await owner.open('Settings');
   const first = await downloadExport(owner);
   await eraseEverything(owner);
@@ -198,7 +198,7 @@ test('a long restore shows its progress, and cancelling it changes nothing', asy
 }) => {
   await owner.arrive();
   await owner.pickExport(
-    simulateHistory({ reactions: 30_000, walks: 3000, days: 1800, now: TIME }),
+    simulateRecords({ reactions: 30_000, walks: 3000, days: 1800, now: TIME }),
   );
   await expect(page.getByRole('progressbar', { name: 'Restoring' })).toHaveAttribute(
     'aria-valuenow',

@@ -2,7 +2,7 @@ import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { closeAccountLog } from '@/lib/auth/account-log';
+import { closeLocker } from '@/lib/auth/locker';
 import { gps } from '@/testing/doubles/expo-location';
 import { RIGHT_CODE } from '@/testing/fake-auth-api';
 import { OWNER } from '@/testing/records';
@@ -49,7 +49,7 @@ const type = async (label, text) =>
 
 // So that the query cache's and the position search's timers end with the test.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => closeAccountLog(OWNER.email));
+afterEach(() => closeLocker(OWNER.email));
 
 test('an owner signs in, walks, and logs with the phone’s own controls', async () => {
   const backHandlers = [];

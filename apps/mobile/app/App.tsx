@@ -13,7 +13,7 @@ import { CannotOpen } from '@/components/shell/CannotOpen';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
 import { QuestionDialog, TapShield } from '@/components/ui';
 import { launch, useSessionStore } from '@/stores/session-store';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { OnboardingScreen } from './OnboardingScreen';
 import { SignedIn } from './SignedIn';
@@ -37,12 +37,12 @@ function Session() {
     case 'signedOut':
       return <OnboardingScreen deletionOwed={session.deletionOwed} />;
     case 'signedIn':
-      return <SignedIn log={session.log} />;
+      return <SignedIn locker={session.locker} />;
   }
 }
 
 export function App() {
-  const colors = useColors();
+  const colors = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const opening = useSessionStore((session) => session.status === 'opening');
   const canDraw = fontsLoaded || fontError !== null;

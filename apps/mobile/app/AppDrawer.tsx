@@ -4,26 +4,26 @@ import { NavigationContainer } from '@react-navigation/native';
 import { DrawerMenu, MENU_ITEMS } from '@/components/shell/DrawerMenu';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
 import { t } from '@/lib/i18n';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { DogFormScreen } from './DogFormScreen';
 import { DogsScreen } from './DogsScreen';
-import { EvidenceScreen } from './EvidenceScreen';
+import { DrilldownScreen } from './DrilldownScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { MapScreen } from './MapScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
-import type { Routes } from './routes';
+import type { ScreenParams } from './screens';
 import { SettingsScreen } from './SettingsScreen';
 import { TrainersScreen } from './TrainersScreen';
 import { WalkFormScreen } from './WalkFormScreen';
 import { WalkScreen } from './WalkScreen';
 
-const Drawer = createDrawerNavigator<Routes>();
+const Drawer = createDrawerNavigator<ScreenParams>();
 
 /** These keep their place while something is opened from them. Others start afresh at each visit. */
-const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Evidence']);
+const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Drilldown']);
 
 // Required at the first visit, so that the launch does not pay for the chart library.
 /* eslint-disable @typescript-eslint/no-require-imports */
@@ -34,7 +34,7 @@ const categoryScreen = () =>
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 export function AppDrawer() {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <NavigationContainer documentTitle={{ formatter: () => t('common.appName') }}>
       <Drawer.Navigator
@@ -59,7 +59,7 @@ export function AppDrawer() {
         <Drawer.Screen name="History" component={HistoryScreen} />
         <Drawer.Screen name="Insights" getComponent={insightsScreen} />
         <Drawer.Screen name="Category" getComponent={categoryScreen} />
-        <Drawer.Screen name="Evidence" component={EvidenceScreen} />
+        <Drawer.Screen name="Drilldown" component={DrilldownScreen} />
         <Drawer.Screen name="Map" component={MapScreen} />
         <Drawer.Screen name="Dogs" component={DogsScreen} />
         <Drawer.Screen name="DogForm" component={DogFormScreen} />

@@ -2,19 +2,19 @@ import { DEFAULT_INSIGHT_RANGE } from '@rdt/core';
 import { useState } from 'react';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
-import { AdviceCard } from '@/components/insights/AdviceCard';
-import { CategoryCards } from '@/components/insights/CategoryCards';
-import { CategoryVerdict } from '@/components/insights/CategoryVerdict';
-import { PageTitle } from '@/components/insights/PageTitle';
-import { RangePage } from '@/components/insights/RangePage';
-import { TooFew } from '@/components/insights/TooFew';
+import { AdviceCard } from '@/components/insights/category/AdviceCard';
+import { CategoryCards } from '@/components/insights/category/CategoryCards';
+import { CategoryVerdict } from '@/components/insights/change/CategoryVerdict';
+import { PageTitle } from '@/components/insights/page/PageTitle';
+import { RangePage } from '@/components/insights/page/RangePage';
+import { TooFew } from '@/components/insights/page/TooFew';
 import { BackButton } from '@/components/shell/BarButtons';
 import { Loaded, Screen } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { hasHistory, isCatchingUp, useCategoryInsights } from '@/hooks/use-insights';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { hasEnoughLogs, isCatchingUp, useCategoryInsights } from '@/hooks/insights/use-insights';
 import { formatCategory } from '@/lib/i18n/format';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 export function CategoryScreen({ route }: ScreenProps<'Category'>) {
   const { category } = route.params;
@@ -28,11 +28,11 @@ export function CategoryScreen({ route }: ScreenProps<'Category'>) {
           <RangePage
             key={dog.id}
             weeks={weeks}
-            onWeeks={hasHistory(page) ? setWeeks : undefined}
+            onWeeks={hasEnoughLogs(page) ? setWeeks : undefined}
             above={
               <>
                 <PageTitle>{formatCategory(category)}</PageTitle>
-                {hasHistory(page) && <CategoryVerdict change={page.change} name={dog.name} />}
+                {hasEnoughLogs(page) && <CategoryVerdict change={page.change} name={dog.name} />}
               </>
             }
           >

@@ -3,20 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 import { DogFields } from '@/components/dogs/DogFields';
 import { BackButton } from '@/components/shell/BarButtons';
 import { Button, SaveButton, Screen } from '@/components/ui';
-import { useDeleteDog } from '@/hooks/use-delete-dog';
-import { useDogForm } from '@/hooks/use-dog-form';
-import { useDogs } from '@/hooks/use-dogs';
-import { useLeaveForm } from '@/hooks/use-leave-form';
+import { useDogForm } from '@/hooks/dogs/use-dog-form';
+import { useDogRemoval } from '@/hooks/dogs/use-dog-removal';
+import { useDogs } from '@/hooks/dogs/use-dogs';
+import { useLeaveForm } from '@/hooks/navigation/use-leave-form';
 import { t } from '@/lib/i18n';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 export function DogFormScreen({ route }: ScreenProps<'DogForm'>) {
   const { goBack } = useNavigation();
   const dog = useDogs().find(({ id }) => id === route.params.dogId) ?? null;
   const { form, save } = useDogForm(dog, goBack);
   const leave = useLeaveForm(form.isDirty, goBack);
-  const remove = useDeleteDog(goBack);
+  const remove = useDogRemoval(goBack);
   return (
     <Screen
       title={dog ? t('dogs.editTitle', { name: dog.name }) : t('dogs.newTitle')}

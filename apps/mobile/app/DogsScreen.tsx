@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DogAvatar } from '@/components/dogs/DogAvatar';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { Button, Row, RowGroup, Screen } from '@/components/ui';
-import { useDogs } from '@/hooks/use-dogs';
+import { useDogs } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
 

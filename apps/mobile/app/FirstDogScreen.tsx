@@ -2,9 +2,9 @@ import { StepLabel } from '@/components/auth/StepLabel';
 import { DogFields } from '@/components/dogs/DogFields';
 import { AccountLinks } from '@/components/settings/AccountLinks';
 import { Button, SaveButton, Screen } from '@/components/ui';
-import { useDogForm } from '@/hooks/use-dog-form';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useRestore } from '@/hooks/use-restore';
+import { useRestore } from '@/hooks/backup/use-restore';
+import { useDogForm } from '@/hooks/dogs/use-dog-form';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 
 /** Shown whenever the account has no dog. */

@@ -8,17 +8,17 @@ import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { HistoryList } from '@/components/history/HistoryList';
 import { BackButton, MenuButton } from '@/components/shell/BarButtons';
 import { Screen } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { useToday } from '@/hooks/use-today';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { setFilter, useFilterStore } from '@/stores/filter-store';
 
-import type { Routes } from './routes';
+import type { ScreenParams } from './screens';
 
 export function HistoryScreen({
   route: { params },
   navigation,
-}: DrawerScreenProps<Routes, 'History'>) {
+}: DrawerScreenProps<ScreenParams, 'History'>) {
   const chosen = useFilterStore();
   // The day lasts for this visit only, so it never enters the shared filter by itself.
   const filter = params ? filterOfDay(params.day) : chosen;

@@ -6,19 +6,19 @@ import { HomeSummary } from '@/components/home/HomeSummary';
 import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { Button, ButtonPair, Loaded, Screen } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { useHome } from '@/hooks/use-home';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useLogReaction } from '@/hooks/use-log-reaction';
-import { useVisible } from '@/hooks/use-visible';
-import { useStartWalk } from '@/hooks/use-walk-actions';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { useHome } from '@/hooks/home/use-home';
+import { useVisible } from '@/hooks/navigation/use-visible';
+import { useNewReaction } from '@/hooks/reactions/use-new-reaction';
+import { useLargeText } from '@/hooks/ui/use-large-text';
+import { useWalkStarter } from '@/hooks/walks/use-walk-actions';
 import { t } from '@/lib/i18n';
 
 export function HomeScreen() {
   const dog = useActiveDog();
   const home = useHome(dog.id);
-  const { openSheet } = useLogReaction(dog);
-  const startWalk = useStartWalk(dog);
+  const { openSheet } = useNewReaction(dog);
+  const startWalk = useWalkStarter(dog);
   // Large text would leave the page no room, so then the timer scrolls with it.
   const largeText = useLargeText();
   const timed = useVisible() && home.data?.status.kind === 'recovering' && home.data.timed;

@@ -3,17 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
-import { CategoryChanges } from '@/components/insights/CategoryChanges';
 import { CategoryLinks } from '@/components/insights/CategoryLinks';
-import { ChangeCard } from '@/components/insights/ChangeCard';
+import { CategoryChanges } from '@/components/insights/change/CategoryChanges';
+import { ChangeCard } from '@/components/insights/change/ChangeCard';
 import { InsightsCards } from '@/components/insights/InsightsCards';
-import { RangePage } from '@/components/insights/RangePage';
-import { RecoverySection } from '@/components/insights/RecoverySection';
-import { TooFew } from '@/components/insights/TooFew';
+import { RangePage } from '@/components/insights/page/RangePage';
+import { TooFew } from '@/components/insights/page/TooFew';
+import { RecoverySection } from '@/components/insights/recovery/RecoverySection';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { Card, Loaded, Screen, Title } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { hasHistory, isCatchingUp, useInsights } from '@/hooks/use-insights';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { hasEnoughLogs, isCatchingUp, useInsights } from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
 
 export function InsightsScreen() {
@@ -38,12 +38,14 @@ export function InsightsScreen() {
             <RangePage
               key={dog.id}
               weeks={weeks}
-              onWeeks={hasHistory(insights) ? setWeeks : undefined}
+              onWeeks={hasEnoughLogs(insights) ? setWeeks : undefined}
               heading={t('insights.closerLook')}
               above={
                 <>
                   <Title>{t('insights.title')}</Title>
-                  {hasHistory(insights) && <ChangeCard change={insights.change} name={dog.name} />}
+                  {hasEnoughLogs(insights) && (
+                    <ChangeCard change={insights.change} name={dog.name} />
+                  )}
                   <CategoryChanges changes={insights.categoryChanges} onOpen={openCategory} />
                 </>
               }

@@ -7,9 +7,9 @@ import { LocationNote } from '@/components/map/LocationNote';
 import { PinMap } from '@/components/map/PinMap';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { EmptyState, Loaded, Screen, Text } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { usePins } from '@/hooks/use-pins';
-import { useToday } from '@/hooks/use-today';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { usePins } from '@/hooks/map/use-pins';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { setFilter, useFilterStore } from '@/stores/filter-store';
 

@@ -17,14 +17,14 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDog } from '@/hooks/use-dogs';
-import { useReaction } from '@/hooks/use-reaction';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useReaction } from '@/hooks/reactions/use-reaction';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatCategory, formatScoreMeaning } from '@/lib/i18n/format';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 function ReactionDetail({
   reaction,
@@ -35,7 +35,7 @@ function ReactionDetail({
 }) {
   const navigation = useNavigation();
   const { id, score, triggerCategory: category } = reaction;
-  const { name } = useDog(reaction.dogId);
+  const { name } = useDogById(reaction.dogId);
   const writes = useReactionWrites();
   const remove = useAction(() => writes.remove(id, navigation.goBack));
   const finish = useAction(() => writes.finish(reaction));

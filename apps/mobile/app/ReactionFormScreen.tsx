@@ -5,16 +5,16 @@ import { ReactionFields } from '@/components/reactions/ReactionFields';
 import { BackButton } from '@/components/shell/BarButtons';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { Button, Card, Choice, Labelled, SaveButton, Screen, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDogs } from '@/hooks/use-dogs';
-import { useLeaveForm } from '@/hooks/use-leave-form';
-import { useReaction } from '@/hooks/use-reaction';
-import { useReactionForm } from '@/hooks/use-reaction-form';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
+import { useDogs } from '@/hooks/dogs/use-dogs';
+import { useLeaveForm } from '@/hooks/navigation/use-leave-form';
+import { useReaction } from '@/hooks/reactions/use-reaction';
+import { useReactionForm } from '@/hooks/reactions/use-reaction-form';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatPosition } from '@/lib/i18n/format';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 function ReactionEditor({ reaction }: { reaction: Reaction }) {
   const { goBack } = useNavigation();

@@ -5,7 +5,7 @@ import { BackupSection } from '@/components/settings/BackupSection';
 import { RecordingSection } from '@/components/settings/RecordingSection';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { Loaded, Screen, Text } from '@/components/ui';
-import { useUser } from '@/hooks/use-user';
+import { useUser } from '@/hooks/account/use-user';
 import { t } from '@/lib/i18n';
 
 export function SettingsScreen() {

@@ -7,14 +7,13 @@ import { QuickReactionSheet } from '@/components/reactions/QuickReactionSheet';
 import { TransferCover } from '@/components/settings/TransferCover';
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { Covered, FollowUpContext } from '@/components/ui';
-import { queryKeys } from '@/hooks/query-keys';
-import { AccountContext } from '@/hooks/use-account';
-import { DogsContext } from '@/hooks/use-dogs';
-import { useLogQuery } from '@/hooks/use-log';
-import { useNow } from '@/hooks/use-now';
-import { TodayContext } from '@/hooks/use-today';
-import { useWalkUpkeep } from '@/hooks/use-walk-upkeep';
-import type { AccountLog } from '@/lib/auth/account-log';
+import { LockerContext } from '@/hooks/account/use-locker';
+import { queryKeys } from '@/hooks/data/query-keys';
+import { useDbQuery } from '@/hooks/data/use-db';
+import { DogsContext } from '@/hooks/dogs/use-dogs';
+import { TodayContext, useNow } from '@/hooks/time/use-clock';
+import { useWalkUpkeep } from '@/hooks/walks/use-walk-upkeep';
+import type { Locker } from '@/lib/auth/locker';
 import { listDogs } from '@/lib/db/dogs';
 import { phoneStamp } from '@/lib/time/phone-clock';
 import { useSheetStore } from '@/stores/sheet-store';
@@ -32,7 +31,7 @@ function TodayProvider({ children }: { children: ReactNode }) {
 
 function Screens() {
   useWalkUpkeep();
-  const { data: dogs, error, refetch } = useLogQuery(queryKeys.dogs, listDogs);
+  const { data: dogs, error, refetch } = useDbQuery(queryKeys.dogs, listDogs);
   const sheet = useSheetStore((state) => state.open);
 
   if (!dogs) return error && <CannotOpen error={error} onRetry={refetch} />;
@@ -50,10 +49,10 @@ function Screens() {
 }
 
 /** Everything that reads one account's log. It goes away, with all that it read, at sign-out. */
-export function SignedIn({ log }: { log: AccountLog }) {
+export function SignedIn({ locker }: { locker: Locker }) {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
   return (
-    <AccountContext value={log}>
+    <LockerContext value={locker}>
       <QueryClientProvider client={client}>
         <TodayProvider>
           <TransferCover>
@@ -61,6 +60,6 @@ export function SignedIn({ log }: { log: AccountLog }) {
           </TransferCover>
         </TodayProvider>
       </QueryClientProvider>
-    </AccountContext>
+    </LockerContext>
   );
 }

@@ -1,28 +1,28 @@
 import { notAfter, walkSchema } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
-import { WalkMap } from '@/components/map/WalkMap';
+import { RouteMap } from '@/components/map/RouteMap';
 import { BackButton } from '@/components/shell/BarButtons';
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { SaveButton, Screen } from '@/components/ui';
 import { WalkFields } from '@/components/walks/WalkFields';
 import { WalkFigures, type WalkWithReactions } from '@/components/walks/WalkFigures';
 import { WalkReactions } from '@/components/walks/WalkReactions';
-import { useAction } from '@/hooks/use-action';
-import { useForm } from '@/hooks/use-form';
-import { useLeaveForm } from '@/hooks/use-leave-form';
-import { useLogWrite } from '@/hooks/use-log';
-import { useWalk } from '@/hooks/use-walks';
+import { useDbWrite } from '@/hooks/data/use-db';
+import { useForm } from '@/hooks/forms/use-form';
+import { useLeaveForm } from '@/hooks/navigation/use-leave-form';
+import { useAction } from '@/hooks/ui/use-action';
+import { useWalkRecord } from '@/hooks/walks/use-walks';
 import { updateWalk } from '@/lib/db/walks';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
 import { showNotice } from '@/stores/notice-store';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 function WalkEditor({ walk, reactions, justEnded }: WalkWithReactions & { justEnded?: boolean }) {
   const navigation = useNavigation();
-  const write = useLogWrite();
+  const write = useDbWrite();
   const form = useForm(walk, (now) => notAfter(walkSchema, ['startedAt', 'endedAt'], now));
   const leave = useLeaveForm(form.isDirty, navigation.goBack);
   const save = useAction(
@@ -41,7 +41,7 @@ function WalkEditor({ walk, reactions, justEnded }: WalkWithReactions & { justEn
       leading={<BackButton onPress={leave} />}
       footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
     >
-      <WalkMap walk={walk} reactions={reactions} opens={false} />
+      <RouteMap walk={walk} reactions={reactions} opens={false} />
       <WalkFigures walk={walk} reactions={reactions} />
       <WalkReactions reactions={reactions} opens={false} />
       <WalkFields form={form} />
@@ -51,7 +51,7 @@ function WalkEditor({ walk, reactions, justEnded }: WalkWithReactions & { justEn
 
 export function WalkFormScreen({ route: { params } }: ScreenProps<'WalkForm'>) {
   return (
-    <RecordScreen query={useWalk(params.walkId)}>
+    <RecordScreen query={useWalkRecord(params.walkId)}>
       {(found) => <WalkEditor {...found} justEnded={params.justEnded} />}
     </RecordScreen>
   );

@@ -1,14 +1,14 @@
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { CompletedWalk } from '@/components/walks/CompletedWalk';
 import { RunningWalk } from '@/components/walks/RunningWalk';
-import { useWalk } from '@/hooks/use-walks';
+import { useWalkRecord } from '@/hooks/walks/use-walks';
 
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from './screens';
 
 /** One route for both states, so that a walk that ends by itself turns into its detail. */
 export function WalkScreen({ route }: ScreenProps<'Walk'>) {
   return (
-    <RecordScreen query={useWalk(route.params.walkId)}>
+    <RecordScreen query={useWalkRecord(route.params.walkId)}>
       {(found) =>
         found.walk.state === 'active' ? <RunningWalk {...found} /> : <CompletedWalk {...found} />
       }

@@ -1,5 +1,5 @@
-import { closeAccountLog } from '@/lib/auth/account-log';
-import { signIn } from '@/lib/auth/session';
+import { closeLocker } from '@/lib/auth/locker';
+import { unlockWithCode } from '@/lib/auth/session';
 import { saveDog } from '@/lib/db/dogs';
 import { prepareExport } from '@/lib/export/share-export';
 import { filesHolding } from '@/testing/doubles/expo-file-system';
@@ -8,14 +8,14 @@ import { aDog, NOW, OWNER } from '@/testing/records';
 
 import { launch, useSessionStore } from './session-store';
 
-afterEach(() => closeAccountLog(OWNER.email));
+afterEach(() => closeLocker(OWNER.email));
 
 test('a launch removes the last export, and photos that no dog has', async () => {
-  const log = await signIn(fakeAuthApi().api, OWNER.email, RIGHT_CODE);
-  const photoUri = await log.photos.add(Buffer.from('saved'));
-  await saveDog(log.db, aDog({ photoUri }));
-  await log.photos.add(Buffer.from('never saved'));
-  await prepareExport(log, NOW);
+  const locker = await unlockWithCode(fakeAuthApi().api, OWNER.email, RIGHT_CODE);
+  const photoUri = await locker.photos.add(Buffer.from('saved'));
+  await saveDog(locker.db, aDog({ photoUri }));
+  await locker.photos.add(Buffer.from('never saved'));
+  await prepareExport(locker, NOW);
 
   await launch();
   expect(useSessionStore.getState().status).toBe('signedIn');

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-import { type AccountLog, discardCopies } from '@/lib/auth/account-log';
 import { authApi } from '@/lib/auth/auth-api';
+import { discardCopies, type Locker } from '@/lib/auth/locker';
 import * as session from '@/lib/auth/session';
 import { readUser } from '@/lib/db/users';
-import { keepErrorLog } from '@/lib/diagnostics/keep-error-log';
+import { keepErrors } from '@/lib/diagnostics/keep-errors';
 import { noteErrorsWith, reportError } from '@/lib/diagnostics/report-error';
 import { stopTracking } from '@/lib/location/tracking';
 import { sweepPhotos } from '@/lib/photos/sweep-photos';
@@ -18,18 +18,18 @@ export type SessionState =
   | { status: 'opening' }
   | { status: 'failed'; error: unknown }
   | { status: 'signedOut'; deletionOwed: boolean }
-  | { status: 'signedIn'; log: AccountLog };
+  | { status: 'signedIn'; locker: Locker };
 
 export const useSessionStore = create<SessionState>(() => ({ status: 'opening' }));
 
 const become = (state: SessionState) => useSessionStore.setState(state, true);
 
-async function enter(log: AccountLog) {
-  useDogStore.setState({ activeDogId: (await readUser(log.db))?.activeDogId ?? null });
-  keepErrorLog(log.db);
-  become({ status: 'signedIn', log });
+async function enter(locker: Locker) {
+  useDogStore.setState({ activeDogId: (await readUser(locker.db))?.activeDogId ?? null });
+  keepErrors(locker.db);
+  become({ status: 'signedIn', locker });
   // The app may have been closed with a photo chosen but not saved, or during a restore.
-  await sweepPhotos(log).catch(reportError);
+  await sweepPhotos(locker).catch(reportError);
 }
 
 /** Tells the server of a deletion that it missed, and the owner if it still cannot be reached. */
@@ -44,8 +44,8 @@ async function leave() {
 export async function launch(): Promise<void> {
   discardCopies();
   try {
-    const log = await session.resumeSession();
-    if (log) return await enter(log);
+    const locker = await session.resumeSession();
+    if (locker) return await enter(locker);
     await stopTracking();
     await leave();
   } catch (error) {
@@ -58,8 +58,8 @@ export async function requestCode(email: string): Promise<void> {
   become({ status: 'signedOut', deletionOwed: false });
 }
 
-export const signIn = async (email: string, code: string): Promise<void> =>
-  enter(await session.signIn(authApi, email, code));
+export const unlockWithCode = async (email: string, code: string): Promise<void> =>
+  enter(await session.unlockWithCode(authApi, email, code));
 
 /** Takes the screens down first, so that nothing reads the log while it closes. */
 async function endSession(end: () => Promise<void>) {
@@ -77,6 +77,6 @@ async function endSession(end: () => Promise<void>) {
   await leave();
 }
 
-export const signOut = (email: string) => endSession(() => session.signOut(email));
+export const lockAccount = (email: string) => endSession(() => session.lockAccount(email));
 
 export const eraseAccount = (email: string) => endSession(() => session.eraseAccount(email));

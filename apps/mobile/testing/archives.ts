@@ -2,9 +2,10 @@ import type { Source } from '@rdt/archive';
 import { type ExportFile, type RoutedWalk, routedWalkSchema } from '@rdt/core';
 import JSZip from 'jszip';
 
-import type { AccountLog } from '../lib/auth/account-log';
-import { exportLog } from '../lib/export/export-log';
-import { restoreLog } from '../lib/export/restore-log';
+import type { Locker } from '@/lib/auth/locker';
+import { exportAll } from '@/lib/export/export-all';
+import { restoreExport } from '@/lib/export/restore-export';
+
 import { aDog, NOW } from './records';
 
 export const aWalk = (fields: Partial<RoutedWalk> = {}): RoutedWalk =>
@@ -38,12 +39,12 @@ export function jsonFile(records: Partial<ExportFile>): Source {
   return sourceOf(Buffer.from(JSON.stringify({ ...file, ...records })), 'log.json');
 }
 
-export const restore = (log: AccountLog, ...sources: Source[]) =>
-  restoreLog(log, sources, Date.parse(NOW));
+export const restore = (locker: Locker, ...sources: Source[]) =>
+  restoreExport(locker, sources, Date.parse(NOW));
 
-export async function exportBytes(log: AccountLog): Promise<Uint8Array> {
+export async function exportBytes(locker: Locker): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
-  await exportLog(log, () => (chunk) => chunks.push(chunk));
+  await exportAll(locker, () => (chunk) => chunks.push(chunk));
   return Buffer.concat(chunks);
 }
 

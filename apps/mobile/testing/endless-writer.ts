@@ -6,7 +6,7 @@ import { keepDraft } from '../lib/db/drafts';
 import { addReaction } from '../lib/db/reactions';
 import { recordFixes } from '../lib/db/routes';
 import { endWalk, startWalk } from '../lib/db/walks';
-import { aReaction, NOW, openTestLog } from './records';
+import { aReaction, NOW, openTestDb } from './records';
 
 const BATCH = Array.from({ length: 20 }, (_, index) => ({
   at: Date.parse(NOW) + index * 10_000,
@@ -16,7 +16,7 @@ const BATCH = Array.from({ length: 20 }, (_, index) => ({
 }));
 
 async function writeUntilKilled(path: string) {
-  const { db } = await openTestLog({ path });
+  const { db } = await openTestDb({ path });
   // Bounded, in case the test that started it dies first.
   for (let round = 0; round < 10_000; round++) {
     const reaction = aReaction({ id: randomUUID(), note: 'n'.repeat(2000) });

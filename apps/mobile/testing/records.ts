@@ -35,7 +35,7 @@ export const aReaction = (fields: Partial<Reaction> = {}): Reaction =>
   });
 
 /** A log on real SQLite with its owner and, unless others are given, one dog. */
-export async function openTestLog({ path = ':memory:', dogs = [aDog()] } = {}) {
+export async function openTestDb({ path = ':memory:', dogs = [aDog()] } = {}) {
   const connection = connectToFile(path);
   const db = await openDatabase(connection);
   await ensureUser(db, OWNER);

@@ -62,4 +62,4 @@ const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'lig
 /** On the web, `useColorScheme` misses a change that comes between a first render and its effects. */
 export const useScheme = () => useSyncExternalStore(watchScheme, readScheme);
 
-export const useColors = (): Colors => (useScheme() === 'dark' ? dark : light);
+export const usePalette = (): Colors => (useScheme() === 'dark' ? dark : light);

@@ -1,4 +1,14 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = {
+  hair: 2,
+  xs: 4,
+  snug: 6,
+  sm: 8,
+  roomy: 10,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radius = { tile: 8, field: 12, card: 16, sheet: 24, round: 999 } as const;
 

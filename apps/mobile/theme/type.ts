@@ -37,4 +37,4 @@ export const type = {
   group: variant('semibold', 12, 1.3, { textTransform: 'uppercase', letterSpacing: 0.5 }),
 };
 
-export type TextVariant = keyof typeof type;
+export type TypeStyle = keyof typeof type;

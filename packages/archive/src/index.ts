@@ -3,5 +3,5 @@ export { LIMITS, MEGABYTE } from './limits';
 export { newerRecords, type Records, type Versioned } from './merge';
 export { type Batch, readExports } from './read-exports';
 export type { Source } from './zip-reader';
-export { type ExportContents, type LoggedError, type Page, writeExport } from './write-export';
+export { type ExportContents, type StoredError, type Page, writeExport } from './write-export';
 export type { OnProgress, Sink } from './zip-writer';

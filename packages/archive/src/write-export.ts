@@ -1,7 +1,7 @@
 import { type Dog, dogSchema, type Stamp } from '@rdt/core';
 
 import { csvHeader, csvRows } from './csv';
-import { type Limits, LIMITS, MEGABYTE } from './limits';
+import { LIMITS, type Limits, MEGABYTE } from './limits';
 import { encode, type Entries, partsOf, weightOf } from './parts';
 import { startVolume } from './volume';
 import type { OnProgress, Sink } from './zip-writer';
@@ -11,7 +11,7 @@ export interface Page extends Entries {
   progress: number;
 }
 
-export interface LoggedError {
+export interface StoredError {
   occurredAt: Stamp;
   message: string;
 }
@@ -21,7 +21,7 @@ export interface ExportContents {
   readPhoto(name: string): Promise<Uint8Array | null>;
   pages: AsyncIterable<Page>;
   /** Null when diagnostics is off. */
-  errors: readonly LoggedError[] | null;
+  errors: readonly StoredError[] | null;
 }
 
 /** Small enough to parse on a phone without a long pause. */

@@ -2,7 +2,7 @@ export * from './calendar';
 export * from './categories';
 export * from './details';
 export * from './distances';
-export * from './history';
+export * from './timeline';
 export * from './home';
 export * from './insights';
 export * from './known-triggers';

@@ -20,7 +20,7 @@ interface Meeting {
 }
 
 /** A reaction as it happened, before anyone wrote it down. */
-export interface Encounter extends Meeting {
+export interface Incident extends Meeting {
   outing: Outing | undefined;
   distance: Distance;
   score: number;
@@ -64,7 +64,7 @@ function meet(random: Random, profile: Profile, day: DayPlan, previous?: Meeting
 }
 
 /** One day's reactions, in order. */
-export function planEncounters(random: Random, profile: Profile, day: DayPlan): Encounter[] {
+export function planEncounters(random: Random, profile: Profile, day: DayPlan): Incident[] {
   const meetings: Meeting[] = [];
   while (meetings.length < day.reactions)
     meetings.push(meet(random, profile, day, meetings.at(-1)));

@@ -1,2 +1,2 @@
 export * from './samples';
-export * from './simulate-history';
+export * from './simulate-records';

@@ -9,13 +9,13 @@ import {
   stampAt,
 } from '@rdt/core';
 
-import type { Encounter } from './encounters';
+import type { Incident } from './encounters';
 import type { Outing } from './outings';
 import type { Profile } from './profile';
 import { type Random, toScore } from './random';
 
 /** Who is writing, where, and when the log ends. */
-export interface Logbook {
+export interface Diarist {
   random: Random;
   profile: Profile;
   dogId: string;
@@ -26,20 +26,20 @@ export interface Logbook {
 const WEATHER = ['Dry and still', 'Drizzle, few people out', 'Windy', 'Bright and busy', 'Grey'];
 const WIN_NOTES = ['Loose lead most of the way', 'Checked in with me unasked', 'Lots of sniffing'];
 
-function behavioursOf(random: Random, { trigger, score }: Encounter): string[] {
+function behavioursOf(random: Random, { trigger, score }: Incident): string[] {
   const strongest = Math.ceil((score / 10) * trigger.behaviours.length);
   return trigger.behaviours
     .slice(Math.max(0, strongest - 3), strongest)
     .filter(() => random.chance(0.7));
 }
 
-function recoveryOf({ random, profile }: Logbook, score: number): number {
+function recoveryOf({ random, profile }: Diarist, score: number): number {
   const minutes = profile.recovery * Math.exp(0.3 * (score - 5) + random.normal(0.4));
   const step = minutes > 20 ? 5 : 1;
   return Math.min(MAX_RECOVERY_MINUTES, Math.round(minutes / step) * step);
 }
 
-export function writeReaction(book: Logbook, id: string, encounter: Encounter): Reaction {
+export function writeReaction(book: Diarist, id: string, encounter: Incident): Reaction {
   const { random, dogId, now, offset } = book;
   const { at, trigger, outing, calmTap } = encounter;
   const minutes = recoveryOf(book, encounter.score);
@@ -66,7 +66,7 @@ export function writeReaction(book: Logbook, id: string, encounter: Encounter): 
 }
 
 export function writeWalk(
-  { random, dogId, offset }: Logbook,
+  { random, dogId, offset }: Diarist,
   { id, start, end, positionAt }: Outing,
   scores: readonly number[],
   routePoints: number,

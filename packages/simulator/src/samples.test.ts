@@ -3,11 +3,11 @@ import {
   clockAt,
   computeInsights,
   exportFileSchema,
-  historyOf,
   instantOf,
   isUnfinished,
   situationKey,
   summariseHome,
+  timelineOf,
 } from '@rdt/core';
 import { describe, expect, test } from 'vitest';
 
@@ -47,13 +47,13 @@ describe.each([
   });
 
   test.each(SAMPLE_NAMES)('the %s dog shows its progress and its planted patterns', (name) => {
-    const history = historyOf(files[name].reactions, files[name].walks);
-    const { change, patterns } = computeInsights(history, clockAt(now), 12);
+    const records = timelineOf(files[name].reactions, files[name].walks);
+    const { change, patterns } = computeInsights(records, clockAt(now), 12);
     expect(change.verdict.kind).toBe(STORIES[name].verdict);
     expect(patterns.map(({ situation }) => situationKey(situation))).toEqual(
       expect.arrayContaining(STORIES[name].patterns),
     );
-    const { status } = summariseHome(history, clockAt(now), { recovering: false });
+    const { status } = summariseHome(records, clockAt(now), { recovering: false });
     expect(status.kind === 'rest').toBe(name === 'noise-reactive');
   });
 });

@@ -15,7 +15,7 @@ import { planEncounters } from './encounters';
 import { type Outing, planOuting } from './outings';
 import type { Profile } from './profile';
 import { seededRandom } from './random';
-import { type Logbook, writeReaction, writeWalk } from './records';
+import { type Diarist, writeReaction, writeWalk } from './records';
 
 export interface Life {
   profile: Profile;
@@ -35,7 +35,7 @@ export function simulateDog(life: Life): ExportFile {
   const { profile, dogId, days } = life;
   const { at: now, offset } = readStamp(life.now);
   const random = seededRandom(life.seed);
-  const book: Logbook = { random, profile, dogId, now, offset };
+  const book: Diarist = { random, profile, dogId, now, offset };
   const firstMidnight = (life.lastDay - days + 1) * DAY - offset * MINUTE;
   const createdAt = stampAt(firstMidnight, offset);
   const birthDate = dateOfDay(life.lastDay - days - profile.ageInDays);

@@ -1,6 +1,7 @@
+import { randomBytes, randomInt } from 'node:crypto';
+
 import { CODE_LENGTH, type VerifyReply } from '@rdt/core';
 import { and, eq, gt, inArray, lt, not, sql } from 'drizzle-orm';
-import { randomBytes, randomInt } from 'node:crypto';
 
 import type { Database } from '../db/database';
 import { codes, tokens, users } from '../db/tables';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps the latest message for each recipient. */

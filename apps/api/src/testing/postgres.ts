@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import pg from 'pg';
 
 /** Set by scripts/with-postgres.sh. Without it, the tests run on PGlite alone. */

@@ -2,7 +2,7 @@ import { CODE_LENGTH } from '@rdt/core';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 interface Props {
   label: string;
@@ -13,7 +13,7 @@ interface Props {
 
 /** One unseen input over six boxes, so that pasting and the keyboard's autofill both work. */
 export function CodeBoxes({ label, digits, onChange, onSubmit }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
@@ -46,7 +46,7 @@ export function CodeBoxes({ label, digits, onChange, onSubmit }: Props) {
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: 'row', gap: space.sm - 2 },
+  boxes: { flexDirection: 'row', gap: space.snug },
   box: {
     flex: 1,
     minHeight: size.button + space.xs,

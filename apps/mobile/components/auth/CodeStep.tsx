@@ -2,10 +2,10 @@ import { codeSchema } from '@rdt/core';
 import { useState } from 'react';
 
 import { Button, Card, IconButton, Labelled, Screen } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
-import { requestCode, signIn } from '@/stores/session-store';
+import { requestCode, unlockWithCode } from '@/stores/session-store';
 
 import { CodeBoxes } from './CodeBoxes';
 import { centredEnd, Masthead } from './Masthead';
@@ -23,7 +23,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         return setRemark('resent');
       }
       const code = codeSchema.safeParse(digits).data;
-      return code ? signIn(email, code) : setRemark('incomplete');
+      return code ? unlockWithCode(email, code) : setRemark('incomplete');
     },
     { inline: true },
   );

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, Card, Field, IconButton, Screen } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { requestCode } from '@/stores/session-store';
 

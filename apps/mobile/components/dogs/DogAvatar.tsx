@@ -3,12 +3,12 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { radius, useColors } from '@/theme';
+import { useLocker } from '@/hooks/account/use-locker';
+import { radius, usePalette } from '@/theme';
 
 export function DogAvatar({ dog, size }: { dog: Pick<Dog, 'photoUri'>; size: number }) {
-  const colors = useColors();
-  const { photos } = useAccount();
+  const colors = usePalette();
+  const { photos } = useLocker();
   return (
     <View
       aria-hidden

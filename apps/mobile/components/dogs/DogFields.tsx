@@ -1,9 +1,9 @@
 import { type Dog, SEXES } from '@rdt/core';
 
 import { Button, Card, Choice, DateField, Field, Inline, Labelled, Section } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { useAction } from '@/hooks/use-action';
-import type { Form } from '@/hooks/use-form';
+import { useLocker } from '@/hooks/account/use-locker';
+import type { Form } from '@/hooks/forms/use-form';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { pickPhoto } from '@/lib/photos/pick-photo';
 
@@ -11,7 +11,7 @@ import { DogAvatar } from './DogAvatar';
 import { KnownTriggersField } from './KnownTriggersField';
 
 function PhotoField({ form }: { form: Form<Dog> }) {
-  const { photos } = useAccount();
+  const { photos } = useLocker();
   const choose = useAction(async () => {
     const jpeg = await pickPhoto();
     if (jpeg) form.set({ photoUri: await photos.add(jpeg) });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog, Icon, Row, Tappable, Text } from '@/components/ui';
-import { useActiveDog, useDogs, useSwitchDog } from '@/hooks/use-dogs';
+import { useActiveDog, useDogs, useSwitchDog } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
 import { shieldTaps } from '@/stores/tap-shield-store';
 import { size, space } from '@/theme';
@@ -74,7 +74,7 @@ export function DogSwitcher({ large = false }: { large?: boolean }) {
 const styles = StyleSheet.create({
   switcher: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, maxWidth: '100%' },
   large: { gap: space.md, alignSelf: 'flex-start' },
-  small: { gap: space.sm - 2, paddingHorizontal: space.sm },
+  small: { gap: space.snug, paddingHorizontal: space.sm },
   name: { flexShrink: 1 },
   list: { marginHorizontal: -space.lg },
 });

@@ -13,16 +13,16 @@ import {
   Tappable,
   Text,
 } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatCategory, formatKnownTrigger } from '@/lib/i18n/format';
-import { categoryIcons, radius, space, useColors } from '@/theme';
+import { categoryIcons, radius, space, usePalette } from '@/theme';
 
 import { OwnTriggerDialog } from './OwnTriggerDialog';
 
 function CategoryTile(props: { category: Category; selected: boolean; onPress: () => void }) {
   const { category, selected, onPress } = props;
-  const colors = useColors();
+  const colors = usePalette();
   const label = formatCategory(category);
   const tone = selected ? 'onSolid' : 'text';
   return (
@@ -110,5 +110,5 @@ export function KnownTriggersField({ dogName, entries, error, onChange }: Props)
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: space.sm + 2, borderRadius: radius.field },
+  tile: { flexGrow: 1, padding: space.roomy, borderRadius: radius.field },
 });

@@ -7,7 +7,7 @@ import {
 } from '@rdt/core';
 
 import { Button, Choice, Dialog, Field, Labelled } from '@/components/ui';
-import { useForm } from '@/hooks/use-form';
+import { useForm } from '@/hooks/forms/use-form';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format';
 

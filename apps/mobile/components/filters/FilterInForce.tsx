@@ -2,16 +2,16 @@ import { NO_FILTER } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { Button, Inline, Text } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
-import { radius, space, useColors } from '@/theme';
+import { describeFilter } from '@/lib/i18n/describe-filter';
+import { radius, space, usePalette } from '@/theme';
 
-import { describeFilter } from './describe-filter';
 import type { FilterProps } from './FilterDialog';
 
 /** For the screen's footer, where it cannot scroll out of sight. */
 export function FilterInForce({ filter, onChange }: FilterProps) {
-  const colors = useColors();
+  const colors = usePalette();
   const today = useToday();
   return (
     <Inline gap="none" style={[styles.bar, { backgroundColor: colors.tintGround }]}>

@@ -2,14 +2,14 @@ import { NO_FILTER } from '@rdt/core';
 
 import type { FilterProps } from '@/components/filters/FilterDialog';
 import { Button, EmptyState, Loaded } from '@/components/ui';
-import { useActiveDog } from '@/hooks/use-dogs';
-import { useHasLogs } from '@/hooks/use-history';
-import { useLogReaction } from '@/hooks/use-log-reaction';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { useHasLogs } from '@/hooks/history/use-history';
+import { useNewReaction } from '@/hooks/reactions/use-new-reaction';
 import { t } from '@/lib/i18n';
 
 function NoLogs() {
   const dog = useActiveDog();
-  const { openSheet } = useLogReaction(dog);
+  const { openSheet } = useNewReaction(dog);
   return (
     <EmptyState
       icon="history"

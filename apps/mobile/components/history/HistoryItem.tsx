@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReactionRow } from '@/components/reactions/ReactionRow';
 import { RowSlice, Section } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
 import type { HistoryEntry } from '@/lib/db/history-pages';
 import { formatDay } from '@/lib/i18n/format';
 import { space } from '@/theme';

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback } from 'react';
 import { type ListRenderItemInfo, StyleSheet, type ViewToken } from 'react-native';
 
 import { List, Loaded, pageContent } from '@/components/ui';
-import { type HistoryRow, useHistory } from '@/hooks/use-history';
+import { type HistoryRow, useHistory } from '@/hooks/history/use-history';
 import type { Search } from '@/lib/db/filter-sql';
 
 import { HistoryItem } from './HistoryItem';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Inline, Row, ScoreBadge, Stack } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
-import { formatTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
+import { formatClockTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
 
 export function WalkRow({ walk }: { walk: Walk }) {
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function WalkRow({ walk }: { walk: Walk }) {
       icon="walk"
       title={t('walks.title')}
       detail={joinFacts(
-        formatTime(walk.startedAt),
+        formatClockTime(walk.startedAt),
         walk.state === 'active' ? t('history.running') : formatWalkLength(walk),
       )}
       trailing={

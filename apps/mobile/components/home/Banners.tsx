@@ -2,23 +2,23 @@ import { type Dog, instantOf, isStillTiming, MINUTE, type Walk } from '@rdt/core
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup } from '@/components/ui';
-import { useActiveDog, useDog, useDogs, useSwitchDog } from '@/hooks/use-dogs';
-import { useNow } from '@/hooks/use-now';
-import { useTimedReaction } from '@/hooks/use-timed-reaction';
-import { useActiveWalks } from '@/hooks/use-walks';
+import { useActiveDog, useDogById, useDogs, useSwitchDog } from '@/hooks/dogs/use-dogs';
+import { useTimedReaction } from '@/hooks/reactions/use-recovery-timer';
+import { useNow } from '@/hooks/time/use-clock';
+import { useActiveWalks } from '@/hooks/walks/use-walks';
 import { t } from '@/lib/i18n';
 import { formatDuration, joinFacts } from '@/lib/i18n/format';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 function WalkBanner({ walk }: { walk: Walk }) {
   const navigation = useNavigation();
   const minutes = Math.floor((useNow(MINUTE / 6) - instantOf(walk.startedAt)) / MINUTE);
   return (
-    <RowGroup style={{ backgroundColor: useColors().tintGround }}>
+    <RowGroup style={{ backgroundColor: usePalette().tintGround }}>
       <Row
         icon="walk"
         title={joinFacts(
-          t('walks.banner', { name: useDog(walk.dogId).name }),
+          t('walks.banner', { name: useDogById(walk.dogId).name }),
           minutes > 0 && formatDuration(minutes),
         )}
         onPress={() => navigation.navigate('Walk', { walkId: walk.id })}
@@ -31,7 +31,7 @@ function RecoveryBanner({ dog }: { dog: Dog }) {
   const timed = useTimedReaction(dog.id);
   const now = useNow(MINUTE);
   const switchDog = useSwitchDog();
-  const backgroundColor = useColors().moderateGround;
+  const backgroundColor = usePalette().moderateGround;
   if (!isStillTiming(timed ?? null, now)) return null;
   return (
     <RowGroup style={{ backgroundColor }}>

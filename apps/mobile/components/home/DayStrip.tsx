@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, ScoreBadge, Stack, Tappable, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatDate, formatDay } from '@/lib/i18n/format';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 function Mark({ day }: { day: StripDay }) {
-  const colors = useColors();
+  const colors = usePalette();
   if (day.kind === 'reactions') return <ScoreBadge score={day.highestScore} />;
   const walked = day.kind === 'quietWalk';
   return (
@@ -36,7 +36,7 @@ export function DayStrip({ days }: { days: StripDay[] }) {
             key={day.day}
             label={t(`home.week.day.${day.kind}`, {
               day: formatDay(day.day, today),
-              score: day.kind === 'reactions' ? day.highestScore : null,
+              score: day.kind === 'reactions' ? day.highestScore : '',
             })}
             onPress={() => navigation.navigate('History', { day: day.day })}
             style={[styles.day, !largeText && styles.share]}

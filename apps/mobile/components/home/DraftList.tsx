@@ -1,19 +1,19 @@
 import type { Reaction } from '@rdt/core';
 
 import { Button, ButtonPair, Card, Section, Stack, Text } from '@/components/ui';
-import { queryKeys } from '@/hooks/query-keys';
-import { useAction } from '@/hooks/use-action';
-import { useDog } from '@/hooks/use-dogs';
-import { useLogQuery, useLogWrite } from '@/hooks/use-log';
-import { useToday } from '@/hooks/use-today';
-import { useUndoable } from '@/hooks/use-undoable';
+import { queryKeys } from '@/hooks/data/query-keys';
+import { useDbQuery, useDbWrite } from '@/hooks/data/use-db';
+import { useUndoable } from '@/hooks/data/use-undoable';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useToday } from '@/hooks/time/use-clock';
+import { useAction } from '@/hooks/ui/use-action';
 import { discardDraft, keepDraft, listDrafts } from '@/lib/db/drafts';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime, joinFacts } from '@/lib/i18n/format';
 import { openSheet } from '@/stores/sheet-store';
 
 function DraftCard({ draft }: { draft: Reaction }) {
-  const write = useLogWrite();
+  const write = useDbWrite();
   const confirm = useUndoable();
   const discard = useAction(async () => {
     await write((db) => discardDraft(db, draft.id));
@@ -23,7 +23,7 @@ function DraftCard({ draft }: { draft: Reaction }) {
     <Card>
       <Stack gap="none">
         <Text variant="footnote" tone="secondary">
-          {joinFacts(useDog(draft.dogId).name, formatDayAndTime(draft.occurredAt, useToday()))}
+          {joinFacts(useDogById(draft.dogId).name, formatDayAndTime(draft.occurredAt, useToday()))}
         </Text>
         <Text numberOfLines={3}>{joinFacts(draft.triggerDetail, draft.note)}</Text>
       </Stack>
@@ -42,7 +42,7 @@ function DraftCard({ draft }: { draft: Reaction }) {
 
 /** Text that was typed into a sheet and not saved, for any dog. */
 export function DraftList() {
-  const drafts = useLogQuery(queryKeys.drafts, listDrafts).data;
+  const drafts = useDbQuery(queryKeys.drafts, listDrafts).data;
   if (!drafts?.length) return null;
   return (
     <Section title={t('reactions.draft.title')}>

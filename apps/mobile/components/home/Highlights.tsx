@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
 import type { HomeData } from '@/lib/db/home';
 import { t } from '@/lib/i18n';
 import { formatCategory, formatDayAndTime, joinFacts } from '@/lib/i18n/format';

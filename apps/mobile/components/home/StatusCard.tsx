@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { PresetNote } from '@/components/reactions/PresetNote';
 import { Badge, Card, Icon, IconTile, Inline, Stack, Tappable, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
+import { useLargeText } from '@/hooks/ui/use-large-text';
+import { describeStatus } from '@/lib/i18n/describe-status';
 import { space } from '@/theme';
-
-import { describeStatus } from './describe-status';
 
 export function StatusCard({ status, name }: { status: Status; name: string }) {
   const navigation = useNavigation();

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Inline, Row, RowGroup, ScoreBadge, Section } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
-import { useToday } from '@/hooks/use-today';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useToday } from '@/hooks/time/use-clock';
+import { useAction } from '@/hooks/ui/use-action';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime, formatTrigger } from '@/lib/i18n/format';
 import { space } from '@/theme';

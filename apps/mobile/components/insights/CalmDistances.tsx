@@ -1,14 +1,14 @@
 import type { CalmDistance } from '@rdt/core';
 
 import { Row, RowGroup, Section } from '@/components/ui';
-import { useOpenEvidence } from '@/hooks/use-evidence';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
-import { formatCategory, formatDistance, joinFacts } from '@/lib/i18n/format';
+import { formatCategory, formatDistanceBand, joinFacts } from '@/lib/i18n/format';
 import { formatCalmFrom } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
 export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: string }) {
-  const openEvidence = useOpenEvidence();
+  const openDrilldown = useOpenDrilldown();
   if (bands.length === 0) return null;
   return (
     <Section
@@ -17,7 +17,7 @@ export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: st
     >
       <RowGroup>
         {bands.map(({ category, calm, count, selection, ...band }) => {
-          const distance = formatDistance(band.distance);
+          const distance = formatDistanceBand(band.distance);
           return (
             <Row
               key={category}
@@ -29,7 +29,7 @@ export function CalmDistances({ bands, name }: { bands: CalmDistance[]; name: st
                 t('insights.distance.calmOf', { calm, count }),
                 band.presets > 0 && t('insights.presets', { count: band.presets }),
               )}
-              onPress={() => openEvidence(distance, selection)}
+              onPress={() => openDrilldown(distance, selection)}
             />
           );
         })}

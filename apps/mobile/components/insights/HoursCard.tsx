@@ -1,17 +1,17 @@
 import { busiestHour, type HourFigures } from '@rdt/core';
 import { useState } from 'react';
 
-import { useOpenEvidence } from '@/hooks/use-evidence';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatCount, formatHourSpan } from '@/lib/i18n/format-insights';
+import { formatCount, formatHourSlot } from '@/lib/i18n/format-insights';
 
-import { AnswerCard } from './Answer';
 import { HourChart } from './charts/HourChart';
 import { PointPicker } from './charts/PointPicker';
+import { AnswerCard } from './page/Answer';
 
 export function HoursCard({ hours }: { hours: HourFigures[] }) {
-  const openEvidence = useOpenEvidence();
+  const openDrilldown = useOpenDrilldown();
   const [picked, setPicked] = useState<number>();
   const filled = hours.filter(({ count }) => count > 0);
   const busiest = busiestHour(hours);
@@ -25,15 +25,15 @@ export function HoursCard({ hours }: { hours: HourFigures[] }) {
     onSelect: (hour: number) => counts[hour] && setPicked(hour),
   };
   const spoken = filled.map(({ hour, count }) =>
-    t('insights.hours.value', { hour: formatHourSpan(hour), value: formatCount(count) }),
+    t('insights.hours.value', { hour: formatHourSlot(hour), value: formatCount(count) }),
   );
-  const span = formatHourSpan(shown.hour);
+  const span = formatHourSlot(shown.hour);
   return (
     <AnswerCard
       question={t('insights.hours.question')}
       answer={
         busiest
-          ? t('insights.hours.answer', { hour: formatHourSpan(busiest.hour) })
+          ? t('insights.hours.answer', { hour: formatHourSlot(busiest.hour) })
           : t('insights.hours.spread')
       }
       notes={[t('insights.hours.detail')]}
@@ -42,7 +42,7 @@ export function HoursCard({ hours }: { hours: HourFigures[] }) {
       <PointPicker
         unit="hour"
         summary={t('insights.hours.summary', { hour: span, average: formatAverage(shown.average) })}
-        onOpen={() => openEvidence(span, shown.selection)}
+        onOpen={() => openDrilldown(span, shown.selection)}
         {...selection}
       />
     </AnswerCard>

@@ -6,12 +6,12 @@ import type { InsightsData } from '@/lib/db/insights';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format';
 
-import { BelowTheFold } from './BelowTheFold';
 import { CalmDistances } from './CalmDistances';
 import { HoursCard } from './HoursCard';
+import { BelowTheFold } from './page/BelowTheFold';
 import { NoPatterns, Patterns } from './Patterns';
 import { RankingCard } from './RankingCard';
-import { RecoverySection } from './RecoverySection';
+import { RecoverySection } from './recovery/RecoverySection';
 import { TrendCard } from './TrendCard';
 
 interface Props {

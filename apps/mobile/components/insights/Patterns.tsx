@@ -2,12 +2,12 @@ import { type Pattern, situationKey, type WorthLogging } from '@rdt/core';
 
 import { Card, Hairline, Section, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { describePattern } from '@/lib/i18n/describe-pattern';
 
-import { Answer, AnswerCard } from './Answer';
-import { AveragePair } from './AveragePair';
-import { Bullets } from './Bullets';
-import { describePattern } from './describe-pattern';
-import { ShowMore } from './ShowMore';
+import { AveragePair } from './change/AveragePair';
+import { Answer, AnswerCard } from './page/Answer';
+import { Bullets } from './page/Bullets';
+import { ShowMore } from './page/ShowMore';
 
 function PatternCard({ situation, inside, outside }: Pattern) {
   const words = describePattern(situation);
@@ -50,7 +50,7 @@ export function NoPatterns({ worthLogging }: { worthLogging: WorthLogging[] }) {
             <Bullets
               icon="circle-medium"
               lines={worthLogging.map((wish) =>
-                t(`insights.patterns.worthLogging.${wish.kind}`, wish),
+                t(`insights.patterns.worthLogging.${wish.kind}`, { wanted: wish.count, ...wish }),
               )}
             />
           </Stack>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { t } from '@/lib/i18n';
 
-import { AnswerCard } from './Answer';
+import { AnswerCard } from './page/Answer';
+import { ShowMore } from './page/ShowMore';
 import { type ScoreBar, ScoreBars } from './ScoreBars';
-import { ShowMore } from './ShowMore';
 
 interface Props {
   question: string;

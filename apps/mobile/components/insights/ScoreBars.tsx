@@ -1,7 +1,7 @@
 import { type Figures, scoreBand, SCORES } from '@rdt/core';
 
 import { PresetNote } from '@/components/reactions/PresetNote';
-import { useOpenEvidence } from '@/hooks/use-evidence';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';
 import { formatCount } from '@/lib/i18n/format-insights';
@@ -23,7 +23,7 @@ interface Props {
 
 /** Average scores with their counts. Each bar has at least one log, and opens its logs. */
 export function ScoreBars({ bars, presets }: Props) {
-  const openEvidence = useOpenEvidence();
+  const openDrilldown = useOpenDrilldown();
   return (
     <>
       <BarList
@@ -36,7 +36,7 @@ export function ScoreBars({ bars, presets }: Props) {
             spoken: t('insights.averageScore', { average }),
             length: sum / count / SCORES.length,
             accent: tooFewToRank ? undefined : scoreBand(sum / count),
-            onPress: () => openEvidence(title, selection),
+            onPress: () => openDrilldown(title, selection),
           };
         })}
       />

@@ -1,25 +1,25 @@
 import { type Overview, scoreBand } from '@rdt/core';
 
 import { PresetNote } from '@/components/reactions/PresetNote';
-import { useOpenEvidence } from '@/hooks/use-evidence';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
 import { formatCount } from '@/lib/i18n/format-insights';
 
-import { AnswerCard } from './Answer';
 import { WeeklyTrend } from './charts/WeeklyTrend';
+import { AnswerCard } from './page/Answer';
 
 const SCORE_AXIS = [1, 10] as const;
 
 export function TrendCard({ total, trend }: Pick<Overview, 'total' | 'trend'>) {
-  const openEvidence = useOpenEvidence();
+  const openDrilldown = useOpenDrilldown();
   const reactions = formatCount(total.count);
   return (
     <AnswerCard
       question={t('insights.trend.question')}
       answer={t('insights.average', { average: formatAverage(total.average) })}
       notes={[t('insights.trend.detail', { reactions })]}
-      onPress={() => openEvidence(t('insights.trend.all'), total.selection)}
+      onPress={() => openDrilldown(t('insights.trend.all'), total.selection)}
     >
       <WeeklyTrend
         weeks={trend}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { type Details, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
 import { type Camera, clampZoom, MAX_ZOOM, TILE } from '@/lib/map/camera';
-import { useColors, useScheme } from '@/theme';
+import { usePalette, useScheme } from '@/theme';
 
 import { GoogleMarker, toLatLng } from './GoogleMarker';
 import { describeMarker, MarkerFace, markerScore, RouteEnd } from './MarkerFace';
@@ -19,7 +19,7 @@ const toNative = (camera: Camera) => ({
 
 export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
   const { camera, view, route, markers, selectedKey, onMove, onPress } = props;
-  const colors = useColors();
+  const colors = usePalette();
   const scheme = useScheme();
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(() => toNative(camera));

@@ -3,7 +3,7 @@ import Svg, { Path, Polyline } from 'react-native-svg';
 
 import { t } from '@/lib/i18n';
 import { projection, toWorld, worldWidth } from '@/lib/map/camera';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { ROUTE_WIDTH, type SurfaceProps } from './surface-props';
 
@@ -21,7 +21,7 @@ export function GridGround({
   view,
   route,
 }: Pick<SurfaceProps, 'camera' | 'view' | 'route'>) {
-  const colors = useColors();
+  const colors = usePalette();
   const centre = toWorld(camera, worldWidth(camera.zoom));
   const gap = SQUARE * 2 ** (camera.zoom % 1);
   const lines = [

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button, Card, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useUser } from '@/hooks/use-user';
+import { useUser } from '@/hooks/account/use-user';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { locationSource } from '@/lib/location/source';
-import { useWalkStore } from '@/stores/walk-store';
+import { useTracking } from '@/lib/location/tracking-state';
 
 function Prompt({ text, ...button }: { text: string; label: string; onPress: () => void }) {
   return (
@@ -20,7 +20,7 @@ function Prompt({ text, ...button }: { text: string; label: string; onPress: () 
 export function LocationNote() {
   const navigation = useNavigation();
   const user = useUser().data;
-  const permission = useWalkStore((state) => state.permission);
+  const permission = useTracking((state) => state.permission);
   const openSystemSettings = useAction(() => locationSource.openSystemSettings()).run;
 
   if (!user) return null;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { radius, shadow, space, useColors } from '@/theme';
+import { radius, shadow, space, usePalette } from '@/theme';
 
 interface Props {
   onZoom: (levels: number) => void;
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function MapButtons({ onZoom, onRecentre }: Props) {
-  const { card, hairline } = useColors();
+  const { card, hairline } = usePalette();
   return (
     <View style={[styles.column, { backgroundColor: card, borderColor: hairline }]}>
       <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatCategory, joinFacts } from '@/lib/i18n/format';
 import type { Marker } from '@/lib/map/markers';
-import { groundOf, radius, size, useColors } from '@/theme';
+import { groundOf, radius, size, usePalette } from '@/theme';
 
 export const ROUTE_END_SIZE = 16;
 
@@ -27,7 +27,7 @@ const formatTotal = (total: number) =>
 /** A score in a disc of its colour, or a count over its average in a box that cannot be taken for one. */
 export function MarkerFace({ marker, selected }: { marker: Marker; selected: boolean }) {
   const { pins } = marker;
-  const colors = useColors();
+  const colors = usePalette();
   const score = markerScore(marker);
   const band = scoreBand(score);
   const single = pins.length === 1;
@@ -56,7 +56,7 @@ export function MarkerFace({ marker, selected }: { marker: Marker; selected: boo
 }
 
 export function RouteEnd() {
-  const { tint, knob } = useColors();
+  const { tint, knob } = usePalette();
   return <View style={[styles.end, { backgroundColor: tint, borderColor: knob }]} />;
 }
 

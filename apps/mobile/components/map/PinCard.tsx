@@ -3,22 +3,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReactionRow } from '@/components/reactions/ReactionRow';
 import { Button, Hairline, IconButton, Inline, Loaded, Text } from '@/components/ui';
-import { queryKeys } from '@/hooks/query-keys';
-import { useAnnounce } from '@/hooks/use-announce';
-import { useLogQuery } from '@/hooks/use-log';
-import { useToday } from '@/hooks/use-today';
+import { queryKeys } from '@/hooks/data/query-keys';
+import { useDbQuery } from '@/hooks/data/use-db';
+import { useToday } from '@/hooks/time/use-clock';
+import { useAnnounce } from '@/hooks/ui/use-announce';
 import { readReactions } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/format';
 import type { Pin } from '@/lib/map/markers';
-import { radius, shadow, space, useColors } from '@/theme';
+import { radius, shadow, space, usePalette } from '@/theme';
 
 const PAGE = 20;
 
 function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
   const today = useToday();
   return (
-    <Loaded query={useLogQuery(queryKeys.pinned(ids), (db) => readReactions(db, ids))}>
+    <Loaded query={useDbQuery(queryKeys.pinned(ids), (db) => readReactions(db, ids))}>
       {(reactions) =>
         reactions.map((reaction) => (
           <View key={reaction.id}>
@@ -44,7 +44,7 @@ interface Props {
 
 /** The reaction behind a pin, or all of those on one spot, newest first. */
 export function PinCard({ pins, opens, atTop, onClose }: Props) {
-  const { card: backgroundColor, hairline: borderColor } = useColors();
+  const { card: backgroundColor, hairline: borderColor } = usePalette();
   const [pages, setPages] = useState(1);
   const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
   const title = pins.length > 1 ? t('map.cluster', { total: pins.length }) : t('map.single');

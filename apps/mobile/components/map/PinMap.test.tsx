@@ -4,13 +4,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AccountContext } from '@/hooks/use-account';
-import { VisibleContext } from '@/hooks/use-visible';
+import { LockerContext } from '@/hooks/account/use-locker';
+import { VisibleContext } from '@/hooks/navigation/use-visible';
 import { addReaction } from '@/lib/db/reactions';
 import { STREET_ZOOM, worldWidth } from '@/lib/map/camera';
 import { pinsOf } from '@/lib/map/markers';
 import { nativeMap } from '@/testing/doubles/react-native-maps';
-import { aReaction, openTestLog } from '@/testing/records';
+import { aReaction, openTestDb } from '@/testing/records';
 
 import { LOAD_LIMIT } from './MapSurface';
 import { PinMap } from './PinMap';
@@ -44,19 +44,19 @@ const regionAt = ({ lat, lng }, zoom) => {
 async function show(props, { key = 'a-key' } = {}) {
   Constants.expoConfig.extra.googleMapsKey = key;
   Object.assign(nativeMap, { hasKey: Boolean(key), cameras: [] });
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   await addReaction(db, reaction);
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   const app = ({ visible = true, ...changes }) => (
     <GestureHandlerRootView>
       <NavigationContainer>
-        <AccountContext value={{ db }}>
+        <LockerContext value={{ db }}>
           <QueryClientProvider client={client}>
             <VisibleContext value={visible}>
               <PinMap {...props} {...changes} />
             </VisibleContext>
           </QueryClientProvider>
-        </AccountContext>
+        </LockerContext>
       </NavigationContainer>
     </GestureHandlerRootView>
   );

@@ -2,14 +2,14 @@ import type { Position } from '@rdt/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLargeText } from '@/hooks/use-large-text';
-import { useMapCamera } from '@/hooks/use-map-camera';
-import { useMarkers } from '@/hooks/use-markers';
-import { useVisible } from '@/hooks/use-visible';
+import { useMapCamera } from '@/hooks/map/use-map-camera';
+import { useMarkers } from '@/hooks/map/use-markers';
+import { useVisible } from '@/hooks/navigation/use-visible';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { projection, type Size } from '@/lib/map/camera';
 import type { Marker, Pin } from '@/lib/map/markers';
-import { radius, useColors } from '@/theme';
+import { radius, usePalette } from '@/theme';
 
 import { MapButtons } from './MapButtons';
 import { MapSurface } from './MapSurface';
@@ -81,7 +81,7 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
 
 /** The app's one map: reactions as pins and a walk as a line. With neither, it draws nothing. */
 export function PinMap(props: Props) {
-  const backgroundColor = useColors().fill;
+  const backgroundColor = usePalette().fill;
   const [view, setView] = useState<Size | null>(null);
   // Enough for a pin's card.
   const minHeight = useLargeText() ? 340 : 220;

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { type Camera, scaleBar } from '@/lib/map/camera';
-import { space, useColors } from '@/theme';
+import { space, usePalette } from '@/theme';
 
 const LONGEST = 96;
 
 export function ScaleBar({ camera }: { camera: Camera }) {
-  const borderColor = useColors().text;
+  const borderColor = usePalette().text;
   const { metres, length } = scaleBar(camera, LONGEST);
   return (
     <View style={styles.corner}>

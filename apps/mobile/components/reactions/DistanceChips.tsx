@@ -2,7 +2,7 @@ import { type Distance, KNOWN_DISTANCES } from '@rdt/core';
 
 import { Choice } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatDistance } from '@/lib/i18n/format';
+import { formatDistanceBand } from '@/lib/i18n/format';
 
 /** Tapping the chosen distance again makes it unknown. */
 export function DistanceChips(props: { value: Distance; onChange: (distance: Distance) => void }) {
@@ -12,7 +12,7 @@ export function DistanceChips(props: { value: Distance; onChange: (distance: Dis
       label={t('reactions.distance')}
       options={KNOWN_DISTANCES}
       value={props.value}
-      labelOf={formatDistance}
+      labelOf={formatDistanceBand}
       onChange={(distance) => props.onChange(distance === props.value ? 'unknown' : distance)}
     />
   );

@@ -2,10 +2,10 @@ import { type Distance, type Reaction } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { Stack, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDog } from '@/hooks/use-dogs';
-import { useLogWrite } from '@/hooks/use-log';
-import { useReaction } from '@/hooks/use-reaction';
+import { useDbWrite } from '@/hooks/data/use-db';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useReaction } from '@/hooks/reactions/use-reaction';
+import { useAction } from '@/hooks/ui/use-action';
 import { updateReaction } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
@@ -17,7 +17,7 @@ import { RecoveryButton } from './RecoveryButton';
 import { ReactionTips } from './Tips';
 
 function HowClose({ reaction }: { reaction: Reaction }) {
-  const write = useLogWrite();
+  const write = useDbWrite();
   const answer = useAction((distanceBand: Distance) =>
     write((db) => updateReaction(db, reaction.id, { distanceBand }, phoneStamp())),
   );
@@ -33,7 +33,7 @@ function HowClose({ reaction }: { reaction: Reaction }) {
 
 function FollowUpBody({ reactionId, kind }: FollowUp) {
   const { reaction, guidance } = useReaction(reactionId).data ?? {};
-  const { name } = useDog(reaction?.dogId ?? null);
+  const { name } = useDogById(reaction?.dogId ?? null);
   if (!reaction) return null;
   if (kind === 'distance') return <HowClose reaction={reaction} />;
   return (

@@ -12,10 +12,10 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { useDog } from '@/hooks/use-dogs';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useQuickReaction } from '@/hooks/use-quick-reaction';
-import { useToday } from '@/hooks/use-today';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useQuickReaction } from '@/hooks/reactions/use-quick-reaction';
+import { useToday } from '@/hooks/time/use-clock';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/format';
 import type { SheetOpening } from '@/stores/sheet-store';
@@ -30,7 +30,7 @@ const SHORTEST_ROOMY_WINDOW = 500;
 export function QuickReactionSheet(opening: SheetOpening) {
   const { reaction, locating } = opening;
   const { form, failure, close, save, saveForLater, saveAsCalm } = useQuickReaction(opening);
-  const dog = useDog(reaction.dogId);
+  const dog = useDogById(reaction.dogId);
   const today = useToday();
   const { height } = useWindowDimensions();
   const largeText = useLargeText();
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   titles: { alignItems: 'baseline', columnGap: space.sm },
   name: { flexShrink: 1 },
   otherWays: { marginTop: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm + 2, paddingBottom: space.xs },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.roomy, paddingBottom: space.xs },
 });

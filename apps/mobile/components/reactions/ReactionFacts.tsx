@@ -2,13 +2,13 @@ import type { Reaction } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup } from '@/components/ui';
-import { useDog } from '@/hooks/use-dogs';
-import { useToday } from '@/hooks/use-today';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import {
   formatBehaviour,
   formatDayAndTime,
-  formatDistance,
+  formatDistanceBand,
   formatPosition,
 } from '@/lib/i18n/format';
 
@@ -17,10 +17,10 @@ export function ReactionFacts({ reaction }: { reaction: Reaction }) {
   const navigation = useNavigation();
   const { walkId } = reaction;
   const facts = [
-    [t('reactions.dog'), useDog(reaction.dogId).name],
+    [t('reactions.dog'), useDogById(reaction.dogId).name],
     [t('reactions.when.label'), formatDayAndTime(reaction.occurredAt, useToday())],
     [t('reactions.detail'), reaction.triggerDetail],
-    [t('reactions.distance'), formatDistance(reaction.distanceBand)],
+    [t('reactions.distance'), formatDistanceBand(reaction.distanceBand)],
     [t('reactions.behaviours'), reaction.behaviours.map(formatBehaviour).join(', ')],
     [t('reactions.location'), formatPosition(reaction)],
   ] as const;

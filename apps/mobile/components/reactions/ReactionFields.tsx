@@ -1,7 +1,7 @@
 import { behavioursFor, CATEGORY_TRAITS, isCalm, type Stamp } from '@rdt/core';
 
 import { Chip, ChipGroup, Choice, Field, Labelled, Stack } from '@/components/ui';
-import type { ReactionForm } from '@/hooks/use-reaction-form';
+import type { ReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { t } from '@/lib/i18n';
 import { formatBehaviour } from '@/lib/i18n/format';
 

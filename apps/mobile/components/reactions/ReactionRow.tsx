@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Row, ScoreBadge } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatRecovery, formatTime, formatTrigger, joinFacts } from '@/lib/i18n/format';
+import { formatClockTime, formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
 import { categoryIcons } from '@/theme';
 
 interface Props {
@@ -22,7 +22,7 @@ export function ReactionRow({ reaction, when, opens = true }: Props) {
       icon={categoryIcons[reaction.triggerCategory]}
       title={formatTrigger(reaction)}
       detail={joinFacts(
-        when ?? formatTime(reaction.occurredAt),
+        when ?? formatClockTime(reaction.occurredAt),
         reaction.scoreSource === 'calmTap' && t('reactions.stayedCalm'),
         recoveryMinutes !== null &&
           t('reactions.recovery.saved', { recovery: formatRecovery(recoveryMinutes) }),

@@ -2,9 +2,9 @@ import { type Reaction, reactionSchema } from '@rdt/core';
 import { useState } from 'react';
 
 import { Dialog, SaveButton } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDog } from '@/hooks/use-dogs';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function RecoveryDialog({ reaction, timed, onClose }: Props) {
-  const { name } = useDog(reaction.dogId);
+  const { name } = useDogById(reaction.dogId);
   const { setRecovery } = useReactionWrites();
   const [minutes, setMinutes] = useState(timed ?? reaction.recoveryMinutes);
   const [tried, setTried] = useState(false);

@@ -1,11 +1,11 @@
 import type { Reaction } from '@rdt/core';
 
 import { Button, Card, Inline, Stack, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDismissTimer } from '@/hooks/use-dismiss-timer';
-import { useDog } from '@/hooks/use-dogs';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
-import { useToday } from '@/hooks/use-today';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useDismissTimer } from '@/hooks/reactions/use-recovery-timer';
+import { useToday } from '@/hooks/time/use-clock';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime, formatTrigger, joinFacts } from '@/lib/i18n/format';
 
@@ -14,7 +14,7 @@ import { RecoveryPresets } from './RecoveryField';
 
 /** For a timer that ran out unanswered. Any answer, "Not sure" too, ends the asking. */
 export function RecoveryQuestion({ reaction }: { reaction: Reaction }) {
-  const { name } = useDog(reaction.dogId);
+  const { name } = useDogById(reaction.dogId);
   const today = useToday();
   const { setRecovery } = useReactionWrites();
   const answer = useAction((minutes: number) => setRecovery(reaction.id, minutes));

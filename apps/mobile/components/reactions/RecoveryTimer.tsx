@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Inline, Stack, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useDismissTimer } from '@/hooks/use-dismiss-timer';
-import { useNow } from '@/hooks/use-now';
-import { useReactionWrites } from '@/hooks/use-reaction-writes';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
+import { useDismissTimer } from '@/hooks/reactions/use-recovery-timer';
+import { useNow } from '@/hooks/time/use-clock';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatElapsed } from '@/lib/i18n/format';
-import { radius, space, useColors } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 import { RecoveryDialog } from './RecoveryDialog';
 
 /** Runs from the reaction's time. Once that is too long ago to time, Home asks instead. */
 export function RecoveryTimer({ reaction }: { reaction: Reaction }) {
-  const colors = useColors();
+  const colors = usePalette();
   const now = useNow(SECOND);
   const at = instantOf(reaction.occurredAt);
   const { setRecovery } = useReactionWrites();
@@ -63,7 +63,7 @@ export function RecoveryTimer({ reaction }: { reaction: Reaction }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { borderRadius: radius.card, paddingLeft: space.lg, paddingVertical: space.sm - 2 },
+  bar: { borderRadius: radius.card, paddingLeft: space.lg, paddingVertical: space.snug },
   reading: { flexGrow: 1 },
   digits: { fontVariant: ['tabular-nums'] },
   settle: { paddingHorizontal: space.xl },

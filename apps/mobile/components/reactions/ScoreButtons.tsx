@@ -2,7 +2,7 @@ import { type Score, scoreBand, SCORES } from '@rdt/core';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
-import { groundOf, radius, space, useColors } from '@/theme';
+import { groundOf, radius, space, usePalette } from '@/theme';
 
 interface Props {
   label: string;
@@ -17,7 +17,7 @@ const ROWS = [SCORES.slice(0, 5), SCORES.slice(5)];
 
 /** Two rows of five, so that each number is wide enough for a thumb on the smallest phone. */
 export function ScoreButtons({ label, value, upTo, spokenLabel, onPress }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
 
   function button(score: Score) {
     const band = scoreBand(score);
@@ -49,7 +49,7 @@ export function ScoreButtons({ label, value, upTo, spokenLabel, onPress }: Props
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.sm - 2 },
-  row: { flexDirection: 'row', gap: space.sm - 2 },
+  rows: { gap: space.snug },
+  row: { flexDirection: 'row', gap: space.snug },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
 });

@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   // Room for two lines, so that the buttons stay put under the thumb as the words change.
   reading: { minHeight: size.target },
   meaning: { flex: 1 },
-  ends: { marginTop: space.sm - 2, alignItems: 'flex-start' },
+  ends: { marginTop: space.snug, alignItems: 'flex-start' },
   highEnd: { textAlign: 'right' },
 });

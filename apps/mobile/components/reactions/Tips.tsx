@@ -7,7 +7,7 @@ import {
 import { StyleSheet } from 'react-native';
 
 import { IconTile, Inline, Stack, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
 import type { Accent, IconName } from '@/theme';

@@ -1,7 +1,7 @@
 import { CATEGORY_TRAITS, type Dog, type HomeSummary, likelyCategories } from '@rdt/core';
 
 import { Card } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
 

@@ -32,4 +32,4 @@ export function TriggerChips(props: { value: Category; onChange: (category: Cate
   );
 }
 
-const styles = StyleSheet.create({ gap: { gap: space.sm - 2 } });
+const styles = StyleSheet.create({ gap: { gap: space.snug } });

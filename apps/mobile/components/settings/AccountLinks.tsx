@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
 import { Button, Stack, Text } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useLocker } from '@/hooks/account/use-locker';
+import { useSignOut } from '@/hooks/account/use-sign-out';
 import { t } from '@/lib/i18n';
 
 import { EraseDialog } from './EraseDialog';
 
 /** The ways out of an account that has no dog, and so cannot reach Settings. */
 export function AccountLinks() {
-  const { email } = useAccount();
+  const { email } = useLocker();
   const signOut = useSignOut();
   const [erasing, setErasing] = useState(false);
   return (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Row, RowGroup, Section } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { useDeleteDog } from '@/hooks/use-delete-dog';
-import { useDogs } from '@/hooks/use-dogs';
-import { useSignOut } from '@/hooks/use-sign-out';
+import { useLocker } from '@/hooks/account/use-locker';
+import { useSignOut } from '@/hooks/account/use-sign-out';
+import { useDogRemoval } from '@/hooks/dogs/use-dog-removal';
+import { useDogs } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
 import { ask } from '@/stores/question-store';
 
@@ -13,9 +13,9 @@ import { EraseDialog } from './EraseDialog';
 const DESTRUCTIVE = { accent: 'high', tone: 'high', chevron: false } as const;
 
 export function AccountSection() {
-  const { email } = useAccount();
+  const { email } = useLocker();
   const dogs = useDogs();
-  const deleteDog = useDeleteDog();
+  const deleteDog = useDogRemoval();
   const signOut = useSignOut();
   const [erasing, setErasing] = useState(false);
 

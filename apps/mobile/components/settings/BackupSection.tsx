@@ -2,9 +2,9 @@ import type { Stamp } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { Row, RowGroup, Section } from '@/components/ui';
-import { useExport } from '@/hooks/use-export';
-import { useRestore } from '@/hooks/use-restore';
-import { useToday } from '@/hooks/use-today';
+import { useExport } from '@/hooks/backup/use-export';
+import { useRestore } from '@/hooks/backup/use-restore';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/format';
 

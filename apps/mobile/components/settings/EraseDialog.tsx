@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Button, Dialog, Field } from '@/components/ui';
-import { useAccount } from '@/hooks/use-account';
-import { useAction } from '@/hooks/use-action';
+import { useLocker } from '@/hooks/account/use-locker';
+import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { eraseAccount } from '@/stores/session-store';
 
@@ -10,7 +10,7 @@ const lettersOf = (text: string) => text.replace(/\s/g, '').toLowerCase();
 
 /** Deletes all data and the account, once the owner has typed the word. */
 export function EraseDialog({ onClose }: { onClose: () => void }) {
-  const { email } = useAccount();
+  const { email } = useLocker();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const word = t('settings.erase.word');

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Inline, RowGroup, Text } from '@/components/ui';
-import { queryKeys } from '@/hooks/query-keys';
-import { useAction } from '@/hooks/use-action';
-import { useExport } from '@/hooks/use-export';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useLogQuery, useLogWrite } from '@/hooks/use-log';
+import { useExport } from '@/hooks/backup/use-export';
+import { queryKeys } from '@/hooks/data/query-keys';
+import { useDbQuery, useDbWrite } from '@/hooks/data/use-db';
+import { useAction } from '@/hooks/ui/use-action';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { isExportOverdue } from '@/lib/db/export';
 import { updateSettings } from '@/lib/db/users';
 import { t } from '@/lib/i18n';
@@ -13,13 +13,13 @@ import { space } from '@/theme';
 
 /** One line on Home, until the owner exports or dismisses it. */
 export function ExportReminder() {
-  const write = useLogWrite();
+  const write = useDbWrite();
   const largeText = useLargeText();
   const exportAll = useExport();
   const dismiss = useAction(() =>
     write((db) => updateSettings(db, { exportReminderDismissed: true })),
   );
-  if (!useLogQuery(queryKeys.exportOverdue, isExportOverdue).data) return null;
+  if (!useDbQuery(queryKeys.exportOverdue, isExportOverdue).data) return null;
   return (
     <RowGroup>
       <Inline wrap gap="none" style={styles.line}>

@@ -1,13 +1,13 @@
 import { RowGroup, Section, SwitchRow } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useLogWrite } from '@/hooks/use-log';
+import { useDbWrite } from '@/hooks/data/use-db';
+import { useAction } from '@/hooks/ui/use-action';
 import { setDiagnostics } from '@/lib/db/error-log';
 import { type LocalUser, updateSettings } from '@/lib/db/users';
 import { t } from '@/lib/i18n';
 
 /** What the app may record besides what the owner enters. */
 export function RecordingSection({ user }: { user: LocalUser }) {
-  const change = useAction(useLogWrite()).run;
+  const change = useAction(useDbWrite()).run;
   return (
     <Section title={t('settings.privacy')}>
       <RowGroup>

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Card, Covered, Inline, Text } from '@/components/ui';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
 import { t } from '@/lib/i18n';
 import { type Transfer, useTransferStore } from '@/stores/transfer-store';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 // Not a modal: iOS cannot show one while its file picker or share sheet comes or goes.
 function Progress({ kind, percent, cancel }: Transfer) {
-  const colors = useColors();
+  const colors = usePalette();
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
   useBackButton(cancel);
   const title = t(`settings.${kind}.progress`);

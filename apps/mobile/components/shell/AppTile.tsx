@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 export function AppTile({ size }: { size: number }) {
   const shape = { width: size, height: size, borderRadius: size / 4 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: useColors().tint }]}>
+    <View style={[styles.tile, shape, { backgroundColor: usePalette().tint }]}>
       <Icon name="paw" tone="onSolid" size={size * 0.62} />
     </View>
   );

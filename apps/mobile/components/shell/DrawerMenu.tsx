@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Covered, Inline, Row, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { type IconName, radius, space, useColors } from '@/theme';
+import { type IconName, radius, space, usePalette } from '@/theme';
 
 import { AppTile } from './AppTile';
 
@@ -29,7 +29,7 @@ const ICONS: Record<(typeof MENU_ITEMS)[number], IconName> = {
 };
 
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
-  const colors = useColors();
+  const colors = usePalette();
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
   const current = state.routes[state.index]?.name;

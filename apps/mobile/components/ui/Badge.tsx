@@ -2,13 +2,13 @@ import { scoreBand } from '@rdt/core';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '@/lib/i18n';
-import { type Accent, groundOf, radius, size, space, useColors } from '@/theme';
+import { type Accent, groundOf, radius, size, space, usePalette } from '@/theme';
 
 import { Text } from './Text';
 
 /** A word or two on a coloured ground, or on grey without an accent. */
 export function Badge({ label, accent }: { label: string; accent?: Accent }) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <View style={[styles.word, { backgroundColor: colors[accent ? groundOf(accent) : 'fill'] }]}>
       <Text variant="footnoteStrong" tone={accent ?? 'text'}>
@@ -21,7 +21,7 @@ export function Badge({ label, accent }: { label: string; accent?: Accent }) {
 /** A score in its colour. */
 export function ScoreBadge({ score }: { score: number }) {
   const band = scoreBand(score);
-  const backgroundColor = useColors()[groundOf(band)];
+  const backgroundColor = usePalette()[groundOf(band)];
   return (
     <View
       accessible
@@ -37,11 +37,11 @@ export function ScoreBadge({ score }: { score: number }) {
 }
 
 const styles = StyleSheet.create({
-  word: { borderRadius: radius.tile, paddingHorizontal: space.sm, paddingVertical: 2 },
+  word: { borderRadius: radius.tile, paddingHorizontal: space.sm, paddingVertical: space.hair },
   score: {
     minWidth: size.tile + 2,
     minHeight: size.tile + 2,
-    paddingHorizontal: space.sm - 2,
+    paddingHorizontal: space.snug,
     borderRadius: radius.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type Accent, groundOf, type IconName, radius, size, space, useColors } from '@/theme';
+import { type Accent, groundOf, type IconName, radius, size, space, usePalette } from '@/theme';
 
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -23,7 +23,7 @@ interface Props {
 
 export function Button(props: Props) {
   const { label, variant = 'solid', accent = 'tint', icon, small, busy } = props;
-  const colors = useColors();
+  const colors = usePalette();
   const tone = variant === 'solid' ? 'onSolid' : accent;
   const backgrounds = { solid: colors[accent], soft: colors[groundOf(accent)], plain: undefined };
   return (
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs + 2,
+    gap: space.snug,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 
 import { Inline, Stack } from './Stack';
 

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { radius, shadow, space, useColors } from '@/theme';
+import { radius, shadow, space, usePalette } from '@/theme';
 
 interface Props {
   children: ReactNode;
@@ -9,7 +9,7 @@ interface Props {
 }
 
 export function Card({ children, style }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <View style={[styles.card, styles.padded, { backgroundColor: colors.card }, style]}>
       {children}
@@ -18,13 +18,13 @@ export function Card({ children, style }: Props) {
 }
 
 export function Hairline({ inset = 0 }: { inset?: number }) {
-  const backgroundColor = useColors().hairline;
+  const backgroundColor = usePalette().hairline;
   return <View style={{ height: StyleSheet.hairlineWidth, marginLeft: inset, backgroundColor }} />;
 }
 
 /** A card of rows, with a hairline between them. */
 export function RowGroup({ children, style }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <View style={[styles.card, { backgroundColor: colors.card }, style]}>
       {Children.toArray(children).map((child, index) => (
@@ -49,7 +49,7 @@ export function RowSlice({
 }) {
   return (
     <View
-      style={[{ backgroundColor: useColors().card }, first && styles.top, last && styles.bottom]}
+      style={[{ backgroundColor: usePalette().card }, first && styles.top, last && styles.bottom]}
     >
       {!first && <Hairline inset={space.lg} />}
       {children}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type IconName, radius, size, space, useColors } from '@/theme';
+import { type IconName, radius, size, space, usePalette } from '@/theme';
 
 import { Icon } from './Icon';
 import { Inline } from './Stack';
@@ -21,7 +21,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, selected, spokenLabel, icon, grow, style }: ChipProps) {
-  const colors = useColors();
+  const colors = usePalette();
   const tone = selected ? 'onSolid' : 'text';
   return (
     <Tappable
@@ -79,7 +79,7 @@ export function Choice<Value extends string | number>(props: ChoiceProps<Value>)
 }
 
 const styles = StyleSheet.create({
-  group: { gap: space.sm - 2, alignItems: 'stretch' },
+  group: { gap: space.snug, alignItems: 'stretch' },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
   },
-  grow: { flexGrow: 1, paddingHorizontal: space.sm - 2 },
+  grow: { flexGrow: 1, paddingHorizontal: space.snug },
   label: { flexShrink: 1 },
 });

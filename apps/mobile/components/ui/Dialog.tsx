@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, TextInput, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
-import { radius, shadow, size, space, useColors } from '@/theme';
+import { radius, shadow, size, space, usePalette } from '@/theme';
 
 import { Button } from './Button';
 import { InputContext } from './Field';
@@ -26,7 +26,7 @@ const PLAIN_INPUT = { Input: TextInput };
 
 /** A card over the screen, low enough for a thumb. It is open while it is mounted. */
 export function Dialog({ title, message, closeLabel, onClose, action, children }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const insets = useSafeAreaInsets();
   const margins = { marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm };
   return (

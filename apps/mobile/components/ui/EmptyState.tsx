@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, radius, space, useColors } from '@/theme';
+import { type IconName, radius, space, usePalette } from '@/theme';
 
 import { Icon } from './Icon';
 import { Stack } from './Stack';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function EmptyState({ icon, message, hint, children }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <Stack gap="md" style={styles.frame}>
       <View style={[styles.disc, { backgroundColor: colors.tintGround }]}>

@@ -1,7 +1,7 @@
 import { type ComponentType, createContext, type ReactNode, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { radius, size, space, type, useColors } from '@/theme';
+import { radius, size, space, type, usePalette } from '@/theme';
 
 import { FocusContext } from './FormScroll';
 import { Labelled } from './Labelled';
@@ -21,7 +21,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'style'> {
 }
 
 export function Field({ label, value, hint, error, shortcuts, ...input }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const { Input } = use(InputContext);
   const setFocused = use(FocusContext);
   return (
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     fontSize: type.body.style.fontSize,
     minHeight: size.target + 2,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm + 2,
+    paddingVertical: space.roomy,
     borderRadius: radius.field,
     borderWidth: 1,
   },

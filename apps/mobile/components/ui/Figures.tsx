@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { space, type Tone } from '@/theme';
 
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 
-import { type IconName, size as sizes, type Tone, useColors } from '@/theme';
+import { type IconName, size as sizes, type Tone, usePalette } from '@/theme';
 
 interface Props {
   name: IconName;
@@ -9,5 +9,5 @@ interface Props {
 }
 
 export function Icon({ name, tone = 'tint', size = sizes.icon }: Props) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColors()[tone]} />;
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Accent, groundOf, type IconName, radius, size, useColors } from '@/theme';
+import { type Accent, groundOf, type IconName, radius, size, usePalette } from '@/theme';
 
 import { Icon } from './Icon';
 
 export function IconTile({ name, accent = 'tint' }: { name: IconName; accent?: Accent }) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <View style={[styles.tile, { backgroundColor: colors[groundOf(accent)] }]}>
       <Icon name={name} tone={accent} size={size.smallIcon} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useAnnounce } from '@/hooks/use-announce';
+import { useAnnounce } from '@/hooks/ui/use-announce';
 
 import { Stack } from './Stack';
 import { Text } from './Text';

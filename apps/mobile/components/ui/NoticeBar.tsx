@@ -10,11 +10,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { useAction } from '@/hooks/use-action';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useAction } from '@/hooks/ui/use-action';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { clearNotice, type FollowUp, useNoticeStore } from '@/stores/notice-store';
-import { radius, shadow, space, useColors } from '@/theme';
+import { radius, shadow, space, usePalette } from '@/theme';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ export const FollowUpContext = createContext<(followUp: FollowUp) => ReactNode>(
 
 /** Shows what `showNotice` was given. */
 export function NoticeBar({ style }: { style?: StyleProp<ViewStyle> }) {
-  const colors = useColors();
+  const colors = usePalette();
   const renderFollowUp = use(FollowUpContext);
   const largeText = useLargeText();
   const { height } = useWindowDimensions();
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     ...shadow.raised,
   },
-  line: { justifyContent: 'flex-end', paddingLeft: space.lg, paddingVertical: 2 },
+  line: { justifyContent: 'flex-end', paddingLeft: space.lg, paddingVertical: space.hair },
   wholeLine: { flexBasis: '100%', paddingBottom: 0 },
   text: { flexGrow: 1, flexBasis: 0, paddingVertical: space.sm },
 });

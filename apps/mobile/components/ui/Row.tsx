@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { type Accent, type IconName, size, space, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm + 2,
+    paddingVertical: space.roomy,
   },
   value: { maxWidth: '60%', textAlign: 'right' },
-  chevron: { marginHorizontal: -space.xs - 2 },
+  chevron: { marginHorizontal: -space.snug },
 });

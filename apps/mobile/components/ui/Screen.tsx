@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useVisible } from '@/hooks/use-visible';
-import { size, space, useColors } from '@/theme';
+import { useVisible } from '@/hooks/navigation/use-visible';
+import { size, space, usePalette } from '@/theme';
 
 import { FormScroll } from './FormScroll';
 import { NoticeBar } from './NoticeBar';
@@ -30,7 +30,7 @@ interface Props {
 }
 
 export function Screen({ title, leading, trailing, footer, scrolls = true, children }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const insets = useSafeAreaInsets();
   const visible = useVisible();
   return (
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.sm,
-    paddingHorizontal: space.xs + 2,
+    paddingHorizontal: space.snug,
   },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.xl, gap: space.lg },

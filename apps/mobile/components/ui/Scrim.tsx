@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 /** Dims the screen behind a dialog or sheet. Screen readers and keyboards use its close button. */
 export function Scrim({ onPress }: { onPress: () => void }) {
@@ -8,7 +8,7 @@ export function Scrim({ onPress }: { onPress: () => void }) {
     <View
       onStartShouldSetResponder={() => true}
       onResponderRelease={() => onPress()}
-      style={[StyleSheet.absoluteFill, { backgroundColor: useColors().scrim }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
     />
   );
 }

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '@/hooks/use-back-button';
-import { radius, size, space, useColors } from '@/theme';
+import { useBackButton } from '@/hooks/navigation/use-back-button';
+import { radius, size, space, usePalette } from '@/theme';
 
 import { InputContext } from './Field';
 import { Scrim } from './Scrim';
@@ -24,14 +24,14 @@ const OPENING = { duration: 160 };
 function Grabber() {
   return (
     <View style={styles.handle}>
-      <View style={[styles.grabber, { backgroundColor: useColors().hairline }]} />
+      <View style={[styles.grabber, { backgroundColor: usePalette().hairline }]} />
     </View>
   );
 }
 
 /** A bottom sheet, open while it is mounted. */
 export function Sheet({ label, height, onClose, children }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const topInset = insets.top + space.sm;

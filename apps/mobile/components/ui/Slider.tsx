@@ -1,14 +1,14 @@
 import NativeSlider from '@react-native-community/slider';
 import { View } from 'react-native';
 
-import { size, useColors } from '@/theme';
+import { size, usePalette } from '@/theme';
 
 import type { SliderProps } from './slider-props';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function Slider({ label, valueText, min, max, value, accent, onChange }: SliderProps) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     // The native slider does not answer VoiceOver's swipes, so this view does.
     <View

@@ -1,4 +1,4 @@
-import { size, useColors, useScheme } from '@/theme';
+import { size, usePalette, useScheme } from '@/theme';
 
 import type { SliderProps } from './slider-props';
 
@@ -16,7 +16,7 @@ export function Slider({ label, valueText, min, max, value, accent, onChange }: 
       style={{
         height: size.target,
         margin: 0,
-        accentColor: useColors()[accent],
+        accentColor: usePalette()[accent],
         colorScheme: useScheme(),
       }}
     />

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { type IconName, radius, useColors } from '@/theme';
+import { type IconName, radius, usePalette } from '@/theme';
 
 import { Row } from './Row';
 
@@ -14,7 +14,7 @@ interface Props {
 
 /** The whole row is the switch, which makes it a target for a thumb. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const track = { backgroundColor: value ? colors.tint : colors.secondary };
   return (
     <Pressable role="switch" aria-checked={value} onPress={() => onChange(!value)}>

@@ -1,9 +1,9 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type TextVariant, type Tone, type, useColors } from '@/theme';
+import { type Tone, type, type TypeStyle, usePalette } from '@/theme';
 
 interface Props extends TextProps {
-  variant?: TextVariant;
+  variant?: TypeStyle;
   tone?: Tone;
   centered?: boolean;
   /** Makes the text a heading of that level for screen readers. */
@@ -18,7 +18,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   return (
     <NativeText
       maxFontSizeMultiplier={type[variant].maxScale}

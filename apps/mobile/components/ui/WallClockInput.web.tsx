@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { radius, size, space, type, useColors, useScheme } from '@/theme';
+import { radius, size, space, type, usePalette, useScheme } from '@/theme';
 
 import type { WallClockInputProps } from './wall-clock-input';
 
 export function WallClockInput({ mode, label, value, onChange }: WallClockInputProps) {
-  const colors = useColors();
+  const colors = usePalette();
   // The browser reports a half-typed value as empty.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
   return (

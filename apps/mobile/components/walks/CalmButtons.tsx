@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Inline, Tappable, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 const MOST_BUTTONS = 3;
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** In the categories' own order, so that a tap does not shuffle them under the thumb. */
 export function CalmButtons({ likely, onPress }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const main = likely.slice(0, MOST_BUTTONS);
   return (
     <Inline wrap style={styles.row}>
@@ -43,7 +43,7 @@ export function CalmButtons({ likely, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.sm - 2 },
+  row: { gap: space.snug },
   button: {
     flexGrow: 1,
     minHeight: size.button + space.xs,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { WalkMap } from '@/components/map/WalkMap';
+import { RouteMap } from '@/components/map/RouteMap';
 import { BackButton } from '@/components/shell/BarButtons';
 import {
   Badge,
@@ -12,8 +12,8 @@ import {
   ScoreBadge,
   Screen,
 } from '@/components/ui';
-import { useToday } from '@/hooks/use-today';
-import { useDeleteWalk } from '@/hooks/use-walk-actions';
+import { useToday } from '@/hooks/time/use-clock';
+import { useDeleteWalk } from '@/hooks/walks/use-walk-actions';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/format';
 
@@ -38,7 +38,7 @@ export function CompletedWalk({ walk, reactions }: WalkWithReactions) {
         </ButtonPair>
       }
     >
-      <WalkMap walk={walk} reactions={reactions} />
+      <RouteMap walk={walk} reactions={reactions} />
       <WalkFigures walk={walk} reactions={reactions} />
       <RowGroup>
         <Row title={t('walks.started')} value={formatDayAndTime(walk.startedAt, today)} />

@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { radius, shadow, useColors } from '@/theme';
+import { radius, shadow, usePalette } from '@/theme';
 
 /** Big enough to hit without looking. */
 export function ReactionButton({ onPress }: { onPress: () => void }) {
   return (
-    <Tappable onPress={onPress} style={[styles.button, { backgroundColor: useColors().tint }]}>
+    <Tappable onPress={onPress} style={[styles.button, { backgroundColor: usePalette().tint }]}>
       <Text variant="title" tone="onSolid">
         {t('walks.reaction')}
       </Text>

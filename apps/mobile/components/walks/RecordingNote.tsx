@@ -1,13 +1,13 @@
 import { Text } from '@/components/ui';
-import { useUser } from '@/hooks/use-user';
+import { useUser } from '@/hooks/account/use-user';
 import { t } from '@/lib/i18n';
-import { useWalkStore } from '@/stores/walk-store';
+import { useTracking } from '@/lib/location/tracking-state';
 
 /** Says why a running walk has no route, or only part of one. */
 export function RecordingNote() {
   const user = useUser().data;
-  const permission = useWalkStore((state) => state.permission);
-  const recording = useWalkStore((state) => state.recording);
+  const permission = useTracking((state) => state.permission);
+  const recording = useTracking((state) => state.recording);
 
   function reason() {
     if (user && !(user.locationEnabled && user.recordRoutes)) return 'switchedOff';

@@ -1,12 +1,12 @@
-import { WalkMap } from '@/components/map/WalkMap';
+import { RouteMap } from '@/components/map/RouteMap';
 import { RecoveryTimer } from '@/components/reactions/RecoveryTimer';
 import { BackButton } from '@/components/shell/BarButtons';
 import { Button, NoteCard, Screen, Stack, Text } from '@/components/ui';
-import { useDog } from '@/hooks/use-dogs';
-import { useLargeText } from '@/hooks/use-large-text';
-import { useLogReaction } from '@/hooks/use-log-reaction';
-import { useTimedReaction } from '@/hooks/use-timed-reaction';
-import { useEndWalk } from '@/hooks/use-walk-actions';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useNewReaction } from '@/hooks/reactions/use-new-reaction';
+import { useTimedReaction } from '@/hooks/reactions/use-recovery-timer';
+import { useLargeText } from '@/hooks/ui/use-large-text';
+import { useEndWalk } from '@/hooks/walks/use-walk-actions';
 import { t } from '@/lib/i18n';
 import { space } from '@/theme';
 
@@ -17,8 +17,8 @@ import { RunningWalkFigures, type WalkWithReactions } from './WalkFigures';
 import { WalkReactions } from './WalkReactions';
 
 export function RunningWalk({ walk, reactions }: WalkWithReactions) {
-  const dog = useDog(walk.dogId);
-  const { likelyCategories, openSheet, logCalm } = useLogReaction(dog);
+  const dog = useDogById(walk.dogId);
+  const { likelyCategories, openSheet, saveCalm } = useNewReaction(dog);
   const timed = useTimedReaction(dog.id);
   const end = useEndWalk(walk);
   // Large text would leave the page no room, so then only "Reaction!" stays pinned.
@@ -27,7 +27,7 @@ export function RunningWalk({ walk, reactions }: WalkWithReactions) {
   const controls = (
     <Stack>
       {timed && <RecoveryTimer reaction={timed} />}
-      {likelyCategories && <CalmButtons likely={likelyCategories} onPress={logCalm} />}
+      {likelyCategories && <CalmButtons likely={likelyCategories} onPress={saveCalm} />}
     </Stack>
   );
   return (
@@ -40,7 +40,7 @@ export function RunningWalk({ walk, reactions }: WalkWithReactions) {
           small
           label={t('walks.end')}
           onPress={end}
-          style={{ marginRight: space.sm + 2 }}
+          style={{ marginRight: space.roomy }}
         />
       }
       footer={
@@ -56,7 +56,7 @@ export function RunningWalk({ walk, reactions }: WalkWithReactions) {
       {largeText && controls}
       <RunningWalkFigures walk={walk} reactions={reactions} />
       <NoteCard title={t('dogs.thresholdNotes')} text={dog.thresholdNotes} />
-      <WalkMap walk={walk} reactions={reactions} />
+      <RouteMap walk={walk} reactions={reactions} />
       <RecordingNote />
       <WalkReactions reactions={[...reactions].reverse()} />
     </Screen>

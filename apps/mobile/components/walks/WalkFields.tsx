@@ -2,7 +2,7 @@ import type { Walk } from '@rdt/core';
 
 import { ScoreButtons } from '@/components/reactions/ScoreButtons';
 import { Card, Field, Labelled, RowGroup, StampInput, SwitchRow } from '@/components/ui';
-import type { Form } from '@/hooks/use-form';
+import type { Form } from '@/hooks/forms/use-form';
 import { t } from '@/lib/i18n';
 
 export function WalkFields({ form }: { form: Form<Walk> }) {

@@ -1,7 +1,7 @@
 import { instantOf, isCalm, type Reaction, SECOND, type Walk } from '@rdt/core';
 
 import { Card, Figures } from '@/components/ui';
-import { useNow } from '@/hooks/use-now';
+import { useNow } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { formatElapsed, formatWalkLength } from '@/lib/i18n/format';
 

@@ -10,14 +10,14 @@ import { deleteReaction, updateReaction } from '../db/reactions';
 import { deleteWalk } from '../db/walks';
 import { prepareExport } from '../export/share-export';
 import { sweepPhotos } from '../photos/sweep-photos';
-import { closeAccountLog } from './account-log';
+import { closeLocker } from './locker';
 import {
   eraseAccount,
+  lockAccount,
   requestCode,
   resumeSession,
   settleOwedDeletion,
-  signIn,
-  signOut,
+  unlockWithCode,
 } from './session';
 
 const EMAIL = 'owner@example.com';
@@ -25,41 +25,41 @@ const OTHER = 'other@example.com';
 
 /** A log in which every kind of text has the word "secret" in it, just exported. */
 async function signInWithSecrets(api = fakeAuthApi().api) {
-  const log = await signIn(api, EMAIL, RIGHT_CODE);
-  const photoUri = await log.photos.add(Buffer.from('secret photo'));
-  await saveDog(log.db, aDog({ name: 'secret name', photoUri }));
+  const locker = await unlockWithCode(api, EMAIL, RIGHT_CODE);
+  const photoUri = await locker.photos.add(Buffer.from('secret photo'));
+  await saveDog(locker.db, aDog({ name: 'secret name', photoUri }));
   const note = 'secret note '.repeat(160);
   await restore(
-    log,
+    locker,
     jsonFile({
       walks: [aWalk({ note: 'secret walk' })],
       reactions: [aReaction({ id: 'r', walkId: 'walk', note })],
     }),
   );
-  await keepDraft(log.db, aReaction({ note: 'secret draft' }));
-  await prepareExport(log, NOW);
-  return log;
+  await keepDraft(locker.db, aReaction({ note: 'secret draft' }));
+  await prepareExport(locker, NOW);
+  return locker;
 }
 
 const zips = () => filesHolding().filter((name) => name.endsWith('.zip'));
 
-afterEach(() => Promise.all([EMAIL, OTHER].map(closeAccountLog)));
+afterEach(() => Promise.all([EMAIL, OTHER].map(closeLocker)));
 
 test.each([
   ['a reaction', 'secret note', ({ db }) => deleteReaction(db, 'r')],
   ['a note', 'secret note', ({ db }) => updateReaction(db, 'r', { note: null }, NOW)],
   ['a walk', 'secret walk', ({ db }) => deleteWalk(db, 'walk', 'keep', NOW)],
   ['a walk with its reactions', 'secret note', ({ db }) => deleteWalk(db, 'walk', 'delete', NOW)],
-  ['a dog', 'secret', (log) => deleteDog(log.db, 'dog').then(() => sweepPhotos(log))],
+  ['a dog', 'secret', (locker) => deleteDog(locker.db, 'dog').then(() => sweepPhotos(locker))],
   ['the account', 'secret', () => eraseAccount(EMAIL)],
 ])(
   'after deleting %s, its text is in no file, and the last export is gone',
   async (_, text, remove) => {
-    const log = await signInWithSecrets();
+    const locker = await signInWithSecrets();
     expect(filesHolding(text)).not.toEqual([]);
     expect(zips()).toHaveLength(1);
 
-    await remove(log);
+    await remove(locker);
     expect(filesHolding(text)).toEqual([]);
     expect(zips()).toEqual([]);
   },
@@ -68,16 +68,16 @@ test.each([
 test('a second address sees nothing of the first, and erases nothing of it', async () => {
   const { api, server } = fakeAuthApi();
   await signInWithSecrets(api);
-  await signOut(EMAIL);
+  await lockAccount(EMAIL);
 
-  const other = await signIn(api, OTHER, RIGHT_CODE);
+  const other = await unlockWithCode(api, OTHER, RIGHT_CODE);
   expect(await listDogs(other.db)).toEqual([]);
   await sweepPhotos(other);
   await eraseAccount(OTHER);
   await settleOwedDeletion(api);
 
   expect(server.calls.filter((call) => call.startsWith('delete'))).toEqual(['delete token-2']);
-  expect(await listDogs((await signIn(api, EMAIL, RIGHT_CODE)).db)).toHaveLength(1);
+  expect(await listDogs((await unlockWithCode(api, EMAIL, RIGHT_CODE)).db)).toHaveLength(1);
   expect(filesHolding('secret photo')).toHaveLength(1);
 });
 

@@ -1,4 +1,4 @@
-import { writeFileSync, readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { emptySandbox, filesHolding, sandbox } from '@/testing/doubles/expo-file-system';
@@ -7,16 +7,16 @@ import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
 import { aDog } from '@/testing/records';
 
 import { listDogs, saveDog } from '../db/dogs';
-import { closeAccountLog } from './account-log';
-import { resumeSession, signIn, signOut } from './session';
+import { closeLocker } from './locker';
+import { lockAccount, resumeSession, unlockWithCode } from './session';
 
 const EMAIL = 'owner@example.com';
 
 async function signInWithDog(api = fakeAuthApi().api) {
-  const { db } = await signIn(api, EMAIL, RIGHT_CODE);
+  const { db } = await unlockWithCode(api, EMAIL, RIGHT_CODE);
   await saveDog(db, aDog());
 }
-const quitApp = () => closeAccountLog(EMAIL);
+const quitApp = () => closeLocker(EMAIL);
 
 afterEach(quitApp);
 
@@ -31,9 +31,9 @@ test('a launch opens the log without the network', async () => {
 
 test('a wrong code or a silent server opens nothing', async () => {
   const { api, server } = fakeAuthApi();
-  await expect(signIn(api, EMAIL, '654321')).rejects.toMatchObject({ code: 'invalidCode' });
+  await expect(unlockWithCode(api, EMAIL, '654321')).rejects.toMatchObject({ code: 'invalidCode' });
   server.timesOut = true;
-  await expect(signIn(api, EMAIL, RIGHT_CODE)).rejects.toMatchObject({ code: 'offline' });
+  await expect(unlockWithCode(api, EMAIL, RIGHT_CODE)).rejects.toMatchObject({ code: 'offline' });
 
   expect(await resumeSession()).toBeNull();
   expect(filesHolding()).toEqual([]);
@@ -42,10 +42,10 @@ test('a wrong code or a silent server opens nothing', async () => {
 test('the log belongs to the address, whatever id the server gives it', async () => {
   const { api } = fakeAuthApi();
   await signInWithDog(api);
-  await signOut(EMAIL);
+  await lockAccount(EMAIL);
   expect(await resumeSession()).toBeNull();
 
-  const { db } = await signIn(api, EMAIL, RIGHT_CODE);
+  const { db } = await unlockWithCode(api, EMAIL, RIGHT_CODE);
   await saveDog(db, aDog({ id: 'second' }));
   expect(await listDogs(db)).toHaveLength(2);
 });

@@ -1,10 +1,10 @@
 import { ensureUser, readUser } from '../db/users';
-import { type AccountLog, closeAccountLog, eraseAccountLog, openAccountLog } from './account-log';
 import type { AuthApi } from './auth-api';
+import { closeLocker, eraseLocker, type Locker, openLocker } from './locker';
 import { owedDeletion, storedSession } from './stored-tokens';
 
 /** The signed-in account's log, or null. It never touches the network. */
-export async function resumeSession(): Promise<AccountLog | null> {
+export async function resumeSession(): Promise<Locker | null> {
   const session = await storedSession.read();
   if (!session) return null;
   if ((await owedDeletion.read()) === session.token) {
@@ -12,10 +12,10 @@ export async function resumeSession(): Promise<AccountLog | null> {
     await eraseAccount(session.email);
     return null;
   }
-  const log = await openAccountLog(session.email);
-  if (await readUser(log.db)) return log;
+  const locker = await openLocker(session.email);
+  if (await readUser(locker.db)) return locker;
   // The iOS keychain outlives an uninstall, which took the log with it.
-  await signOut(session.email);
+  await lockAccount(session.email);
   return null;
 }
 
@@ -33,18 +33,18 @@ export async function requestCode(api: AuthApi, email: string): Promise<void> {
   await api.requestCode(email);
 }
 
-export async function signIn(api: AuthApi, email: string, code: string): Promise<AccountLog> {
+export async function unlockWithCode(api: AuthApi, email: string, code: string): Promise<Locker> {
   const { token, user } = await api.verify(email, code);
-  const log = await openAccountLog(email);
-  await ensureUser(log.db, { ...user, email });
+  const locker = await openLocker(email);
+  await ensureUser(locker.db, { ...user, email });
   await storedSession.write({ email, token });
-  return log;
+  return locker;
 }
 
 /** Locks the log. It stays on the phone for the next sign-in with the same address. */
-export async function signOut(email: string): Promise<void> {
+export async function lockAccount(email: string): Promise<void> {
   await storedSession.write(null);
-  await closeAccountLog(email);
+  await closeLocker(email);
 }
 
 /** Wipes the phone's copy at once. `settleOwedDeletion` then tells the server. */
@@ -52,6 +52,6 @@ export async function eraseAccount(email: string): Promise<void> {
   const session = await storedSession.read();
   // First, so that a deletion which is cut short is finished at the next launch.
   if (session) await owedDeletion.write(session.token);
-  await eraseAccountLog(email);
+  await eraseLocker(email);
   await storedSession.write(null);
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { sandbox } from '@/testing/doubles/expo-file-system';
-import { openTestLog } from '@/testing/records';
+import { openTestDb } from '@/testing/records';
 
 const KILLS = 100;
 
@@ -37,7 +37,7 @@ test('being killed mid-write loses no acknowledged save and leaves no half recor
     acknowledged.push(...(await writeAndKill(writer, file, (kill * 7) % 25)));
   }
 
-  const { db, raw } = await openTestLog({ path: file });
+  const { db, raw } = await openTestDb({ path: file });
   const column = (source) => raw.prepare(source).pluck().all();
   const stored = new Set(column('SELECT id FROM reactions WHERE length(note) = 2000'));
   expect(acknowledged.length).toBeGreaterThanOrEqual(KILLS);

@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import { aReaction, openTestLog } from '@/testing/records';
+import { aReaction, openTestDb } from '@/testing/records';
 import { connectToFile } from '@/testing/sqlite';
 
 import { openDatabase } from './database';
 import { addReaction, readReaction } from './reactions';
 
 test('a read never sees a write that is still under way, or one that failed', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const failing = db.write(async (tx) => {
     await tx.run(sql`UPDATE dogs SET name = 'Half'`);
     await new Promise((resolve) => setTimeout(resolve, 10));
@@ -20,7 +20,7 @@ test('a read never sees a write that is still under way, or one that failed', as
 });
 
 test('a full disk is named without quoting the note, and the next save works', async () => {
-  const { db, raw } = await openTestLog();
+  const { db, raw } = await openTestDb();
   const reaction = aReaction({ note: '🐕'.repeat(1000) });
   raw.pragma(`max_page_count = ${raw.pragma('page_count', { simple: true })}`);
 
@@ -39,7 +39,7 @@ test.each([
   "dogId = 'nobody'",
   'lat = 91',
 ])('the database itself refuses %s', async (change) => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   await addReaction(db, aReaction());
   const breaking = db.write((tx) => tx.run(sql.raw(`UPDATE reactions SET ${change}`)));
   await expect(breaking).rejects.toThrow('constraint failed');

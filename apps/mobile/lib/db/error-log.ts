@@ -1,4 +1,4 @@
-import type { LoggedError } from '@rdt/archive';
+import type { StoredError } from '@rdt/archive';
 import { sql } from 'drizzle-orm';
 
 import type { Database, Tx } from './database';
@@ -8,14 +8,14 @@ import { findUser } from './users';
 const ERRORS_KEPT = 200;
 
 /** Oldest first. */
-export const selectErrors = (tx: Tx): Promise<LoggedError[]> =>
+export const selectErrors = (tx: Tx): Promise<StoredError[]> =>
   tx
     .select({ occurredAt: errorLog.occurredAt, message: errorLog.message })
     .from(errorLog)
     .orderBy(errorLog.id);
 
 /** Does nothing unless diagnostics is on. The oldest entry makes room. */
-export const logError = (db: Database, entry: LoggedError) =>
+export const storeError = (db: Database, entry: StoredError) =>
   db.write(async (tx) => {
     if (!(await findUser(tx))?.diagnosticsOptIn) return;
     await tx.insert(errorLog).values(entry);

@@ -87,7 +87,7 @@ async function* pagesOf(tx: Tx, dogIds: readonly string[]): AsyncGenerator<Page>
 }
 
 /** Gives `work` the whole log, page by page. Nothing can change it until `work` is done. */
-export const readWholeLog = (
+export const readAllRecords = (
   db: Database,
   work: (contents: Omit<ExportContents, 'readPhoto'>) => Promise<void>,
 ) =>

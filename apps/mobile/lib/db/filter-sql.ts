@@ -8,7 +8,7 @@ import {
 } from '@rdt/core';
 import { type SQL, sql } from 'drizzle-orm';
 
-import { earliestInstantOf } from './dog-history';
+import { earliestInstantOf } from './timeline';
 
 /** Whose records to find, and which. */
 export interface Search {
@@ -18,7 +18,7 @@ export interface Search {
 }
 
 /** Instants, both included. */
-export interface Span {
+export interface Interval {
   earliest?: number;
   latest?: number;
 }
@@ -27,9 +27,12 @@ const FAR = Number.MAX_SAFE_INTEGER;
 
 /**
  * The days decide, with one after today counted as today. An index finds only instants, and takes
- * one bound at each end, so the dates and the span are folded into a single range around them.
+ * one bound at each end, so the dates and the interval are folded into a single range around them.
  */
-function inDates({ dogId, filter, today }: Search, { earliest = -FAR, latest = FAR }: Span): SQL {
+function inDates(
+  { dogId, filter, today }: Search,
+  { earliest = -FAR, latest = FAR }: Interval,
+): SQL {
   const first = filter.from === null ? -FAR : dayOfDate(filter.from);
   const last = filter.to === null ? FAR : dayOfDate(filter.to);
   const start = Math.max(earliest, earliestInstantOf(first));
@@ -40,23 +43,23 @@ function inDates({ dogId, filter, today }: Search, { earliest = -FAR, latest = F
 }
 
 /** The FROM and WHERE of the walks that match. */
-export const matchingWalks = (search: Search, span: Span): SQL =>
-  sql`FROM walks INDEXED BY walks_by_start WHERE ${inDates(search, span)}`;
+export const matchingWalks = (search: Search, interval: Interval): SQL =>
+  sql`FROM walks INDEXED BY walks_by_start WHERE ${inDates(search, interval)}`;
 
 /**
  * The FROM and WHERE of the reactions that match, in an index that also holds all that a pin needs.
  * Each pair of category and score is a run of it in time order. Given them as lists, SQLite leaves a
  * run as soon as it has nothing more for the page, so a rare match costs no scan.
  */
-export function reactionsByKind(search: Search, span: Span = {}): SQL {
+export function reactionsByKind(search: Search, interval: Interval = {}): SQL {
   const { category, scores } = search.filter;
   const wanted = SCORES.filter((it) => !scores || (it >= scores.lowest && it <= scores.highest));
-  return sql`FROM reactions INDEXED BY reactions_by_kind WHERE ${inDates(search, span)}
+  return sql`FROM reactions INDEXED BY reactions_by_kind WHERE ${inDates(search, interval)}
     AND triggerCategory IN ${category ? [category] : [...CATEGORIES]} AND score IN ${wanted}`;
 }
 
 /** The same reactions, by whichever index finds the newest soonest. */
-export const matchingReactions = (search: Search, span: Span): SQL =>
+export const matchingReactions = (search: Search, interval: Interval): SQL =>
   asksForReactions(search.filter)
-    ? reactionsByKind(search, span)
-    : sql`FROM reactions INDEXED BY reactions_by_time WHERE ${inDates(search, span)}`;
+    ? reactionsByKind(search, interval)
+    : sql`FROM reactions INDEXED BY reactions_by_time WHERE ${inDates(search, interval)}`;

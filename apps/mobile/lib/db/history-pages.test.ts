@@ -10,7 +10,7 @@ import {
 } from '@rdt/core';
 import fc from 'fast-check';
 
-import { aDog, aReaction, NOW, openTestLog } from '@/testing/records';
+import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { hasLogs, PAGE_SIZE, readHistoryPage } from './history-pages';
 import { readPins } from './pins';
@@ -30,15 +30,15 @@ const aWalk = ({ startedAt, ...fields }) =>
     ...fields,
   });
 
-async function logOf(reactions, walks = []) {
-  const log = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
-  await log.db.write(async (tx) => {
+async function dbOf(reactions, walks = []) {
+  const opened = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
+  await opened.db.write(async (tx) => {
     for (const walk of walks) await tx.insert(tables.walks).values(walkRow(walk));
     for (let from = 0; from < reactions.length; from += 500) {
       await tx.insert(tables.reactions).values(reactions.slice(from, from + 500).map(reactionRow));
     }
   });
-  return log;
+  return opened;
 }
 
 // Few instants, so that pages end inside ties, in the zones that lie farthest apart.
@@ -107,7 +107,7 @@ const names = (entries) => entries.map(({ kind, id }) => `${kind} ${id}`);
 test('the pages hold what matches, in order, and each can be read again between its ends', () =>
   fc.assert(
     fc.asyncProperty(reactionLists, walkLists, filters, async (reactions, walks, filter) => {
-      const { db } = await logOf(reactions, walks);
+      const { db } = await dbOf(reactions, walks);
       const search = { dogId: 'dog', filter, today };
       const listed = [];
       let after;
@@ -130,7 +130,7 @@ test('the pages hold what matches, in order, and each can be read again between 
 test('the pins are the matching reactions that have a place, and the rest are counted', () =>
   fc.assert(
     fc.asyncProperty(reactionLists, filters, async (reactions, filter) => {
-      const { db } = await logOf(reactions);
+      const { db } = await dbOf(reactions);
       const matching = modelOf(reactions, [], filter);
       const expected = matching
         .filter(({ lat, lng }) => lat !== null && lng !== null)
@@ -152,7 +152,7 @@ test('the pins are the matching reactions that have a place, and the rest are co
   ));
 
 test('a dog has logs once it has a walk or a reaction of its own', async () => {
-  const { db } = await logOf([], [aWalk({ id: 'walk', dogId: 'other', startedAt: NOW })]);
+  const { db } = await dbOf([], [aWalk({ id: 'walk', dogId: 'other', startedAt: NOW })]);
   expect([await hasLogs(db, 'dog'), await hasLogs(db, 'other')]).toEqual([false, true]);
 });
 
@@ -168,10 +168,10 @@ describe('among 10,000 reactions, a page looks at few of them', () => {
         score: index === 9_500 ? 10 : 1 + (index % 8),
       }),
     );
-    const log = await logOf(reactions);
-    db = log.db;
+    const opened = await dbOf(reactions);
+    db = opened.db;
     // The search calls `min` once for each index entry that it considers.
-    log.raw.function('min', (a, b) => (looked++, Math.min(a, b)));
+    opened.raw.function('min', (a, b) => (looked++, Math.min(a, b)));
   });
 
   const deep = { at: now - 1500 * DAY, kind: 'reaction', id: '' };

@@ -34,8 +34,8 @@ function below(kind: Cursor['kind'], cursor: Cursor): SQL {
 
 /** Picks the page in the index alone, so that only its own rows are read. */
 function inPage(kind: Cursor['kind'], search: Search, { after, through }: PageBounds): SQL {
-  const span = { earliest: through?.at, latest: after?.at };
-  const matching = (kind === 'walk' ? matchingWalks : matchingReactions)(search, span);
+  const interval = { earliest: through?.at, latest: after?.at };
+  const matching = (kind === 'walk' ? matchingWalks : matchingReactions)(search, interval);
   return sql`rowid IN (SELECT rowid ${matching}
     ${after && sql`AND ${below(kind, after)}`}
     ${through && sql`AND (at > ${through.at} OR NOT ${below(kind, through)})`}

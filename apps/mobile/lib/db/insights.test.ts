@@ -3,13 +3,13 @@ import {
   clockAt,
   computeCategoryInsights,
   computeInsights,
-  historyOf,
   INSIGHT_RANGES,
+  timelineOf,
 } from '@rdt/core';
 import { sampleDog } from '@rdt/simulator';
 
-import { aDog, aReaction, NOW, openTestLog } from '../../testing/records';
-import { loadCategoryInsights, loadEvidence, loadInsights } from './insights';
+import { aDog, aReaction, NOW, openTestDb } from '../../testing/records';
+import { loadCategoryInsights, loadDrilldown, loadInsights } from './insights';
 import { addReaction } from './reactions';
 
 const clock = clockAt(NOW);
@@ -19,8 +19,8 @@ const reactions = sampleDog('mixed', NOW).reactions.map((each) => ({
   walkId: null,
 }));
 
-async function logOf(records) {
-  const { db } = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
+async function dbOf(records) {
+  const { db } = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
   for (const reaction of records) await addReaction(db, reaction);
   return db;
 }
@@ -32,8 +32,8 @@ const figuresIn = (value) =>
     : [];
 
 test('reading only the range gives what the whole history gives', async () => {
-  const db = await logOf([...reactions, aReaction({ dogId: 'other' })]);
-  const whole = historyOf(reactions, []);
+  const db = await dbOf([...reactions, aReaction({ dogId: 'other' })]);
+  const whole = timelineOf(reactions, []);
   for (const weeks of INSIGHT_RANGES) {
     expect(await loadInsights(db, 'dog', clock, weeks)).toMatchObject(
       computeInsights(whole, clock, weeks),
@@ -47,23 +47,23 @@ test('reading only the range gives what the whole history gives', async () => {
 });
 
 test('every figure opens exactly as many reactions as it counts, with the same scores', async () => {
-  const db = await logOf(reactions);
+  const db = await dbOf(reactions);
   const figures = figuresIn([
     await loadInsights(db, 'dog', clock, 12),
     await loadCategoryInsights(db, 'dog', clock, 12, 'dog'),
   ]);
   expect(figures.length).toBeGreaterThan(100);
   for (const { count, sum, selection } of figures) {
-    const evidence = await loadEvidence(db, 'dog', clock, selection);
-    expect(evidence.ids).toHaveLength(count);
-    expect(evidence.figures.sum).toBe(sum ?? evidence.figures.sum);
+    const drilldown = await loadDrilldown(db, 'dog', clock, selection);
+    expect(drilldown.ids).toHaveLength(count);
+    expect(drilldown.figures.sum).toBe(sum ?? drilldown.figures.sum);
   }
 });
 
 test("behaviours are counted among the range's own logs, and open them newest first", async () => {
   const on = (date, behaviours, fields = {}) =>
     aReaction({ id: date, occurredAt: `2026-${date}T23:00:00+02:00`, behaviours, ...fields });
-  const db = await logOf([
+  const db = await dbOf([
     on('05-24', ['hide']),
     on('05-25', ['bark', 'pull']),
     on('06-10', ['bark']),
@@ -76,6 +76,6 @@ test("behaviours are counted among the range's own logs, and open them newest fi
     { behaviour: 'bark', count: 2, share: 1 },
     { behaviour: 'pull', count: 1, share: 0.5 },
   ]);
-  const { ids } = await loadEvidence(db, 'dog', clock, total.selection, 'bark');
+  const { ids } = await loadDrilldown(db, 'dog', clock, total.selection, 'bark');
   expect(ids).toEqual(['06-10', '05-25']);
 });

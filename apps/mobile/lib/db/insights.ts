@@ -16,7 +16,7 @@ import {
 import { sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { earliestInstantOf, loadHistory } from './dog-history';
+import { earliestInstantOf, loadTimeline } from './timeline';
 
 /** The behaviours of the dog's reactions from that day on, by id. Only some pages need them. */
 async function loadBehaviours(db: Database, dogId: string, from: Day, category?: Category) {
@@ -31,9 +31,9 @@ async function loadBehaviours(db: Database, dogId: string, from: Day, category?:
 
 /** What Insights shows of one dog. It reads the range or the last eight weeks, and no further back. */
 export async function loadInsights(db: Database, dogId: string, clock: Clock, weeks: number) {
-  const history = await loadHistory(db, dogId, insightsStart(clock, weeks));
-  const insights = computeInsights(history, clock, weeks);
-  return { ...insights, weeks, tips: homeTips(history, clock, insights.mostChallenging) };
+  const timeline = await loadTimeline(db, dogId, insightsStart(clock, weeks));
+  const insights = computeInsights(timeline, clock, weeks);
+  return { ...insights, weeks, tips: homeTips(timeline, clock, insights.mostChallenging) };
 }
 
 export type InsightsData = Awaited<ReturnType<typeof loadInsights>>;
@@ -45,12 +45,12 @@ export async function loadCategoryInsights(
   weeks: number,
   category: Category,
 ) {
-  const [history, behaviours] = await Promise.all([
-    loadHistory(db, dogId, insightsStart(clock, weeks)),
+  const [timeline, behaviours] = await Promise.all([
+    loadTimeline(db, dogId, insightsStart(clock, weeks)),
     loadBehaviours(db, dogId, rangeStart(clock, weeks), category),
   ]);
-  const insights = computeCategoryInsights(history, clock, weeks, category);
-  const logs = selectLogs(history, clock, insights.total.selection);
+  const insights = computeCategoryInsights(timeline, clock, weeks, category);
+  const logs = selectLogs(timeline, clock, insights.total.selection);
   const lists = logs.map(({ id }) => behaviours.get(id) ?? []);
   return { ...insights, weeks, behaviours: usualBehaviours(lists) };
 }
@@ -58,7 +58,7 @@ export async function loadCategoryInsights(
 export type CategoryData = Awaited<ReturnType<typeof loadCategoryInsights>>;
 
 /** The ids behind a figure, newest first, for `readReactions` to fetch a page at a time. */
-export async function loadEvidence(
+export async function loadDrilldown(
   db: Database,
   dogId: string,
   clock: Clock,
@@ -66,7 +66,7 @@ export async function loadEvidence(
   behaviour?: string,
 ) {
   const from = selectionStart(selection);
-  let logs = selectLogs(await loadHistory(db, dogId, from), clock, selection);
+  let logs = selectLogs(await loadTimeline(db, dogId, from), clock, selection);
   if (behaviour !== undefined) {
     const behaviours = await loadBehaviours(db, dogId, from);
     logs = logs.filter(({ id }) => behaviours.get(id)?.includes(behaviour));
@@ -74,4 +74,4 @@ export async function loadEvidence(
   return { figures: figuresOf(logs, selection), ids: logs.map(({ id }) => id).reverse() };
 }
 
-export type Evidence = Awaited<ReturnType<typeof loadEvidence>>;
+export type Drilldown = Awaited<ReturnType<typeof loadDrilldown>>;

@@ -1,6 +1,6 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 
-import { aReaction, openTestLog } from '@/testing/records';
+import { aReaction, openTestDb } from '@/testing/records';
 import { connectToFile } from '@/testing/sqlite';
 
 import { openDatabase } from './database';
@@ -9,14 +9,14 @@ import { MIGRATIONS } from './migrations';
 import { addReaction } from './reactions';
 import * as tables from './tables';
 
-async function logOfFifty() {
-  const log = await openTestLog();
-  for (let count = 0; count < 50; count++) await addReaction(log.db, aReaction());
-  return log;
+async function dbOfFifty() {
+  const opened = await openTestDb();
+  for (let count = 0; count < 50; count++) await addReaction(opened.db, aReaction());
+  return opened;
 }
 
 test('a migration that fails halfway changes nothing', async () => {
-  const { connection, raw } = await logOfFifty();
+  const { connection, raw } = await dbOfFifty();
   const faulty = 'DELETE FROM reactions WHERE rowid > 25; ALTER TABLE missing ADD COLUMN x';
 
   await expect(migrate(connection, [...MIGRATIONS, faulty])).rejects.toThrow('no such table');
@@ -26,7 +26,7 @@ test('a migration that fails halfway changes nothing', async () => {
 });
 
 test('each migration runs once', async () => {
-  const { connection, raw } = await logOfFifty();
+  const { connection, raw } = await dbOfFifty();
   const next = [...MIGRATIONS, 'UPDATE reactions SET score = score + 1'];
 
   await migrate(connection, next);
@@ -46,7 +46,7 @@ test('a log from a newer app is refused and closed', async () => {
 test.each(Object.values(tables).map((table) => [getTableName(table), table]))(
   'queries and migrations agree on the columns of %s',
   async (name, table) => {
-    const { raw } = await openTestLog();
+    const { raw } = await openTestDb();
     const created = raw.prepare(`SELECT name FROM pragma_table_info('${name}')`).pluck().all();
     expect(Object.keys(getTableColumns(table)).sort()).toEqual([...created].sort());
   },

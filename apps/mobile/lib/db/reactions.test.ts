@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { aDog, aReaction, NOW, openTestLog } from '@/testing/records';
+import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { discardDraft, keepDraft, listDrafts } from './drafts';
 import {
@@ -17,7 +17,7 @@ const LATER = '2026-06-15T13:00:00+02:00';
 const HERE = { lat: 51.5, lng: -0.12 };
 
 test('any note comes back as it was typed', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const typed = fc
     .string({ unit: 'grapheme', maxLength: 40 })
     .map((text) => ` ${text}'); DROP TABLE dogs;--\r\n`);
@@ -32,14 +32,14 @@ test('any note comes back as it was typed', async () => {
 });
 
 test('saving twice stores one reaction', async () => {
-  const { db, raw } = await openTestLog();
+  const { db, raw } = await openTestDb();
   const reaction = aReaction();
   await Promise.all([addReaction(db, reaction), addReaction(db, reaction)]);
   expect(raw.prepare('SELECT count(*) FROM reactions').pluck().get()).toBe(1);
 });
 
 test('an edit changes only its own fields, so a position that came meanwhile stays', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const reaction = aReaction();
   await addReaction(db, reaction);
   await attachPosition(db, reaction, HERE, NOW);
@@ -55,7 +55,7 @@ test('an edit changes only its own fields, so a position that came meanwhile sta
 });
 
 test('a late fix is not attached to a reaction that was moved in time', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const reaction = aReaction({ occurredAt: LATER });
   await addReaction(db, reaction);
   await updateReaction(db, reaction.id, { occurredAt: NOW }, LATER);
@@ -66,7 +66,7 @@ test('a late fix is not attached to a reaction that was moved in time', async ()
 });
 
 test('a deleted reaction can be put back whole, and cannot be edited meanwhile', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const reaction = aReaction({
     ...HERE,
     behaviours: ['bark'],
@@ -85,7 +85,7 @@ test('a deleted reaction can be put back whole, and cannot be edited meanwhile',
 });
 
 test('unfinished reactions are those with a preset score or pending detail', async () => {
-  const { db } = await openTestLog();
+  const { db } = await openTestDb();
   const preset = aReaction({ scoreSource: 'preset' });
   const pending = aReaction({ detailPending: true, occurredAt: LATER });
   for (const reaction of [preset, pending, aReaction(), aReaction({ scoreSource: 'calmTap' })]) {
@@ -95,7 +95,7 @@ test('unfinished reactions are those with a preset score or pending detail', asy
 });
 
 test('details that differ in case or spacing are one, under the latest spelling', async () => {
-  const { db } = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
+  const { db } = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
   await addReaction(db, aReaction({ triggerDetail: ' off  LEAD' }));
   await addReaction(db, aReaction({ triggerDetail: 'Staring', occurredAt: LATER }));
   await addReaction(db, aReaction({ triggerDetail: 'Off lead', occurredAt: LATER }));
@@ -109,7 +109,7 @@ test('details that differ in case or spacing are one, under the latest spelling'
 
 describe('a draft', () => {
   test('keeps text that is too long to save, until it is discarded', async () => {
-    const { db } = await openTestLog();
+    const { db } = await openTestDb();
     const draft = { ...aReaction(), note: 'x'.repeat(3000), recoveryMinutes: 999 };
     await keepDraft(db, draft);
     expect(await listDrafts(db)).toEqual([draft]);
@@ -119,7 +119,7 @@ describe('a draft', () => {
   });
 
   test('goes with the save, and a late keystroke does not bring it back', async () => {
-    const { db } = await openTestLog();
+    const { db } = await openTestDb();
     const reaction = aReaction({ note: 'Bin day' });
     await keepDraft(db, reaction);
     await addReaction(db, reaction);

@@ -1,14 +1,14 @@
 import { MINUTE, stampAt } from '@rdt/core';
 
-import { aReaction, NOW, openTestLog } from '@/testing/records';
+import { aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { addReaction, deleteReaction, updateReaction } from './reactions';
 import { dismissTimer, earlierRecoveries, timedReaction } from './recoveries';
 
 const minutesOn = (minutes) => stampAt(Date.parse(NOW) + minutes * MINUTE, 120);
 
-async function logWith(...fields) {
-  const { db } = await openTestLog();
+async function dbWith(...fields) {
+  const { db } = await openTestDb();
   const reactions = fields.map(aReaction);
   for (const reaction of reactions) await addReaction(db, reaction);
   return { db, reactions, timedId: async () => (await timedReaction(db, 'dog'))?.id };
@@ -16,8 +16,8 @@ async function logWith(...fields) {
 
 describe('the timer', () => {
   test('starts at a score of 4, and a calm log after it leaves it running', async () => {
-    expect(await (await logWith({ score: 3 })).timedId()).toBeUndefined();
-    const { reactions, timedId } = await logWith(
+    expect(await (await dbWith({ score: 3 })).timedId()).toBeUndefined();
+    const { reactions, timedId } = await dbWith(
       { score: 4 },
       { score: 1, occurredAt: minutesOn(1) },
     );
@@ -25,11 +25,11 @@ describe('the timer', () => {
   });
 
   test('does not run when a recovery time was entered, 0 included', async () => {
-    expect(await (await logWith({ recoveryMinutes: 0 })).timedId()).toBeUndefined();
+    expect(await (await dbWith({ recoveryMinutes: 0 })).timedId()).toBeUndefined();
   });
 
   test('passes to a newer reaction but not to a backdated one, and comes back on undo', async () => {
-    const { db, reactions, timedId } = await logWith(
+    const { db, reactions, timedId } = await dbWith(
       {},
       { occurredAt: minutesOn(5) },
       { occurredAt: minutesOn(-30) },
@@ -41,7 +41,7 @@ describe('the timer', () => {
   });
 
   test('does not fall back to an older reaction once settled or dismissed', async () => {
-    const { db, reactions, timedId } = await logWith({}, { occurredAt: minutesOn(5) });
+    const { db, reactions, timedId } = await dbWith({}, { occurredAt: minutesOn(5) });
     await updateReaction(db, reactions[1].id, { recoveryMinutes: 3 }, NOW);
     expect(await timedId()).toBeUndefined();
 
@@ -53,7 +53,7 @@ describe('the timer', () => {
 
 test('a recovery is compared with the 30 that occurred before it, whenever they were entered', async () => {
   const newestFirst = Array.from({ length: 40 }, (_, index) => 39 - index);
-  const { db, reactions } = await logWith(
+  const { db, reactions } = await dbWith(
     ...newestFirst.map((minutes) => ({ occurredAt: minutesOn(minutes), recoveryMinutes: minutes })),
     { occurredAt: minutesOn(20) },
   );

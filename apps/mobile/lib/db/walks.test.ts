@@ -1,4 +1,4 @@
-import { aDog, aReaction, NOW, openTestLog } from '@/testing/records';
+import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { deleteDog } from './dogs';
 import { addReaction, readReaction, updateReaction } from './reactions';
@@ -10,15 +10,15 @@ const at = (time) => `2026-06-15T${time}:00+02:00`;
 const fixAt = (time, lat = 51.5) => ({ at: Date.parse(at(time)), lat, lng: -0.12, accuracy: 5 });
 
 async function walking() {
-  const log = await openTestLog({ dogs: [aDog(), aDog({ id: 'other' })] });
-  const walk = await startWalk(log.db, { id: 'walk', dogId: 'dog', now: at('12:00') });
+  const opened = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
+  const walk = await startWalk(opened.db, { id: 'walk', dogId: 'dog', now: at('12:00') });
   const logAt = async (time, dogId = 'dog') => {
     const reaction = aReaction({ occurredAt: at(time), dogId });
-    await addReaction(log.db, reaction);
+    await addReaction(opened.db, reaction);
     return reaction.id;
   };
-  const walkOf = async (id) => (await readReaction(log.db, id)).walkId;
-  return { ...log, walk, logAt, walkOf };
+  const walkOf = async (id) => (await readReaction(opened.db, id)).walkId;
+  return { ...opened, walk, logAt, walkOf };
 }
 
 test('each dog has one active walk at most', async () => {

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { restore, unzip } from '@/testing/archives';
 import { filesHolding } from '@/testing/doubles/expo-file-system';
-import { aReaction, NOW, openTestLog } from '@/testing/records';
+import { aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { isExportOverdue } from '../db/export';
 import { addReaction } from '../db/reactions';
@@ -18,13 +18,13 @@ import { discardTransferFiles } from './transfer-files';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-async function logOf(reactions) {
-  const log = { ...(await openTestLog()), photos: openPhotoStore('account') };
-  for (let made = 0; made < reactions; made++) await addReaction(log.db, aReaction());
-  return log;
+async function dbOf(reactions) {
+  const locker = { ...(await openTestDb()), photos: openPhotoStore('account') };
+  for (let made = 0; made < reactions; made++) await addReaction(locker.db, aReaction());
+  return locker;
 }
 
-const share = async (log) => shareExport(log, await prepareExport(log, NOW), NOW);
+const share = async (locker) => shareExport(locker, await prepareExport(locker, NOW), NOW);
 const sharedBytes = () => new File(shareAsync.mock.lastCall[0]).bytes();
 
 /** Picks a file as the phone does, copying it on the way. */
@@ -41,9 +41,9 @@ function pick(bytes) {
 }
 
 test('the zip goes to the share sheet, and restores on another phone, leaving no copy', async () => {
-  const log = await logOf(3);
-  await share(log);
-  await share(log);
+  const locker = await dbOf(3);
+  await share(locker);
+  await share(locker);
 
   expect(shareAsync).toHaveBeenLastCalledWith(
     expect.stringMatching(/^file:.*\/reactive-dog-tracker-2026-06-15\.zip$/),
@@ -51,9 +51,9 @@ test('the zip goes to the share sheet, and restores on another phone, leaving no
   );
   const bytes = await sharedBytes();
   expect((await unzip(bytes))['reactions.csv'].trim().split('\r\n')).toHaveLength(1 + 3);
-  expect(await readUser(log.db)).toMatchObject({ lastExportAt: NOW });
+  expect(await readUser(locker.db)).toMatchObject({ lastExportAt: NOW });
 
-  expect((await restore(await logOf(0), ...(await pick(bytes)))).counts.reactions).toBe(3);
+  expect((await restore(await dbOf(0), ...(await pick(bytes)))).counts.reactions).toBe(3);
   discardTransferFiles();
   expect(filesHolding()).toEqual([]);
 });
@@ -64,29 +64,29 @@ test('a cancelled picker gives no files', async () => {
 });
 
 test('a full disk is an error, and leaves no half zip', async () => {
-  const log = await logOf(3);
+  const locker = await dbOf(3);
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('No space left on device');
   });
-  await expect(share(log)).rejects.toThrow('No space');
+  await expect(share(locker)).rejects.toThrow('No space');
   expect(filesHolding()).toEqual([]);
 });
 
 test('an export that could not be shared does not count as made', async () => {
-  const log = await logOf(3);
+  const locker = await dbOf(3);
   shareAsync.mockRejectedValueOnce(new Error('Another share request is being processed now.'));
-  await expect(share(log)).rejects.toThrow('Another share');
-  expect(await readUser(log.db)).toMatchObject({ lastExportAt: null });
+  await expect(share(locker)).rejects.toThrow('Another share');
+  expect(await readUser(locker.db)).toMatchObject({ lastExportAt: null });
 });
 
 test.each([
   ['an export', share],
   ['it is dismissed', ({ db }) => updateSettings(db, { exportReminderDismissed: true })],
 ])('the reminder is due from the 100th reaction until %s', async (_, settle) => {
-  const log = await logOf(99);
-  expect(await isExportOverdue(log.db)).toBe(false);
-  await addReaction(log.db, aReaction());
-  expect(await isExportOverdue(log.db)).toBe(true);
-  await settle(log);
-  expect(await isExportOverdue(log.db)).toBe(false);
+  const locker = await dbOf(99);
+  expect(await isExportOverdue(locker.db)).toBe(false);
+  await addReaction(locker.db, aReaction());
+  expect(await isExportOverdue(locker.db)).toBe(true);
+  await settle(locker);
+  expect(await isExportOverdue(locker.db)).toBe(false);
 });

@@ -1,15 +1,15 @@
 import type { OnProgress } from '@rdt/archive';
 import type { Stamp } from '@rdt/core';
 
-import type { AccountLog } from '../auth/account-log';
+import type { Locker } from '../auth/locker';
 import { updateSettings } from '../db/users';
-import { exportLog } from './export-log';
+import { exportAll } from './export-all';
 import { createZip, discardTransferFiles } from './transfer-files';
 import type { OutgoingZip } from './types';
 
 /** Makes the export. It returns one zip, or more for a history that one cannot hold. */
 export async function prepareExport(
-  log: AccountLog,
+  locker: Locker,
   now: Stamp,
   onProgress?: OnProgress,
 ): Promise<OutgoingZip[]> {
@@ -22,7 +22,7 @@ export async function prepareExport(
   }
   discardTransferFiles();
   try {
-    await exportLog(log, openZip, onProgress);
+    await exportAll(locker, openZip, onProgress);
   } catch (error) {
     discardTransferFiles();
     throw error;
@@ -31,7 +31,7 @@ export async function prepareExport(
 }
 
 /** The zips stay afterwards, because the app that was chosen may still be reading them. */
-export async function shareExport({ db }: AccountLog, zips: readonly OutgoingZip[], now: Stamp) {
+export async function shareExport({ db }: Locker, zips: readonly OutgoingZip[], now: Stamp) {
   for (const zip of zips) await zip.offer();
   await updateSettings(db, { lastExportAt: now });
 }

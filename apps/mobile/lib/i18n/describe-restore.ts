@@ -22,7 +22,7 @@ export function describeRefusal({ problem, file, detail, record }: ArchiveError)
           position: record.position,
           id: record.id ?? t('common.none'),
         })
-      : null,
+      : '',
     fileLimit: LIMITS.file / MEGABYTE,
     zipLimit: LIMITS.zip / MEGABYTE,
   });

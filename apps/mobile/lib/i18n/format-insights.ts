@@ -1,12 +1,12 @@
 import { type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
 
 import { t } from '.';
-import { formatAverage, formatDate, formatDistance, formatTime } from './format';
+import { formatAverage, formatClockTime, formatDate, formatDistanceBand } from './format';
 
 /** For the end of a sentence, where the unit must not wrap alone. */
 export const formatCalmFrom = (band: KnownDistance): string =>
   t('insights.distance.calmFrom', {
-    distance: formatDistance(band).replace(' ', '\u00a0'),
+    distance: formatDistanceBand(band).replace(' ', '\u00a0'),
   });
 
 export const formatCount = (count: number): string => t('reactions.count', { count });
@@ -20,9 +20,9 @@ export const formatAverages = ({ earlier, recent }: Change): string =>
 
 /** "17:00" or "5 pm". */
 export const formatHour = (hour: number): string =>
-  formatTime(`0000-00-00T${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
+  formatClockTime(`0000-00-00T${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
 
-export const formatHourSpan = (hour: number): string =>
+export const formatHourSlot = (hour: number): string =>
   t('insights.hours.span', { from: formatHour(hour), to: formatHour(hour + 1) });
 
 export const formatWeek = (start: Day): string =>

@@ -20,7 +20,7 @@ import {
 import { format } from 'date-fns/format';
 import { getCalendars } from 'expo-localization';
 
-import { t, type TextKey } from '.';
+import { t, type PlainKey } from '.';
 
 const BUILT_IN_BEHAVIOURS = new Set(CATEGORIES.flatMap(behavioursFor));
 
@@ -39,14 +39,17 @@ export function formatDay(day: Day, today: Day): string {
 }
 
 /** The time that the clock showed where the stamp was logged. */
-export function formatTime(stamp: string): string {
+export function formatClockTime(stamp: string): string {
   if (uses24HourClock) return stamp.slice(11, 16);
   const hour = Number(stamp.slice(11, 13));
   return `${hour % 12 || 12}${stamp.slice(13, 16)} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 export const formatDayAndTime = (stamp: Stamp, today: Day): string =>
-  t('common.dayAndTime', { day: formatDay(readStamp(stamp).day, today), time: formatTime(stamp) });
+  t('common.dayAndTime', {
+    day: formatDay(readStamp(stamp).day, today),
+    time: formatClockTime(stamp),
+  });
 
 /** Rounded to one decimal, halves up: `toFixed` alone shows 4.35 as 4.3. */
 export const formatAverage = (value: number | null): string =>
@@ -88,7 +91,8 @@ export const joinFacts = (...facts: (string | null | undefined | false)[]): stri
 
 export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
 
-export const formatDistance = (distance: Distance): string => t(`vocabulary.distance.${distance}`);
+export const formatDistanceBand = (distance: Distance): string =>
+  t(`vocabulary.distance.${distance}`);
 
 export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
   joinFacts(formatCategory(reaction.triggerCategory), reaction.triggerDetail);
@@ -107,5 +111,5 @@ export function formatKnownTrigger(entry: string): string {
 /** A restored file may hold behaviours that the app does not offer. They show as written. */
 export function formatBehaviour(behaviour: string): string {
   const key = `vocabulary.behaviour.${behaviour}`;
-  return BUILT_IN_BEHAVIOURS.has(behaviour) ? t(key as TextKey) : behaviour;
+  return BUILT_IN_BEHAVIOURS.has(behaviour) ? t(key as PlainKey) : behaviour;
 }

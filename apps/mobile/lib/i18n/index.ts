@@ -8,14 +8,30 @@ import * as en from './en';
 
 type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
 
-type Paths<Tree> = {
+type Gaps<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
+  ? Name | Gaps<Rest>
+  : never;
+
+/** Each text as its key and the names of the values that it needs. A plural needs `count`. */
+type Entries<Tree, Prefix extends string = ''> = {
   [Key in keyof Tree & (string | number)]: Tree[Key] extends string
-    ? `${Singular<Key>}`
-    : `${Key}.${Paths<Tree[Key]>}`;
+    ? [`${Prefix}${Singular<Key>}`, Gaps<Tree[Key]> | (Key extends Singular<Key> ? never : 'count')]
+    : Entries<Tree[Key], `${Prefix}${Key}.`>;
 }[keyof Tree & (string | number)];
 
-/** A key of the language file. A wrong one fails the type check. */
-export type TextKey = Paths<typeof en>;
+type Needs = { [Entry in Entries<typeof en> as Entry[0]]: Entry[1] };
+
+/** A key of the language file. A wrong one fails the type check, as does a missing value. */
+export type TextKey = keyof Needs;
+
+/** The key of a text that needs no values. */
+export type PlainKey = { [Key in TextKey]: [Needs[Key]] extends [never] ? Key : never }[TextKey];
+
+type Values = Record<string, string | number>;
+
+type ValuesFor<Key extends TextKey> = [Needs[Key]] extends [never]
+  ? [values?: Values]
+  : [values: Values & Record<Needs[Key], string | number>];
 
 const i18n = createInstance();
 
@@ -29,7 +45,9 @@ void i18n.init({
 });
 
 /** Fills the gaps in one pass. i18next's own way would also fill any in the owner's words. */
-export const t = (key: TextKey, values: Record<string, string | number | null> = {}): string =>
-  i18n
-    .t(key, { count: values.count as number | undefined, skipInterpolation: true })
-    .replace(/{{(\w+)}}/g, (_, name: string) => String(values[name] ?? ''));
+export function t<Key extends TextKey>(key: Key, ...[given]: ValuesFor<Key>): string {
+  const values: Values = given ?? {};
+  return i18n
+    .t(key as string, { count: values.count as number | undefined, skipInterpolation: true })
+    .replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
+}

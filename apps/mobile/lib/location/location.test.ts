@@ -1,23 +1,24 @@
+import './route-task';
+
 import { HOUR, SECOND } from '@rdt/core';
 import { isRunningInExpoGo } from 'expo';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
-import { useWalkStore } from '@/stores/walk-store';
 import { gps } from '@/testing/doubles/expo-location';
 import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
 import { aDog, NOW, OWNER } from '@/testing/records';
 
-import { closeAccountLog } from '../auth/account-log';
-import { resumeSession, signIn, signOut } from '../auth/session';
+import { closeLocker } from '../auth/locker';
+import { lockAccount, resumeSession, unlockWithCode } from '../auth/session';
 import { saveDog } from '../db/dogs';
 import { readRoute } from '../db/routes';
 import { updateSettings } from '../db/users';
 import { endWalk, startWalk } from '../db/walks';
 import { positionAtPress } from './position-at-press';
-import './route-task';
 import { locationSource } from './source';
 import { stopTracking, syncTracking } from './tracking';
+import { useTracking } from './tracking-state';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -39,14 +40,14 @@ beforeEach(async () => {
   isRunningInExpoGo.mockReturnValue(false);
   AppState.currentState = 'active';
   gps.status = 'granted';
-  ({ db } = await signIn(fakeAuthApi().api, OWNER.email, RIGHT_CODE));
+  ({ db } = await unlockWithCode(fakeAuthApi().api, OWNER.email, RIGHT_CODE));
   await saveDog(db, aDog());
   walk = await startWalk(db, { id: 'walk', dogId: 'dog', now: NOW });
 });
 
 afterEach(async () => {
   await stopTracking();
-  await closeAccountLog(OWNER.email);
+  await closeLocker(OWNER.email);
   jest.useRealTimers();
 });
 
@@ -59,7 +60,7 @@ describe('recording', () => {
 
   test('stores points with no screen mounted, without stale fixes or (0, 0)', async () => {
     await syncTracking(db);
-    await closeAccountLog(OWNER.email);
+    await closeLocker(OWNER.email);
 
     const locations = [location(10, 51.5002), location(-600, 40), location(0), location(5, 0, 0)];
     await runTask({ data: { locations }, error: null });
@@ -99,7 +100,7 @@ describe('recording', () => {
     await syncTracking(db);
     expect(gps.task).toBeNull();
 
-    await signOut(OWNER.email);
+    await lockAccount(OWNER.email);
     gps.task = {};
     await runTask({ data: { locations: [location(1)] } });
     expect(gps.task).toBeNull();
@@ -118,11 +119,11 @@ describe('recording', () => {
     AppState.currentState = 'active';
     gps.servicesOn = false;
     await syncTracking(db);
-    expect(useWalkStore.getState().recording).toBe('failed');
+    expect(useTracking.getState().recording).toBe('failed');
 
     gps.servicesOn = true;
     await syncTracking(db);
-    expect(useWalkStore.getState().recording).toBe('background');
+    expect(useTracking.getState().recording).toBe('background');
   });
 
   test('falls back to a foreground watcher in Expo Go', async () => {
@@ -131,7 +132,7 @@ describe('recording', () => {
     report(location(1));
 
     expect(await readRoute(db, 'walk')).toHaveLength(1);
-    expect([gps.task, useWalkStore.getState().recording]).toEqual([null, 'foreground']);
+    expect([gps.task, useTracking.getState().recording]).toEqual([null, 'foreground']);
     await stopTracking();
     expect(gps.watchers.size).toBe(0);
   });
@@ -152,7 +153,7 @@ describe('the permission', () => {
   test('for approximate location is told apart, and records nothing', async () => {
     gps.precise = false;
     await syncTracking(db);
-    expect([useWalkStore.getState().permission, gps.task]).toEqual(['approximate', null]);
+    expect([useTracking.getState().permission, gps.task]).toEqual(['approximate', null]);
   });
 });
 

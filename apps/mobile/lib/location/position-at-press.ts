@@ -1,11 +1,10 @@
 import { type Fix, FIX_WINDOW, locatesPress, type Position } from '@rdt/core';
 
-import { useWalkStore } from '@/stores/walk-store';
-
 import type { Database } from '../db/database';
 import { readUser } from '../db/users';
 import { reportError } from '../diagnostics/report-error';
 import { locationSource } from './source';
+import { useTracking } from './tracking-state';
 
 async function nextFix(pressedAt: number): Promise<Fix | null> {
   let finish: (fix: Fix | null) => void = () => undefined;
@@ -21,7 +20,7 @@ async function nextFix(pressedAt: number): Promise<Fix | null> {
 }
 
 async function findFix(db: Database, pressedAt: number): Promise<Fix | null> {
-  const { lastFix } = useWalkStore.getState();
+  const { lastFix } = useTracking.getState();
   if (lastFix && locatesPress(lastFix, pressedAt)) return lastFix;
   if (!(await readUser(db))?.locationEnabled) return null;
   if ((await locationSource.permission()) !== 'granted') return null;

@@ -1,13 +1,12 @@
 import type { Fix } from '@rdt/core';
 import { AppState } from 'react-native';
 
-import { useWalkStore } from '@/stores/walk-store';
-
 import type { Database } from '../db/database';
 import { recordFixes, wantsRoute } from '../db/routes';
 import { reportError } from '../diagnostics/report-error';
 import { phoneStamp } from '../time/phone-clock';
 import { locationSource } from './source';
+import { useTracking } from './tracking-state';
 
 // One stream of fixes feeds every active walk. Starts and stops take turns, so that a slow start
 // cannot finish after the stop that followed it.
@@ -24,12 +23,12 @@ function inTurn(change: () => Promise<void>): Promise<void> {
 async function stop() {
   stopWatcher?.();
   stopWatcher = null;
-  useWalkStore.setState({ recording: 'off', lastFix: null });
+  useTracking.setState({ recording: 'off', lastFix: null });
   await locationSource.stopBackground();
 }
 
 async function start(db: Database) {
-  const { recording } = useWalkStore.getState();
+  const { recording } = useTracking.getState();
   // Android refuses to start from the background. The return to the front syncs again.
   if (recording === 'foreground' || recording === 'background') return;
   if (AppState.currentState === 'background') return;
@@ -39,11 +38,11 @@ async function start(db: Database) {
         receiveFixes(db, [fix]).catch(reportError);
       });
     }
-    useWalkStore.setState({ recording: stopWatcher ? 'foreground' : 'background' });
+    useTracking.setState({ recording: stopWatcher ? 'foreground' : 'background' });
   } catch (error) {
     // Location is switched off for the whole phone, for one. The walk goes on without a route.
     reportError(error);
-    useWalkStore.setState({ recording: 'failed' });
+    useTracking.setState({ recording: 'failed' });
   }
 }
 
@@ -53,7 +52,7 @@ export const stopTracking = (): Promise<void> => inTurn(stop);
 export const syncTracking = (db: Database): Promise<void> =>
   inTurn(async () => {
     const permission = await locationSource.permission();
-    useWalkStore.setState({ permission });
+    useTracking.setState({ permission });
     const wanted = await wantsRoute(db, phoneStamp());
     await (wanted && permission === 'granted' ? start(db) : stop());
   });
@@ -62,7 +61,7 @@ export const syncTracking = (db: Database): Promise<void> =>
 export async function receiveFixes(db: Database, fixes: readonly Fix[]): Promise<void> {
   const { stored, wanted } = await recordFixes(db, fixes, phoneStamp());
   if (!wanted) return syncTracking(db);
-  useWalkStore.setState(({ lastFix, routeRevision }) => ({
+  useTracking.setState(({ lastFix, routeRevision }) => ({
     lastFix: fixes.reduce((last, fix) => (last && last.at > fix.at ? last : fix), lastFix),
     routeRevision: routeRevision + Math.min(stored, 1),
   }));

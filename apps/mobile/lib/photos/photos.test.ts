@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { filesHolding } from '@/testing/doubles/expo-file-system';
-import { aDog, openTestLog } from '@/testing/records';
+import { aDog, openTestDb } from '@/testing/records';
 
 import { openPhotoStore } from './photo-store';
 import { pickPhoto } from './pick-photo';
@@ -44,7 +44,7 @@ test('a sweep keeps the photos that dogs have, and leaves other accounts alone',
   const kept = await photos.add(bytesOf('kept'));
   const stray = await photos.add(bytesOf('stray'));
   await openPhotoStore('theirs').add(bytesOf('theirs'));
-  const { db } = await openTestLog({ dogs: [aDog({ photoUri: kept })] });
+  const { db } = await openTestDb({ dogs: [aDog({ photoUri: kept })] });
 
   await sweepPhotos({ db, photos });
 

@@ -1,7 +1,7 @@
 import { dogSchema, reactionSchema, routedWalkSchema } from '@rdt/core';
 import JSZip from 'jszip';
 
-import { type ReadOptions, readExports } from '../read-exports';
+import { readExports, type ReadOptions } from '../read-exports';
 import type { Source } from '../zip-reader';
 
 export const TIME = '2026-06-15T12:00:00+02:00';

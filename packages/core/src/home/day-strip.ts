@@ -1,8 +1,8 @@
 import { type Clock, countedDay } from '../calendar';
-import type { DogHistory } from '../history';
 import { groupBy } from '../insights/group';
 import { type Span, within } from '../insights/span';
 import type { Day } from '../stamp';
+import type { Timeline } from '../timeline';
 
 export type StripDay = { day: Day } & (
   | { kind: 'reactions'; highestScore: number; count: number }
@@ -12,10 +12,10 @@ export type StripDay = { day: Day } & (
 );
 
 /** Each day of the span, oldest first. */
-export function dayStrip(history: DogHistory, clock: Clock, span: Span): StripDay[] {
+export function dayStrip(timeline: Timeline, clock: Clock, span: Span): StripDay[] {
   const dayOf = (record: { day: Day }) => countedDay(record.day, clock);
-  const logs = groupBy(within(history.logs, span, clock), dayOf);
-  const walked = new Set(within(history.walks, span, clock).map(dayOf));
+  const logs = groupBy(within(timeline.logs, span, clock), dayOf);
+  const walked = new Set(within(timeline.walks, span, clock).map(dayOf));
   return Array.from({ length: span.to - span.from + 1 }, (_, index): StripDay => {
     const day = span.from + index;
     const dayLogs = logs.get(day);

@@ -3,12 +3,12 @@ import { describe, expect, test } from 'vitest';
 
 import { computeInsights } from '../insights';
 import { anyDog, loadedFrom, RUNS } from '../testing/arbitrary-dogs';
-import { clock, daily, daysAgo, history, reaction, walk } from '../testing/example-logs';
+import { clock, daily, daysAgo, reaction, timeline, walk } from '../testing/example-logs';
 import { homeStart, summariseHome } from './home';
 import { mainTriggers } from './main-triggers';
 
 const AT_EASE = { recovering: false };
-const homeOf = (reactions, walks = []) => summariseHome(history(reactions, walks), clock, AT_EASE);
+const homeOf = (reactions, walks = []) => summariseHome(timeline(reactions, walks), clock, AT_EASE);
 const took = (when, recoveryMinutes) => reaction(when, 5, { recoveryMinutes });
 const today = (scores) => scores.map((score) => reaction(0, score));
 
@@ -24,7 +24,7 @@ describe('the status', () => {
   test('puts recovering before rest, rest before a hard day, and that before the verdict', () => {
     const hard = [...improving, ...today([4, 4, 4])];
     const tired = [...hard, took(1, 90)];
-    expect(summariseHome(history(tired), clock, { recovering: true }).status).toEqual({
+    expect(summariseHome(timeline(tired), clock, { recovering: true }).status).toEqual({
       kind: 'recovering',
     });
     expect(homeOf(tired).status).toMatchObject({ kind: 'rest', minutes: 90, day: clock.today - 1 });
@@ -81,7 +81,7 @@ test('triggers of the last 30 days rank by count, then average, then their own o
     ...of('noise', 9, [5]),
     ...of('dog', 30, [9, 9, 9]),
   ];
-  const ranked = mainTriggers(history(logs), clock).map(({ category }) => category);
+  const ranked = mainTriggers(timeline(logs), clock).map(({ category }) => category);
   expect(ranked).toEqual(['other', 'vehicle', 'person', 'noise']);
   expect(homeOf(logs).commonestTrigger).toMatchObject({ category: 'other', count: 2 });
 });
@@ -117,7 +117,7 @@ describe('for any records in any time zone', () => {
   test('records before the first day asked for change nothing', () => {
     fc.assert(
       fc.property(anyDog, ({ reactions, walks, clock }) => {
-        const whole = history(reactions, walks);
+        const whole = timeline(reactions, walks);
         expect(summariseHome(loadedFrom(whole, homeStart(clock)), clock, AT_EASE)).toEqual(
           summariseHome(whole, clock, AT_EASE),
         );
@@ -133,7 +133,7 @@ describe('for any records in any time zone', () => {
         // Without the last days' logs, no more pressing status hides the verdict.
         const later = { ...clock, today: clock.today + 4 };
         for (const present of [clock, later]) {
-          const known = history(reactions, walks);
+          const known = timeline(reactions, walks);
           const { status, recovery } = summariseHome(known, present, AT_EASE);
           const insights = computeInsights(known, present, weeks);
           expect(recovery).toEqual(insights.recovery.usual);

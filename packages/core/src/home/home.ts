@@ -1,11 +1,11 @@
 import type { Clock } from '../calendar';
-import type { DogHistory } from '../history';
 import type { CategoryFigures } from '../insights/category-figures';
-import { windowFigures, type WindowFigures } from '../insights/change/change';
+import { type WindowFigures, windowFigures } from '../insights/change/change';
 import { changeStart, windowOf } from '../insights/change/windows';
 import { lastDays, spanBefore } from '../insights/span';
 import { type MedianRecovery, usualRecovery } from '../recovery/median-recovery';
 import type { Day } from '../stamp';
+import type { Timeline } from '../timeline';
 import { dayStrip, type StripDay } from './day-strip';
 import { commonestTrigger } from './main-triggers';
 import { homeStatus, type Status } from './status';
@@ -35,23 +35,23 @@ export interface HomeSummary {
 export const homeStart = (clock: Clock): Day => changeStart(clock);
 
 export function summariseHome(
-  history: DogHistory,
+  timeline: Timeline,
   clock: Clock,
   { recovering }: { recovering: boolean },
 ): HomeSummary {
   const week = lastDays(clock, 7);
-  const commonest = commonestTrigger(history, clock);
-  const tips = homeTips(history, clock, commonest?.category ?? null);
-  const beganEarlier = history.firstDay !== null && history.firstDay < week.from;
+  const commonest = commonestTrigger(timeline, clock);
+  const tips = homeTips(timeline, clock, commonest?.category ?? null);
+  const beganEarlier = timeline.firstDay !== null && timeline.firstDay < week.from;
   return {
-    empty: history.firstDay === null,
-    everWalked: history.everWalked,
-    status: homeStatus(history, clock, recovering, tips),
-    week: windowFigures(windowOf(history, clock, week)),
-    weekBefore: beganEarlier ? windowFigures(windowOf(history, clock, spanBefore(week))) : null,
-    strip: dayStrip(history, clock, week),
+    empty: timeline.firstDay === null,
+    everWalked: timeline.everWalked,
+    status: homeStatus(timeline, clock, recovering, tips),
+    week: windowFigures(windowOf(timeline, clock, week)),
+    weekBefore: beganEarlier ? windowFigures(windowOf(timeline, clock, spanBefore(week))) : null,
+    strip: dayStrip(timeline, clock, week),
     commonestTrigger: commonest,
     tips,
-    recovery: usualRecovery(history),
+    recovery: usualRecovery(timeline),
   };
 }

@@ -1,10 +1,10 @@
 import type { Clock } from '../calendar';
-import type { DogHistory } from '../history';
 import { type Change, overallChange } from '../insights/change/change';
 import { changeWindows } from '../insights/change/windows';
 import { selectDays, type Selection } from '../insights/selection';
 import { lastDays, within } from '../insights/span';
 import { isCalm } from '../scores';
+import type { Timeline } from '../timeline';
 import type { RestTip, Tip } from './tips';
 
 const HARD_DAY_REACTIONS = 3;
@@ -19,7 +19,7 @@ export type Status =
   | { kind: 'change'; change: Change };
 
 export function homeStatus(
-  history: DogHistory,
+  timeline: Timeline,
   clock: Clock,
   recovering: boolean,
   tips: readonly Tip[],
@@ -30,9 +30,9 @@ export function homeStatus(
   if (rest) return rest;
 
   const today = lastDays(clock, 1);
-  const count = within(history.logs, today, clock).filter((log) => !isCalm(log.score)).length;
+  const count = within(timeline.logs, today, clock).filter((log) => !isCalm(log.score)).length;
   if (count >= HARD_DAY_REACTIONS) {
     return { kind: 'hardDay', count, selection: { ...selectDays(today), notCalm: true } };
   }
-  return { kind: 'change', change: overallChange(changeWindows(history, clock)) };
+  return { kind: 'change', change: overallChange(changeWindows(timeline, clock)) };
 }

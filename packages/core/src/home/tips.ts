@@ -1,10 +1,10 @@
 import { type Clock, countedDay } from '../calendar';
 import type { Category } from '../categories';
-import type { DogHistory, Log } from '../history';
 import { lastDays, within } from '../insights/span';
 import { needsRest, recoveryGuidance } from '../recovery/guidance';
 import { recoveryMinutes } from '../recovery/quantiles';
 import type { Day } from '../stamp';
+import type { Log, Timeline } from '../timeline';
 
 const TIP_DAYS = 3;
 
@@ -41,14 +41,14 @@ const about = (log: Log, minutes: number, clock: Clock): AboutReaction => ({
   minutes,
 });
 
-function restTip(history: DogHistory, clock: Clock): RestTip | null {
-  const log = within(history.logs, lastDays(clock, TIP_DAYS), clock)
+function restTip(timeline: Timeline, clock: Clock): RestTip | null {
+  const log = within(timeline.logs, lastDays(clock, TIP_DAYS), clock)
     .filter(({ recovery }) => recovery !== null && needsRest(recovery))
     .pop();
   return log?.recovery ? { kind: 'rest', ...about(log, log.recovery, clock) } : null;
 }
 
-function aboveMedianTip({ recoveries }: DogHistory, clock: Clock): AboveMedianTip | null {
+function aboveMedianTip({ recoveries }: Timeline, clock: Clock): AboveMedianTip | null {
   const [latest] = within(recoveries.slice(-1), lastDays(clock, TIP_DAYS), clock);
   if (!latest || latest.recovery === null) return null;
   const earlier = recoveryMinutes(recoveries.slice(0, -1));
@@ -59,8 +59,8 @@ function aboveMedianTip({ recoveries }: DogHistory, clock: Clock): AboveMedianTi
 }
 
 /** Rest advice first, then the above-median tip. With neither, one general tip. */
-export function homeTips(history: DogHistory, clock: Clock, commonest: Category | null): Tip[] {
-  const tips = [restTip(history, clock), aboveMedianTip(history, clock)].filter(
+export function homeTips(timeline: Timeline, clock: Clock, commonest: Category | null): Tip[] {
+  const tips = [restTip(timeline, clock), aboveMedianTip(timeline, clock)].filter(
     (tip) => tip !== null,
   );
   return tips.length > 0 ? tips : [{ kind: 'general', category: commonest }];

@@ -1,7 +1,7 @@
 import { type Category, CATEGORY_TRAITS } from '../categories';
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import { byCategory } from './category-figures';
-import { distanceFigures, type DistanceFigures, usuallyCalmFrom } from './distance-figures';
+import { type DistanceFigures, distanceFigures, usuallyCalmFrom } from './distance-figures';
 import type { DaySelection } from './selection';
 
 export interface CalmDistance extends DistanceFigures {

@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '../categories';
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import { type Figures, figuresOf } from './figures';
 import { orderedGroups } from './group';
 import type { DaySelection } from './selection';

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { clock, cycle, daily, daysAgo, history, reaction } from '../testing/example-logs';
+import { clock, cycle, daily, daysAgo, reaction, timeline } from '../testing/example-logs';
 import { computeCategoryInsights } from './category-insights';
 
 const pageOf = (reactions, category = 'dog') =>
-  computeCategoryInsights(history(reactions), clock, 12, category);
+  computeCategoryInsights(timeline(reactions), clock, 12, category);
 
 test('ranks details under their commonest spelling, and a single reaction last', () => {
   const logs = [

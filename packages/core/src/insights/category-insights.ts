@@ -1,17 +1,17 @@
 import type { Clock } from '../calendar';
 import type { Category } from '../categories';
-import type { DogHistory } from '../history';
 import { type MedianRecovery, medianRecovery } from '../recovery/median-recovery';
+import type { Timeline } from '../timeline';
 import { type CategoryChange, categoryChange } from './change/change';
 import { changeWindows } from './change/windows';
 import { rankDetails, type RankedDetail } from './detail-ranking';
-import { distanceFigures, type DistanceFigures, usuallyCalmFrom } from './distance-figures';
+import { type DistanceFigures, distanceFigures, usuallyCalmFrom } from './distance-figures';
 import { type Overview, overviewOf } from './overview';
 import { findPatterns, type Pattern } from './patterns/patterns';
 import { precedingLogs } from './preceding';
 import { selectDays } from './selection';
 import { lastWeeks, within } from './span';
-import { whatCameBefore, type WhatCameBefore } from './what-came-before';
+import { type WhatCameBefore, whatCameBefore } from './what-came-before';
 
 export interface CategoryInsights extends Overview {
   category: Category;
@@ -29,21 +29,21 @@ export interface CategoryInsights extends Overview {
 }
 
 export function computeCategoryInsights(
-  history: DogHistory,
+  timeline: Timeline,
   clock: Clock,
   weeks: number,
   category: Category,
 ): CategoryInsights {
   const span = lastWeeks(clock, weeks);
   const range = selectDays(span, category);
-  const allLogs = within(history.logs, span, clock);
+  const allLogs = within(timeline.logs, span, clock);
   const logs = allLogs.filter((log) => log.category === category);
-  const preceding = precedingLogs(history.logs);
+  const preceding = precedingLogs(timeline.logs);
   const distances = distanceFigures(logs, range);
   return {
-    ...overviewOf(history, clock, logs, range),
+    ...overviewOf(timeline, clock, logs, range),
     category,
-    change: categoryChange(changeWindows(history, clock), category),
+    change: categoryChange(changeWindows(timeline, clock), category),
     details: rankDetails(logs, range),
     distances,
     usuallyCalmFrom: usuallyCalmFrom(distances),

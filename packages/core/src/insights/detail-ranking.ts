@@ -1,4 +1,4 @@
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import { figuresOf } from './figures';
 import { groupBy } from './group';
 import { rankByAverage, type Ranked } from './ranking';

@@ -1,5 +1,5 @@
 import { KNOWN_DISTANCES, type KnownDistance } from '../distances';
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import { type Figures, figuresOf } from './figures';
 import { groupBy } from './group';
 import type { DaySelection } from './selection';

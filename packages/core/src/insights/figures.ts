@@ -1,5 +1,5 @@
-import type { Log } from '../history';
 import { HIGHEST_CALM_SCORE } from '../scores';
+import type { Log } from '../timeline';
 import type { Selection } from './selection';
 
 /** Whole numbers, so that averages can be compared exactly. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { clock, daysAgo, history, reaction } from '../testing/example-logs';
+import { clock, daysAgo, reaction, timeline } from '../testing/example-logs';
 import { busiestHour } from './hours';
 import { computeInsights } from './insights';
 
@@ -10,5 +10,5 @@ test.each([
   [[], undefined],
 ])('of logs at %j, the busiest hour is %s', (hours, busiest) => {
   const logs = hours.map((hour) => reaction(daysAgo(1, hour), 5));
-  expect(busiestHour(computeInsights(history(logs), clock, 12).hours)?.hour).toBe(busiest);
+  expect(busiestHour(computeInsights(timeline(logs), clock, 12).hours)?.hour).toBe(busiest);
 });

@@ -1,4 +1,4 @@
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import { type Figures, figuresOf } from './figures';
 import type { DaySelection } from './selection';
 

@@ -5,11 +5,11 @@ import { clockAt } from '../calendar';
 import { CATEGORIES } from '../categories';
 import { dateOfDay } from '../stamp';
 import { anyDog, loadedFrom, RUNS } from '../testing/arbitrary-dogs';
-import { clock, daily, history, reaction } from '../testing/example-logs';
+import { clock, daily, reaction, timeline } from '../testing/example-logs';
 import { computeCategoryInsights } from './category-insights';
 import { computeInsights, insightsStart } from './insights';
 
-const insightsOf = (reactions, weeks = 12) => computeInsights(history(reactions), clock, weeks);
+const insightsOf = (reactions, weeks = 12) => computeInsights(timeline(reactions), clock, weeks);
 const noise = { triggerCategory: 'noise' };
 
 describe('enough data', () => {
@@ -33,7 +33,7 @@ describe('enough data', () => {
 
 describe('the charts', () => {
   test('keep the day and hour where a reaction was logged, wherever the phone is now', () => {
-    const sundayInNewYork = history([reaction('2026-06-14T21:30:00-04:00', 5)]);
+    const sundayInNewYork = timeline([reaction('2026-06-14T21:30:00-04:00', 5)]);
     const inLondon = computeInsights(sundayInNewYork, clockAt('2026-06-16T12:00:00+01:00'), 4);
     expect(inLondon.trend.map(({ count }) => count)).toEqual([0, 0, 1, 0]);
     expect(inLondon.hours.filter(({ count }) => count > 0)).toMatchObject([{ hour: 21 }]);
@@ -46,7 +46,7 @@ describe('the charts', () => {
       ['2027-01-04', 2],
     ].map(([date, score]) => reaction(`${date}T12:00:00Z`, score, { recoveryMinutes: score }));
     const { trend, recoveryTrend } = computeInsights(
-      history(logs),
+      timeline(logs),
       clockAt('2027-01-05T12:00:00Z'),
       4,
     );
@@ -107,7 +107,7 @@ describe('for any records in any time zone', () => {
           list.length ? list.reduce((sum, { score }) => sum + score, 0) / list.length : null;
         const intoWeek = (new Date(today).getUTCDay() - clock.firstWeekday + 7) % 7;
         const inRange = aged(0, intoWeek + 7 * (weeks - 1));
-        const insights = computeInsights(history(reactions, walks), clock, weeks);
+        const insights = computeInsights(timeline(reactions, walks), clock, weeks);
 
         expect(insights.trend.map(({ average }) => average).reverse()).toEqual(
           Array.from({ length: weeks }, (_, n) =>
@@ -148,8 +148,8 @@ describe('for any records in any time zone', () => {
     );
     fc.assert(
       fc.property(shuffled, ([dog, reactions]) => {
-        const reordered = history(reactions, [...dog.walks].reverse());
-        expect(pages(reordered, dog)).toEqual(pages(history(dog.reactions, dog.walks), dog));
+        const reordered = timeline(reactions, [...dog.walks].reverse());
+        expect(pages(reordered, dog)).toEqual(pages(timeline(dog.reactions, dog.walks), dog));
       }),
       RUNS,
     );
@@ -158,7 +158,7 @@ describe('for any records in any time zone', () => {
   test('records before the first day asked for change nothing', () => {
     fc.assert(
       fc.property(anyDog, (dog) => {
-        const whole = history(dog.reactions, dog.walks);
+        const whole = timeline(dog.reactions, dog.walks);
         const loaded = loadedFrom(whole, insightsStart(dog.clock, dog.weeks));
         expect(pages(loaded, dog)).toEqual(pages(whole, dog));
       }),
@@ -169,7 +169,7 @@ describe('for any records in any time zone', () => {
   test("a category's page agrees with the main page", () => {
     fc.assert(
       fc.property(anyDog, (dog) => {
-        const [main, ...categoryPages] = pages(history(dog.reactions, dog.walks), dog);
+        const [main, ...categoryPages] = pages(timeline(dog.reactions, dog.walks), dog);
         const pageOf = ({ category }) => categoryPages[CATEGORIES.indexOf(category)];
         for (const card of main.categoryChanges) expect(pageOf(card).change).toEqual(card);
         for (const bar of main.categories) expect(bar).toMatchObject(pageOf(bar).total);

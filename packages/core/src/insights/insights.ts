@@ -1,15 +1,15 @@
 import { type Clock, rangeStart } from '../calendar';
 import type { Category } from '../categories';
-import type { DogHistory } from '../history';
-import { recoverySummary, type RecoverySummary } from '../recovery/recovery-summary';
+import { type RecoverySummary, recoverySummary } from '../recovery/recovery-summary';
 import type { Day } from '../stamp';
+import type { Timeline } from '../timeline';
 import { type CalmDistance, calmDistances } from './calm-distances';
 import { type CategoryFigures, categoryFigures } from './category-figures';
 import { type CategoryChange, categoryChanges, type Change, overallChange } from './change/change';
 import { changeStart, changeWindows } from './change/windows';
 import { type Overview, overviewOf } from './overview';
 import { findPatterns, type Pattern } from './patterns/patterns';
-import { worthLogging, type WorthLogging } from './patterns/worth-logging';
+import { type WorthLogging, worthLogging } from './patterns/worth-logging';
 import { LOOK_BACK_DAYS, precedingLogs } from './preceding';
 import { rankByAverage, type Ranked } from './ranking';
 import { selectDays } from './selection';
@@ -38,21 +38,21 @@ export interface Insights extends Overview {
 export const insightsStart = (clock: Clock, weeks: number): Day =>
   Math.min(rangeStart(clock, weeks) - LOOK_BACK_DAYS, changeStart(clock));
 
-export function computeInsights(history: DogHistory, clock: Clock, weeks: number): Insights {
+export function computeInsights(timeline: Timeline, clock: Clock, weeks: number): Insights {
   const range = selectDays(lastWeeks(clock, weeks));
-  const logs = within(history.logs, range, clock);
-  const windows = changeWindows(history, clock);
+  const logs = within(timeline.logs, range, clock);
+  const windows = changeWindows(timeline, clock);
   const change = overallChange(windows);
   const categories = rankByAverage(categoryFigures(logs, range));
-  const patterns = findPatterns(logs, precedingLogs(history.logs), range);
+  const patterns = findPatterns(logs, precedingLogs(timeline.logs), range);
   return {
-    ...overviewOf(history, clock, logs, range),
+    ...overviewOf(timeline, clock, logs, range),
     change,
     categoryChanges: categoryChanges(windows, change),
     categories,
     mostChallenging: categories.find(({ tooFewToRank }) => !tooFewToRank)?.category ?? null,
     calmDistances: calmDistances(logs, range),
-    recovery: recoverySummary(history, logs, range),
+    recovery: recoverySummary(timeline, logs, range),
     patterns,
     worthLogging: patterns.length > 0 ? [] : worthLogging(logs),
   };

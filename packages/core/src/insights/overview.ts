@@ -1,8 +1,8 @@
 import { type Clock, countedDay, rangeStart } from '../calendar';
-import { type DogHistory, ENOUGH_REACTIONS, type Log } from '../history';
 import { recoveryTrend, type RecoveryWeek } from '../recovery/recovery-trend';
+import { ENOUGH_REACTIONS, type Log, type Timeline } from '../timeline';
 import { type Figures, figuresOf } from './figures';
-import { hourFigures, type HourFigures } from './hours';
+import { type HourFigures, hourFigures } from './hours';
 import type { DaySelection } from './selection';
 import { splitIntoWeeks, type TrendWeek, weeklyTrend } from './weekly-trend';
 
@@ -32,24 +32,24 @@ export interface Overview {
   recoveryTrend: RecoveryWeek[];
 }
 
-function dataState(history: DogHistory, clock: Clock, from: number, count: number): DataState {
-  if (!history.enoughData) return { kind: 'tooFew' };
+function dataState(timeline: Timeline, clock: Clock, from: number, count: number): DataState {
+  if (!timeline.enoughData) return { kind: 'tooFew' };
   if (count >= ENOUGH_REACTIONS) return { kind: 'ready' };
-  if ((history.firstDay ?? from) >= from) return { kind: 'tooFewInRange', longerRange: null };
-  const reach = Math.min(from - 1, countedDay(history.lastDay ?? clock.today, clock));
+  if ((timeline.firstDay ?? from) >= from) return { kind: 'tooFewInRange', longerRange: null };
+  const reach = Math.min(from - 1, countedDay(timeline.lastDay ?? clock.today, clock));
   const longerRange = INSIGHT_RANGES.find((weeks) => rangeStart(clock, weeks) <= reach) ?? null;
   return { kind: 'tooFewInRange', longerRange };
 }
 
 export function overviewOf(
-  history: DogHistory,
+  timeline: Timeline,
   clock: Clock,
   logs: readonly Log[],
   range: DaySelection,
 ): Overview {
   const weeks = splitIntoWeeks(logs, range);
   return {
-    state: dataState(history, clock, range.from, logs.length),
+    state: dataState(timeline, clock, range.from, logs.length),
     total: figuresOf(logs, range),
     trend: weeklyTrend(weeks),
     hours: hourFigures(logs, range),

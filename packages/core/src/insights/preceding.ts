@@ -1,5 +1,5 @@
-import type { Log } from '../history';
 import { HOUR } from '../stamp';
+import type { Log } from '../timeline';
 
 /** How many dates back the hour before a log can lie: one for midnight, one for the date line. */
 export const LOOK_BACK_DAYS = 2;

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { summariseHome } from '../home';
 import { anyDog, loadedFrom, RUNS } from '../testing/arbitrary-dogs';
-import { clock, daily, history } from '../testing/example-logs';
+import { clock, daily, timeline } from '../testing/example-logs';
 import { computeCategoryInsights } from './category-insights';
 import { computeInsights } from './insights';
 import { selectionStart, selectLogs } from './select-logs';
@@ -19,7 +19,7 @@ test('every card and bar opens exactly the logs behind its figures', () => {
   const opened = new Set();
   fc.assert(
     fc.property(anyDog, ({ reactions, walks, clock, weeks }) => {
-      const whole = history(reactions, walks);
+      const whole = timeline(reactions, walks);
       const cards = cardsIn([
         summariseHome(whole, clock, { recovering: false }),
         computeInsights(whole, clock, weeks),
@@ -50,5 +50,5 @@ test('every card and bar opens exactly the logs behind its figures', () => {
 test('a pattern whose logs have since been deleted opens an empty list', () => {
   const situation = { kind: 'detail', category: 'dog', detailKey: 'large', detail: 'Large' };
   const selection = { kind: 'pattern', from: 0, to: clock.today, situation, side: 'inside' };
-  expect(selectLogs(history(daily(0, [5, 5])), clock, selection)).toEqual([]);
+  expect(selectLogs(timeline(daily(0, [5, 5])), clock, selection)).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import type { Clock } from '../calendar';
-import type { DogHistory, Log } from '../history';
 import { latestRecoveries } from '../recovery/median-recovery';
 import { isCalm, scoreBand } from '../scores';
 import type { Day } from '../stamp';
+import type { Log, Timeline } from '../timeline';
 import { listComparisons } from './patterns/comparisons';
 import { situationKey } from './patterns/situation';
 import { LOOK_BACK_DAYS, precedingLogs } from './preceding';
@@ -14,11 +14,11 @@ export const selectionStart = (selection: Selection): Day =>
   selection.kind === 'latestRecoveries' ? Number.MAX_SAFE_INTEGER : selection.from - LOOK_BACK_DAYS;
 
 /** The logs behind a figure, oldest first. */
-export function selectLogs(history: DogHistory, clock: Clock, selection: Selection): Log[] {
-  if (selection.kind === 'latestRecoveries') return latestRecoveries(history);
+export function selectLogs(timeline: Timeline, clock: Clock, selection: Selection): Log[] {
+  if (selection.kind === 'latestRecoveries') return latestRecoveries(timeline);
 
-  const logs = within(history.logs, selection, clock);
-  const preceding = precedingLogs(history.logs);
+  const logs = within(timeline.logs, selection, clock);
+  const preceding = precedingLogs(timeline.logs);
   if (selection.kind === 'days') {
     return logs.filter((log) => matches(selection, log, preceding.get(log)));
   }

@@ -1,6 +1,6 @@
 import { countedDay } from '../calendar';
-import type { Log } from '../history';
 import type { Day } from '../stamp';
+import type { Log } from '../timeline';
 import { type Figures, figuresOf } from './figures';
 import type { DaySelection } from './selection';
 

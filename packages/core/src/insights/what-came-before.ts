@@ -1,5 +1,5 @@
 import { CATEGORIES } from '../categories';
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 import type { CategoryFigures } from './category-figures';
 import { type Figures, figuresOf } from './figures';
 import { orderedGroups } from './group';

@@ -1,4 +1,4 @@
-import { RECOVERY_SAMPLE } from '../history';
+import { RECOVERY_SAMPLE } from '../timeline';
 import { ascending, medianOf } from './quantiles';
 
 /** A recovery longer than this brings rest advice. */

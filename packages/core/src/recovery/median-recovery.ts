@@ -1,5 +1,5 @@
-import { type DogHistory, type Log, RECOVERY_SAMPLE } from '../history';
 import type { Selection } from '../insights/selection';
+import { type Log, RECOVERY_SAMPLE, type Timeline } from '../timeline';
 import { ascending, medianOf, middleHalf, recoveryMinutes } from './quantiles';
 
 const FEWEST_FOR_RANGE = 4;
@@ -23,9 +23,9 @@ export function medianRecovery(logs: readonly Log[], selection: Selection): Medi
   return { median: medianOf(minutes), count, usualRange, selection };
 }
 
-export const latestRecoveries = (history: DogHistory): Log[] =>
-  history.recoveries.slice(-RECOVERY_SAMPLE);
+export const latestRecoveries = (timeline: Timeline): Log[] =>
+  timeline.recoveries.slice(-RECOVERY_SAMPLE);
 
 /** The dog's median, over its latest 30 recovery times, however old. */
-export const usualRecovery = (history: DogHistory): MedianRecovery | null =>
-  medianRecovery(latestRecoveries(history), { kind: 'latestRecoveries' });
+export const usualRecovery = (timeline: Timeline): MedianRecovery | null =>
+  medianRecovery(latestRecoveries(timeline), { kind: 'latestRecoveries' });

@@ -1,4 +1,4 @@
-import type { Log } from '../history';
+import type { Log } from '../timeline';
 
 /** The recovery times of the logs that have one. 0 is a time; an empty recovery is not. */
 export function recoveryMinutes(logs: readonly Log[]): number[] {

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { computeInsights } from '../insights';
-import { clock, cycle, history, reaction } from '../testing/example-logs';
+import { clock, cycle, reaction, timeline } from '../testing/example-logs';
 
-const summaryOf = (reactions) => computeInsights(history(reactions), clock, 12).recovery;
+const summaryOf = (reactions) => computeInsights(timeline(reactions), clock, 12).recovery;
 const recoveries = (from, minutes) =>
   minutes.map((recoveryMinutes, index) => reaction(from + index, 5, { recoveryMinutes }));
 

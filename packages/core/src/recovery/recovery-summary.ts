@@ -1,9 +1,9 @@
 import type { Category } from '../categories';
-import type { DogHistory, Log } from '../history';
 import { byCategory } from '../insights/category-figures';
 import { orderedGroups } from '../insights/group';
 import type { DaySelection } from '../insights/selection';
-import { SCORE_BANDS, scoreBand, type ScoreBand } from '../scores';
+import { SCORE_BANDS, type ScoreBand, scoreBand } from '../scores';
+import type { Log, Timeline } from '../timeline';
 import { type MedianRecovery, medianRecovery, usualRecovery } from './median-recovery';
 
 export interface RecoverySummary {
@@ -16,7 +16,7 @@ export interface RecoverySummary {
 }
 
 export function recoverySummary(
-  history: DogHistory,
+  timeline: Timeline,
   logs: readonly Log[],
   range: DaySelection,
 ): RecoverySummary {
@@ -26,7 +26,7 @@ export function recoverySummary(
     return recovery ? [{ ...part, ...recovery }] : [];
   };
   return {
-    usual: usualRecovery(history),
+    usual: usualRecovery(timeline),
     byCategory: byCategory(timed)
       .flatMap(([category, group]) => summarise(group, { category }))
       .sort((a, b) => b.median - a.median),

@@ -60,8 +60,8 @@ export const anyDog = fc
   });
 
 /** What a loader supplies when asked for the records from a day on. */
-export const loadedFrom = (history, start) => ({
-  ...history,
-  logs: history.logs.filter(({ day }) => day >= start),
-  walks: history.walks.filter(({ day }) => day >= start),
+export const loadedFrom = (timeline, start) => ({
+  ...timeline,
+  logs: timeline.logs.filter(({ day }) => day >= start),
+  walks: timeline.walks.filter(({ day }) => day >= start),
 });

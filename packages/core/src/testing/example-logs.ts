@@ -1,7 +1,7 @@
 import { clockAt } from '../calendar';
-import { historyOf } from '../history';
 import { reactionSchema, walkSchema } from '../records';
 import { DAY, HOUR, instantOf, stampAt } from '../stamp';
+import { timelineOf } from '../timeline';
 
 /** A Sunday evening. */
 const NOW = '2026-11-29T20:00:00+01:00';
@@ -52,4 +52,4 @@ export function walk(when) {
 export const dailyWalks = (from, count) =>
   Array.from({ length: count }, (_, index) => walk(from + index));
 
-export const history = (reactions, walks = []) => historyOf(reactions, walks);
+export const timeline = (reactions, walks = []) => timelineOf(reactions, walks);

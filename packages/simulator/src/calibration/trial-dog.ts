@@ -4,7 +4,6 @@ import {
   CATEGORY_TRAITS,
   DAY,
   type Day,
-  type DogHistory,
   HOUR,
   KNOWN_DISTANCES,
   type Log,
@@ -12,6 +11,7 @@ import {
   oldestFirst,
   PRESET_SCORE,
   type Situation,
+  type Timeline,
   timeOfDay,
 } from '@rdt/core';
 
@@ -114,7 +114,7 @@ export function trialDog(
   scenario: Scenario,
   periods: readonly Period[],
   planted?: Situation['kind'],
-): DogHistory {
+): Timeline {
   const drafts = periods
     .flatMap((period) => draftPeriod(random, scenario, period))
     .sort((a, b) => oldestFirst(a.log, b.log));

@@ -23,8 +23,8 @@ const period = (daysBack: number, days: number, logs: number, shift = 0): Period
 function insightsOf({ scenario, dogs, seed }: Trial, periods: Period[], kind?: Situation['kind']) {
   const random = seededRandom(seed);
   return Array.from({ length: dogs }, () => {
-    const history = trialDog(random, scenario, periods, kind);
-    const { patterns, change, categoryChanges } = computeInsights(history, CLOCK, 12);
+    const timeline = trialDog(random, scenario, periods, kind);
+    const { patterns, change, categoryChanges } = computeInsights(timeline, CLOCK, 12);
     return { patterns, change, categoryChanges };
   });
 }

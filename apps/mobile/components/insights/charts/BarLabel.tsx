@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Inline, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { type Accent, size, space } from '@/theme';
 
 interface Props {
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   words: { alignItems: 'baseline', columnGap: space.sm },
   word: { maxWidth: '100%' },
   figure: { maxWidth: '50%', textAlign: 'right', fontVariant: ['tabular-nums'] },
-  chevron: { marginLeft: -2, marginRight: -space.xs - 2 },
+  chevron: { marginLeft: -space.hair, marginRight: -space.snug },
 });

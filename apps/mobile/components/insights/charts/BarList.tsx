@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { Tappable } from '@/components/ui';
-import { type Accent, space, useColors } from '@/theme';
+import { type Accent, space, usePalette } from '@/theme';
 
 import { BarLabel } from './BarLabel';
 import { CHART_MARGIN, useChartFrame } from './use-chart-frame';
@@ -34,7 +34,7 @@ export interface Bar {
  * tapped and are its text equivalent. The rows are equally high, so that the bars land on them.
  */
 export function BarList({ bars }: { bars: Bar[] }) {
-  const colors = useColors();
+  const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   const [heights, setHeights] = useState<Record<string, number>>({});
   const rowHeight = Math.max(...bars.map(({ title }) => heights[title] ?? ROW_HEIGHT));

@@ -3,7 +3,7 @@ import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { formatHour } from '@/lib/i18n/format-insights';
-import { useColors } from '@/theme';
+import { usePalette } from '@/theme';
 
 import { chartOverhang, useChartFrame } from './use-chart-frame';
 
@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function HourChart({ counts, selected, onSelect, spoken }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   // From 2, so that the axis has whole numbers only.
   const top = Math.max(2, ...counts);

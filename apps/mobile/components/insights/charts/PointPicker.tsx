@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { Icon, Inline, Stack, Tappable, Text } from '@/components/ui';
-import { useLargeText } from '@/hooks/use-large-text';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
-import { radius, size, space, useColors } from '@/theme';
+import { radius, size, space, usePalette } from '@/theme';
 
 interface Props {
   unit: 'week' | 'hour';
@@ -18,7 +18,7 @@ interface Props {
 
 /** Under a chart: the selected point, the way to its logs, and arrows for points too small to hit. */
 export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const largeText = useLargeText();
   const filled = counts.flatMap((count, index) => (count > 0 ? [index] : []));
   const place = filled.indexOf(selected);
@@ -70,7 +70,7 @@ export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen 
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.field },
-  point: { justifyContent: 'center', paddingVertical: space.xs + 2 },
+  point: { justifyContent: 'center', paddingVertical: space.snug },
   above: { paddingHorizontal: space.sm },
   between: { flex: 1 },
   arrow: { alignItems: 'center', justifyContent: 'center' },

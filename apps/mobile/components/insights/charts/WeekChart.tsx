@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 
-import { type Accent, useColors } from '@/theme';
+import { type Accent, usePalette } from '@/theme';
 
 import { chartOverhang, useChartFrame } from './use-chart-frame';
 
@@ -29,7 +29,7 @@ interface Props {
 }
 
 export function WeekChart({ points, axis: [low, high], selected, onSelect, spoken }: Props) {
-  const colors = useColors();
+  const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   const step = (high - low) / STEPS;
   const crowded = width / points.length < 12;

@@ -1,7 +1,7 @@
 import type { Day, Selection } from '@rdt/core';
 import { useState } from 'react';
 
-import { useOpenEvidence } from '@/hooks/use-evidence';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatDate } from '@/lib/i18n/format';
 import { formatWeek } from '@/lib/i18n/format-insights';
@@ -30,7 +30,7 @@ interface Props {
 
 /** A line of weekly averages. It opens on the latest week that has one. */
 export function WeeklyTrend({ weeks, axis, format, accentOf, spoken }: Props) {
-  const openEvidence = useOpenEvidence();
+  const openDrilldown = useOpenDrilldown();
   const [picked, setPicked] = useState<Day>();
   const filled = weeks.filter((week): week is FilledWeek => week.average !== null);
   const week = filled.find(({ start }) => start === picked) ?? filled[filled.length - 1];
@@ -61,7 +61,7 @@ export function WeeklyTrend({ weeks, axis, format, accentOf, spoken }: Props) {
         unit="week"
         counts={weeks.map(({ count }) => count)}
         summary={describe(week)}
-        onOpen={() => openEvidence(formatWeek(week.start), week.selection)}
+        onOpen={() => openDrilldown(formatWeek(week.start), week.selection)}
         {...selection}
       />
     </>

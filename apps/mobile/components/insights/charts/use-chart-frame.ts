@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
-import { fonts, size, space, useColors } from '@/theme';
+import { fonts, size, space, usePalette } from '@/theme';
 
 /** The most that the library has room for. The figures under each chart follow the text size. */
 const LABEL_SIZE = 12;
@@ -18,7 +18,7 @@ export const chartOverhang = {
 
 /** The theme and width of a chart in a card. `onLayout` goes on a view of the card's inner width. */
 export function useChartFrame() {
-  const colors = useColors();
+  const colors = usePalette();
   // Known before the first layout, so that the chart is there in the page's first frame.
   const expected = Math.min(useWindowDimensions().width, size.column) - 4 * space.lg;
   const [shortfall, setShortfall] = useState(0);

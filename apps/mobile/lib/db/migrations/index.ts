@@ -1,4 +1,4 @@
-import { CREATE_LOG } from './0001-create-log';
+import { FIRST_TABLES } from './0001-first-tables';
 
 /** In order: a file at `user_version` N has the first N. A released one never changes. */
-export const MIGRATIONS: readonly string[] = [CREATE_LOG];
+export const MIGRATIONS: readonly string[] = [FIRST_TABLES];

@@ -160,7 +160,7 @@ export const insights = {
     detail: 'Of those with behaviours noted',
   },
   helps: 'What helps',
-  evidence: {
+  drilldown: {
     empty: 'No reactions here.',
     reactions: 'Reactions',
     average: 'Avg score',

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { clock, cycle, daily, dailyWalks, history, reaction } from '../../testing/example-logs';
+import { clock, cycle, daily, dailyWalks, reaction, timeline } from '../../testing/example-logs';
 import { computeInsights } from '../insights';
 
-const insightsOf = (reactions, walks = []) => computeInsights(history(reactions, walks), clock, 12);
+const insightsOf = (reactions, walks = []) =>
+  computeInsights(timeline(reactions, walks), clock, 12);
 const verdictOf = (...reactions) => insightsOf(reactions.flat()).change.verdict;
 const earlier = (scores, fields) => daily(28, scores, fields);
 const recent = (scores, fields) => daily(0, scores, fields);
@@ -123,7 +124,7 @@ describe('reactions per walk', () => {
 
 describe('with no verdict', () => {
   test('a young history gives the first day with a comparison, and what is known so far', () => {
-    const logs = history(daily(5, [4, 5, 6, 9]));
+    const logs = timeline(daily(5, [4, 5, 6, 9]));
     const on = (today) => computeInsights(logs, { ...clock, today }, 12).change;
     const { reason, soFar } = on(clock.today).verdict;
     expect(reason).toEqual({

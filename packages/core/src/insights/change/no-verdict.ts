@@ -43,15 +43,15 @@ function firstComparison({ clock, earlier, recent }: Windows): Day | null {
 const notCalm = ({ logs }: Window) => logs.filter(({ score }) => !isCalm(score)).length;
 
 export function noVerdictReason(windows: Windows): NoVerdictReason {
-  const { clock, history, earlier, recent } = windows;
-  const firstDay = history.firstDay ?? clock.today;
+  const { clock, timeline, earlier, recent } = windows;
+  const firstDay = timeline.firstDay ?? clock.today;
 
   if (firstDay < recent.from && recent.logs.length < FEWEST_FOR_VERDICT) {
     const walksWentOn = recent.walks >= FEWEST_WALKS;
     return {
       kind: 'fewLately',
       goodNews: walksWentOn && notCalm(recent) < Math.max(1, notCalm(earlier)),
-      lastDay: countedDay(history.lastDay ?? firstDay, clock),
+      lastDay: countedDay(timeline.lastDay ?? firstDay, clock),
       moreLogsHelp: !walksWentOn && earlier.logs.length >= FEWEST_FOR_VERDICT,
     };
   }

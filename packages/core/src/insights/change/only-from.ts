@@ -1,4 +1,4 @@
-import type { Log } from '../../history';
+import type { Log } from '../../timeline';
 import { byCategory } from '../category-figures';
 import { compareAverages, isHigherBy, totalOf } from '../figures';
 import { SMALLEST_CHANGE } from './windows';

@@ -2,7 +2,7 @@ import type { Category } from '../../categories';
 import { chosenOnly, scoreTest } from '../evidence/score-test';
 import { type Figures, figuresOf, isHigherBy, totalOf } from '../figures';
 import { selectDays } from '../selection';
-import { noVerdictReason, type NoVerdictReason } from './no-verdict';
+import { type NoVerdictReason, noVerdictReason } from './no-verdict';
 import { onlyFrom } from './only-from';
 import { allowsVerdict, SMALLEST_CHANGE, type Window, type Windows } from './windows';
 

@@ -1,7 +1,7 @@
 import { type Clock, lastDaysStart } from '../../calendar';
 import type { Category } from '../../categories';
-import type { DogHistory, Log } from '../../history';
 import type { Day } from '../../stamp';
+import type { Log, Timeline } from '../../timeline';
 import { lastDays, type Span, spanBefore, within } from '../span';
 
 export const CHANGE_WINDOW_DAYS = 28;
@@ -20,26 +20,26 @@ export interface Window extends Span {
 /** The last 28 days and the 28 before them. */
 export interface Windows {
   clock: Clock;
-  history: Pick<DogHistory, 'firstDay' | 'lastDay'>;
+  timeline: Pick<Timeline, 'firstDay' | 'lastDay'>;
   earlier: Window;
   recent: Window;
 }
 
 export const changeStart = (clock: Clock): Day => lastDaysStart(clock, 2 * CHANGE_WINDOW_DAYS);
 
-export const windowOf = (history: DogHistory, clock: Clock, span: Span): Window => ({
+export const windowOf = (timeline: Timeline, clock: Clock, span: Span): Window => ({
   ...span,
-  logs: within(history.logs, span, clock),
-  walks: within(history.walks, span, clock).length,
+  logs: within(timeline.logs, span, clock),
+  walks: within(timeline.walks, span, clock).length,
 });
 
-export function changeWindows(history: DogHistory, clock: Clock): Windows {
+export function changeWindows(timeline: Timeline, clock: Clock): Windows {
   const recent = lastDays(clock, CHANGE_WINDOW_DAYS);
   return {
     clock,
-    history,
-    earlier: windowOf(history, clock, spanBefore(recent)),
-    recent: windowOf(history, clock, recent),
+    timeline,
+    earlier: windowOf(timeline, clock, spanBefore(recent)),
+    recent: windowOf(timeline, clock, recent),
   };
 }
 

@@ -1,7 +1,7 @@
 import { countedDay } from '../../calendar';
 import { CATEGORIES } from '../../categories';
-import type { Log } from '../../history';
 import type { Day } from '../../stamp';
+import type { Log } from '../../timeline';
 
 /** A log is a row: a 1 under its category, then its date, then its score. */
 const DATE = CATEGORIES.length;

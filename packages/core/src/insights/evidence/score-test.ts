@@ -1,7 +1,7 @@
 import tCdf from '@stdlib/stats-base-dists-t-cdf';
 
-import type { Log } from '../../history';
 import type { Day } from '../../stamp';
+import type { Log } from '../../timeline';
 import { daySums, insideSums } from './day-sums';
 import { type Estimate, regression } from './regression';
 

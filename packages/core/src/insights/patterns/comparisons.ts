@@ -1,4 +1,4 @@
-import type { Log } from '../../history';
+import type { Log } from '../../timeline';
 import { byCategory } from '../category-figures';
 import { chosenOnly } from '../evidence/score-test';
 import { groupBy } from '../group';

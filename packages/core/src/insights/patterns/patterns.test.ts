@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { clock, cycle, daily, daysAgo, history, reaction } from '../../testing/example-logs';
+import { clock, cycle, daily, daysAgo, reaction, timeline } from '../../testing/example-logs';
 import { computeInsights } from '../insights';
 import { timeOfDay } from './situation';
 
-const insightsOf = (...reactions) => computeInsights(history(reactions.flat()), clock, 12);
+const insightsOf = (...reactions) => computeInsights(timeline(reactions.flat()), clock, 12);
 const patternsOf = (...reactions) => insightsOf(...reactions).patterns;
 const at = (hour, from, scores, fields) =>
   scores.map((score, index) => reaction(daysAgo(from + index, hour), score, fields));

@@ -1,4 +1,4 @@
-import type { Log } from '../../history';
+import type { Log } from '../../timeline';
 import { commonestSpelling } from '../detail-ranking';
 import { scoreTest } from '../evidence/score-test';
 import { isHigherBy, type Total, totalOf } from '../figures';

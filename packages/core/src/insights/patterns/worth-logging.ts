@@ -1,5 +1,5 @@
 import { CATEGORY_TRAITS } from '../../categories';
-import type { Log } from '../../history';
+import type { Log } from '../../timeline';
 import { chosenOnly } from '../evidence/score-test';
 
 /** With about this many chosen scores, a 2-point pattern is usually found. */

@@ -1,0 +1,32 @@
+import type { Category, Day, Selection } from '@rdt/core';
+
+export type ScreenParams = {
+  Home: undefined;
+  /** `day` opens the list on that day alone. */
+  History: { day: Day } | undefined;
+  Insights: undefined;
+  Map: undefined;
+  Dogs: undefined;
+  Trainers: undefined;
+  Settings: undefined;
+  Category: { category: Category; weeks?: number };
+  /** The reactions behind a figure. With `behaviour`, only those that showed it. */
+  Drilldown: { title: string; selection: Selection; behaviour?: string };
+  DogForm: { dogId: string | null };
+  ReactionDetail: { reactionId: string };
+  ReactionForm: { reactionId: string };
+  Walk: { walkId: string };
+  /** `justEnded` makes it the summary after "End walk". */
+  WalkForm: { walkId: string; justEnded?: boolean };
+};
+
+export interface ScreenProps<Name extends keyof ScreenParams> {
+  route: { params: ScreenParams[Name] };
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged into the library's
+    interface RootParamList extends ScreenParams {}
+  }
+}

@@ -1,0 +1,89 @@
+import {
+  CATEGORIES,
+  clockAt,
+  computeInsights,
+  DAY,
+  DISTANCES,
+  homeStart,
+  HOUR,
+  insightsStart,
+  SCORE_SOURCES,
+  stampAt,
+  summariseHome,
+  timelineOf,
+} from '@rdt/core';
+import fc from 'fast-check';
+
+import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
+
+import { loadHome } from './home';
+import { addReaction, readReaction } from './reactions';
+import { loadTimeline } from './timeline';
+import { endWalk, readWalk, startWalk } from './walks';
+
+const clock = clockAt(NOW);
+
+const stamps = fc
+  .tuple(fc.integer({ min: 0, max: 60 * 24 }), fc.constantFrom(-720, -300, 0, 345, 840))
+  .map(([hoursAgo, offset]) => stampAt(clock.at - hoursAgo * HOUR, offset));
+
+const reactionFields = fc.record({
+  occurredAt: stamps,
+  triggerCategory: fc.constantFrom(...CATEGORIES),
+  triggerDetail: fc.constantFrom(null, 'Off lead', 'off LEAD', 'Bike'),
+  distanceBand: fc.constantFrom(...DISTANCES),
+  score: fc.integer({ min: 1, max: 10 }),
+  scoreSource: fc.constantFrom(...SCORE_SOURCES),
+  recoveryMinutes: fc.option(fc.integer({ min: 0, max: 240 })),
+});
+
+test('the slice read from SQLite gives what the whole history does, in any zone and order', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(reactionFields, { maxLength: 60, size: 'max' }),
+      fc.array(stamps, { maxLength: 8 }),
+      async (allFields, starts) => {
+        const { db } = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
+        await addReaction(db, aReaction({ dogId: 'other', recoveryMinutes: 200 }));
+        const walks = [];
+        for (const [index, now] of starts.entries()) {
+          const walk = await startWalk(db, { id: `walk-${index}`, dogId: 'dog', now });
+          await endWalk(db, walk, stampAt(Date.parse(now) + DAY, 0));
+          walks.push(await readWalk(db, walk.id));
+        }
+        const reactions = [];
+        for (const reaction of allFields.map(aReaction)) {
+          await addReaction(db, reaction);
+          reactions.push(await readReaction(db, reaction.id));
+        }
+        const whole = timelineOf(reactions, walks);
+        const home = (timeline) => summariseHome(timeline, clock, { recovering: false });
+
+        expect(home(await loadTimeline(db, 'dog', homeStart(clock)))).toEqual(home(whole));
+        expect(
+          computeInsights(await loadTimeline(db, 'dog', insightsStart(clock, 4)), clock, 4),
+        ).toEqual(computeInsights(whole, clock, 4));
+      },
+    ),
+    { seed: 2, numRuns: 25 },
+  );
+});
+
+test('neither a save nor Home scans a table', async () => {
+  const { db, raw, connection } = await openTestDb();
+  const prepare = jest.spyOn(connection, 'prepareAsync');
+  await addReaction(db, aReaction());
+  await loadHome(db, 'dog', clock);
+
+  const steps = prepare.mock.calls.flatMap(([source]) => {
+    const params = (source.match(/\?/g) ?? []).map(() => 1);
+    return raw
+      .prepare(`EXPLAIN QUERY PLAN ${source}`)
+      .all(params)
+      .map(({ detail }) => detail);
+  });
+  expect(steps.filter((step) => /^SEARCH/.test(step)).length).toBeGreaterThan(10);
+  expect(
+    steps.filter((step) => /^SCAN (reactions|walks|w)\b|TEMP B-TREE FOR ORDER/.test(step)),
+  ).toEqual([]);
+});

@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CannotOpen } from '@/components/shell/CannotOpen';
@@ -57,11 +58,13 @@ export function App() {
       <SafeAreaProvider>
         <StatusBar style="auto" />
         {canDraw && (
-          <ErrorBoundary>
-            <Session />
-            <QuestionDialog />
-            <TapShield />
-          </ErrorBoundary>
+          <KeyboardProvider preload={false}>
+            <ErrorBoundary>
+              <Session />
+              <QuestionDialog />
+              <TapShield />
+            </ErrorBoundary>
+          </KeyboardProvider>
         )}
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -9,13 +9,17 @@ import { usePalette } from '@/theme';
 import { DogFormScreen } from './DogFormScreen';
 import { DogsScreen } from './DogsScreen';
 import { DrilldownScreen } from './DrilldownScreen';
+import { EventFormScreen } from './EventFormScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { MapScreen } from './MapScreen';
+import { PastWalkScreen } from './PastWalkScreen';
+import { PrivacyScreen } from './PrivacyScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
 import type { ScreenParams } from './screens';
 import { SettingsScreen } from './SettingsScreen';
+import { SummaryScreen } from './SummaryScreen';
 import { TrainersScreen } from './TrainersScreen';
 import { WalkFormScreen } from './WalkFormScreen';
 import { WalkScreen } from './WalkScreen';
@@ -25,6 +29,10 @@ const Drawer = createDrawerNavigator<ScreenParams>();
 /** These keep their place while something is opened from them. Others start afresh at each visit. */
 const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Drilldown']);
 
+/** A screen of the menu that was opened on something in particular has a back arrow instead. */
+const opensDrawer = ({ name, params }: { name: string; params?: object }) =>
+  params === undefined && MENU_ITEMS.some((item) => item === name);
+
 // Required at the first visit, so that the launch does not pay for the chart library.
 /* eslint-disable @typescript-eslint/no-require-imports */
 const insightsScreen = () =>
@@ -33,10 +41,13 @@ const categoryScreen = () =>
   (require('./CategoryScreen') as typeof import('./CategoryScreen')).CategoryScreen;
 /* eslint-enable @typescript-eslint/no-require-imports */
 
-export function AppDrawer() {
+export function AppDrawer({ onMove }: { onMove: () => void }) {
   const colors = usePalette();
   return (
-    <NavigationContainer documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      onStateChange={onMove}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <Drawer.Navigator
         backBehavior="fullHistory"
         drawerContent={(props) => <DrawerMenu {...props} />}
@@ -47,10 +58,14 @@ export function AppDrawer() {
           sceneStyle: { backgroundColor: colors.page },
           overlayColor: colors.scrim,
           overlayAccessibilityLabel: t('menu.close'),
-          swipeEnabled: MENU_ITEMS.some((item) => item === route.name),
+          swipeEnabled: opensDrawer(route),
         })}
         screenLayout={({ route, children }) => (
-          <ScreenFrame key={JSON.stringify(route.params)} kept={KEPT_WHILE_HIDDEN.has(route.name)}>
+          <ScreenFrame
+            key={JSON.stringify(route.params)}
+            kept={KEPT_WHILE_HIDDEN.has(route.name)}
+            swipesBack={!opensDrawer(route)}
+          >
             {children}
           </ScreenFrame>
         )}
@@ -69,6 +84,10 @@ export function AppDrawer() {
         <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
         <Drawer.Screen name="Walk" component={WalkScreen} />
         <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
+        <Drawer.Screen name="PastWalk" component={PastWalkScreen} />
+        <Drawer.Screen name="EventForm" component={EventFormScreen} />
+        <Drawer.Screen name="Summary" component={SummaryScreen} />
+        <Drawer.Screen name="Privacy" component={PrivacyScreen} />
       </Drawer.Navigator>
     </NavigationContainer>
   );

@@ -9,7 +9,8 @@ import { t } from '@/lib/i18n';
 
 /** Shown whenever the account has no dog. */
 export function FirstDogScreen() {
-  const { form, save } = useDogForm(null);
+  const { form, editor } = useDogForm(null);
+  const { save } = editor;
   const restore = useRestore();
   // Large text leaves no room for the link beside the step's label.
   const largeText = useLargeText();

@@ -2,15 +2,14 @@ import { finished, type Reaction } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { ReactionFields } from '@/components/reactions/ReactionFields';
-import { BackButton } from '@/components/shell/BarButtons';
+import { FormScreen } from '@/components/shell/FormScreen';
 import { RecordScreen } from '@/components/shell/RecordScreen';
-import { Button, Card, Choice, Labelled, SaveButton, Screen, Text } from '@/components/ui';
+import { Button, Card, Choice, Labelled, Text } from '@/components/ui';
 import { useDogs } from '@/hooks/dogs/use-dogs';
-import { useLeaveForm } from '@/hooks/navigation/use-leave-form';
+import { editSlot, useEditor } from '@/hooks/forms/use-editor';
 import { useReaction } from '@/hooks/reactions/use-reaction';
 import { useReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
-import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
 import { formatPosition } from '@/lib/i18n/format';
 
@@ -21,27 +20,18 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
   const dogs = useDogs();
   const form = useReactionForm(reaction);
   const { change } = useReactionWrites();
-  const leave = useLeaveForm(form.isDirty, goBack);
   const position = formatPosition(form.values);
-  const save = useAction(
-    async () => {
-      if (!form.check()) return;
-      await change(
-        reaction.id,
-        { ...form.changes, ...finished(form.values) },
-        t('reactions.updated'),
-      );
-      goBack();
-    },
-    { inline: true },
-  );
+  const editor = useEditor(form, editSlot('reaction', reaction), async () => {
+    await change(
+      reaction.id,
+      { ...form.changes, ...finished(form.values) },
+      t('reactions.updated'),
+    );
+    goBack();
+  });
 
   return (
-    <Screen
-      title={t('reactions.editTitle')}
-      leading={<BackButton onPress={leave} />}
-      footer={<SaveButton onPress={save.run} failure={save.error} errors={form.errors} />}
-    >
+    <FormScreen title={t('reactions.editTitle')} editor={editor}>
       <Card>
         <ReactionFields form={form} />
         {dogs.length > 1 && (
@@ -68,7 +58,7 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
           </Labelled>
         )}
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

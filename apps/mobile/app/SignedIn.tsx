@@ -8,13 +8,11 @@ import { TransferCover } from '@/components/settings/TransferCover';
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { Covered, FollowUpContext } from '@/components/ui';
 import { LockerContext } from '@/hooks/account/use-locker';
-import { queryKeys } from '@/hooks/data/query-keys';
-import { useDbQuery } from '@/hooks/data/use-db';
-import { DogsContext } from '@/hooks/dogs/use-dogs';
+import { DogsContext, useDogList } from '@/hooks/dogs/use-dogs';
+import { useMovingOn } from '@/hooks/navigation/use-moving-on';
 import { TodayContext, useNow } from '@/hooks/time/use-clock';
 import { useWalkUpkeep } from '@/hooks/walks/use-walk-upkeep';
 import type { Locker } from '@/lib/auth/locker';
-import { listDogs } from '@/lib/db/dogs';
 import { phoneStamp } from '@/lib/time/phone-clock';
 import { useSheetStore } from '@/stores/sheet-store';
 
@@ -31,7 +29,8 @@ function TodayProvider({ children }: { children: ReactNode }) {
 
 function Screens() {
   useWalkUpkeep();
-  const { data: dogs, error, refetch } = useDbQuery(queryKeys.dogs, listDogs);
+  const onMove = useMovingOn();
+  const { data: dogs, error, refetch } = useDogList();
   const sheet = useSheetStore((state) => state.open);
 
   if (!dogs) return error && <CannotOpen error={error} onRetry={refetch} />;
@@ -40,7 +39,7 @@ function Screens() {
     <DogsContext value={dogs}>
       <Covered covered={sheet !== null}>
         <FollowUpContext value={renderFollowUp}>
-          <AppDrawer />
+          <AppDrawer onMove={onMove} />
         </FollowUpContext>
       </Covered>
       {sheet && <QuickReactionSheet key={sheet.reaction.id} {...sheet} />}

@@ -18,6 +18,11 @@ export type ScreenParams = {
   Walk: { walkId: string };
   /** `justEnded` makes it the summary after "End walk". */
   WalkForm: { walkId: string; justEnded?: boolean };
+  PastWalk: undefined;
+  EventForm: { eventId: string | null };
+  /** The printable summary of the active dog. */
+  Summary: undefined;
+  Privacy: undefined;
 };
 
 export interface ScreenProps<Name extends keyof ScreenParams> {

@@ -8,7 +8,7 @@ export interface FollowUp {
 
 export interface Notice {
   message: string;
-  /** An error stays until it is closed. */
+  /** An error does not time out. */
   isError?: boolean;
   action?: { label: string; run: () => Promise<unknown> | void };
   /** What goes with the confirmation of a reaction. */
@@ -23,18 +23,25 @@ export const useNoticeStore = create<NoticeState>(() => ({ notice: null }));
 
 let serial = 0;
 
+/** Whether the owner has pressed anything since the notice appeared. */
+let seen = false;
+
 /** Shows one line above the screen's buttons, in place of the last. */
-export const showNotice = (notice: Notice) =>
+export function showNotice(notice: Notice): void {
+  seen = false;
   useNoticeStore.setState({ notice: { ...notice, serial: ++serial, shownAt: Date.now() } });
+}
 
 export const clearNotice = () => useNoticeStore.setState({ notice: null });
 
-/** A follow-up is large, and belongs to the screen that it was shown for. */
-export function clearFollowUp(): void {
-  if (useNoticeStore.getState().notice?.followUp) clearNotice();
+export function markNoticeSeen(): void {
+  seen = true;
 }
 
-/** For a move to a form or another dog, where "Undo" would seem to be about something else. */
-export function clearConfirmation(): void {
-  if (!useNoticeStore.getState().notice?.isError) clearNotice();
+/**
+ * The owner has come to another screen, dog, sheet or transfer. A notice of the press that led there
+ * goes along. An earlier one is left behind, since its "Undo" would seem to be about something else.
+ */
+export function moveOn(): void {
+  if (seen) clearNotice();
 }

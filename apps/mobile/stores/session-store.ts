@@ -11,7 +11,6 @@ import { sweepPhotos } from '@/lib/photos/sweep-photos';
 
 import { useDogStore } from './dog-store';
 import { clearFilter } from './filter-store';
-import { clearNotice } from './notice-store';
 import { closeSheet } from './sheet-store';
 
 export type SessionState =
@@ -63,7 +62,6 @@ export const unlockWithCode = async (email: string, code: string): Promise<void>
 
 /** Takes the screens down first, so that nothing reads the log while it closes. */
 async function endSession(end: () => Promise<void>) {
-  clearNotice();
   closeSheet();
   noteErrorsWith(null);
   clearFilter();

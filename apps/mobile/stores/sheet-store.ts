@@ -1,9 +1,6 @@
 import type { Position, Reaction } from '@rdt/core';
 import { create } from 'zustand';
 
-import { clearConfirmation } from './notice-store';
-import { shieldTaps } from './tap-shield-store';
-
 export interface SheetOpening {
   /** The form's first values. They fix the dog and the time of the press. */
   reaction: Reaction;
@@ -14,8 +11,6 @@ export interface SheetOpening {
 export const useSheetStore = create<{ open: SheetOpening | null }>(() => ({ open: null }));
 
 export function openSheet(open: SheetOpening): void {
-  shieldTaps();
-  clearConfirmation();
   useSheetStore.setState({ open });
 }
 

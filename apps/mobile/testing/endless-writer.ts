@@ -2,11 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { writeSync } from 'node:fs';
 
-import { keepDraft } from '../lib/db/drafts';
 import { addReaction } from '../lib/db/reactions';
 import { recordFixes } from '../lib/db/routes';
 import { endWalk, startWalk } from '../lib/db/walks';
-import { aReaction, NOW, openTestDb } from './records';
+import { aReaction, keepSheetDraft, NOW, openTestDb } from './records';
 
 const BATCH = Array.from({ length: 20 }, (_, index) => ({
   at: Date.parse(NOW) + index * 10_000,
@@ -20,7 +19,7 @@ async function writeUntilKilled(path: string) {
   // Bounded, in case the test that started it dies first.
   for (let round = 0; round < 10_000; round++) {
     const reaction = aReaction({ id: randomUUID(), note: 'n'.repeat(2000) });
-    await keepDraft(db, reaction);
+    await keepSheetDraft(db, reaction);
     await addReaction(db, reaction);
     writeSync(1, `${reaction.id}\n`);
     const walk = await startWalk(db, { id: randomUUID(), dogId: 'dog', now: NOW });

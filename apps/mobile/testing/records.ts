@@ -1,7 +1,15 @@
-import { type Dog, dogSchema, type Reaction, reactionSchema } from '@rdt/core';
+import {
+  type Dog,
+  type DogEvent,
+  dogSchema,
+  eventSchema,
+  type Reaction,
+  reactionSchema,
+} from '@rdt/core';
 
-import { openDatabase } from '../lib/db/database';
+import { type Database, openDatabase } from '../lib/db/database';
 import { saveDog } from '../lib/db/dogs';
+import { keepDraft } from '../lib/db/drafts';
 import { ensureUser } from '../lib/db/users';
 import { connectToFile } from './sqlite';
 
@@ -42,3 +50,18 @@ export async function openTestDb({ path = ':memory:', dogs = [aDog()] } = {}) {
   for (const dog of dogs) await saveDog(db, dog);
   return { db, connection, raw: connection.raw };
 }
+
+export const anEvent = (fields: Partial<DogEvent> = {}): DogEvent =>
+  eventSchema.parse({
+    id: 'event',
+    dogId: 'dog',
+    date: '2026-06-01',
+    kind: 'equipment',
+    label: 'New harness',
+    updatedAt: NOW,
+    ...fields,
+  });
+
+/** Keeps a reaction as the sheet does while it is unsaved. */
+export const keepSheetDraft = (db: Database, form: Reaction) =>
+  keepDraft(db, { kind: 'reaction', id: form.id, dogId: form.dogId, isNew: true }, form);

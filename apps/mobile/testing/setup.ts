@@ -10,6 +10,9 @@ jest.mock('expo-localization', () => jest.requireActual('./doubles/expo-localiza
 jest.mock('expo-location', () => jest.requireActual('./doubles/expo-location'));
 jest.mock('expo-secure-store', () => jest.requireActual('./doubles/expo-secure-store'));
 jest.mock('expo-sqlite', () => jest.requireActual('./doubles/expo-sqlite'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 
 // Each test starts on a phone with a fresh install.
 beforeEach(() => {

@@ -20,6 +20,8 @@ const light = {
   calmGround: '#e0f8e6',
   moderate: '#925900',
   moderateGround: '#fff1da',
+  /** Amber for bars, dots and rings, which need less contrast than text. */
+  moderateMark: '#d97a00',
   high: '#cd0b00',
   highGround: '#ffe3e1',
 };
@@ -42,6 +44,7 @@ const dark: Colors = {
   calmGround: '#20402a',
   moderate: '#ff9f0a',
   moderateGround: '#49361a',
+  moderateMark: '#ff9f0a',
   high: '#ff6960',
   highGround: '#492424',
 };
@@ -51,6 +54,9 @@ export type Accent = 'tint' | ScoreBand;
 export type Tone = 'text' | 'secondary' | 'onSolid' | Accent;
 
 export const groundOf = (accent: Accent) => `${accent}Ground` as const;
+
+/** The colour of a bar, dot or ring. */
+export const markOf = (accent: Accent) => (accent === 'moderate' ? 'moderateMark' : accent);
 
 function watchScheme(onChange: () => void) {
   const subscription = Appearance.addChangeListener(onChange);

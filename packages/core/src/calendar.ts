@@ -1,4 +1,4 @@
-import { type Day, readStamp, type Stamp } from './stamp';
+import { DAY, type Day, readStamp, type Stamp } from './stamp';
 
 /** The present as the phone sees it. Core never reads a clock of its own. */
 export interface Clock {
@@ -31,3 +31,9 @@ export function weekStart(day: Day, firstWeekday: number): Day {
 /** The first day of a range of N weeks: this calendar week and the N − 1 before it. */
 export const rangeStart = (clock: Clock, weeks: number): Day =>
   weekStart(clock.today, clock.firstWeekday) - 7 * (weeks - 1);
+
+/**
+ * The last instant that figures and timers read. A record beyond it was logged under a wrong clock:
+ * it is kept and exported, and History offers to correct it.
+ */
+export const horizonOf = (now: number): number => now + DAY;

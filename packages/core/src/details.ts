@@ -11,3 +11,12 @@ export function distinctDetails(details: readonly string[]): string[] {
   }
   return [...spellings.values()];
 }
+
+/** The details in a reaction's one text, where commas part them. */
+export const splitDetails = (text: string | null): string[] =>
+  distinctDetails(
+    (text ?? '')
+      .split(',')
+      .map((detail) => detail.trim())
+      .filter(Boolean),
+  );

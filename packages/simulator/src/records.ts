@@ -61,6 +61,7 @@ export function writeReaction(book: Diarist, id: string, encounter: Incident): R
     ...position,
     note: !calmTap && random.chance(0.12) ? random.pick(trigger.notes) : null,
     detailPending: false,
+    isPractice: false,
     updatedAt: stampAt(timed ? settledAt : at, offset),
   };
 }

@@ -47,6 +47,7 @@ export function simulateDog(life: Life): ExportFile {
     ],
     walks: [],
     reactions: [],
+    events: [],
   };
 
   const reactionsByDay = new Uint32Array(days);

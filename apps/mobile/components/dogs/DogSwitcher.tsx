@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Dialog, Icon, Row, Tappable, Text } from '@/components/ui';
 import { useActiveDog, useDogs, useSwitchDog } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
-import { shieldTaps } from '@/stores/tap-shield-store';
 import { size, space } from '@/theme';
 
 import { DogAvatar } from './DogAvatar';
@@ -15,7 +14,6 @@ function DogChooser({ onClose }: { onClose: () => void }) {
   const active = useActiveDog();
   const switchDog = useSwitchDog();
   const closeAnd = (act: () => void) => () => {
-    shieldTaps();
     onClose();
     act();
   };

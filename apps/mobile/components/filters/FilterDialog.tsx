@@ -5,7 +5,7 @@ import { Button, Choice, DateField, Dialog, Labelled } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { checkForm } from '@/lib/i18n/check-form';
 import { formatCategory } from '@/lib/i18n/format';
-import { shieldTaps } from '@/stores/tap-shield-store';
+import { noteRefusal } from '@/stores/refusal-store';
 
 import { ScoreRangeField } from './ScoreRangeField';
 
@@ -22,8 +22,7 @@ export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onCl
   const { record, errors } = checkForm(logFilterSchema, draft);
 
   function apply() {
-    if (!record) return;
-    shieldTaps();
+    if (!record) return noteRefusal();
     onClose();
     onChange(record);
   }

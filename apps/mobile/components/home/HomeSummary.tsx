@@ -3,11 +3,11 @@ import type { Dog } from '@rdt/core';
 import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
 import { TipsCard } from '@/components/reactions/TipsCard';
 import { ExportReminder } from '@/components/settings/ExportReminder';
+import { DraftList } from '@/components/shell/DraftList';
 import { EmptyState } from '@/components/ui';
 import type { HomeData } from '@/lib/db/home';
 import { t } from '@/lib/i18n';
 
-import { DraftList } from './DraftList';
 import { Highlights } from './Highlights';
 import { StatusCard } from './StatusCard';
 import { UnfinishedList } from './UnfinishedList';

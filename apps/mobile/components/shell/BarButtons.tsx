@@ -1,24 +1,17 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 
 import { IconButton } from '@/components/ui';
+import { WayBackContext } from '@/hooks/navigation/use-going-back';
 import { t } from '@/lib/i18n';
-import { clearFollowUp } from '@/stores/notice-store';
 
 export function MenuButton() {
   const navigation = useNavigation();
-  function open() {
-    clearFollowUp();
-    navigation.dispatch(DrawerActions.openDrawer());
-  }
+  const open = () => navigation.dispatch(DrawerActions.openDrawer());
   return <IconButton icon="menu" label={t('menu.open')} onPress={open} />;
 }
 
-/** Goes back to where the owner came from, unless it is given another way out. */
-export function BackButton({ onPress }: { onPress?: () => void }) {
-  const navigation = useNavigation();
-  function back() {
-    clearFollowUp();
-    navigation.goBack();
-  }
-  return <IconButton icon="arrow-left" label={t('common.back')} onPress={onPress ?? back} />;
+export function BackButton() {
+  const way = use(WayBackContext);
+  return <IconButton icon="arrow-left" label={t('common.back')} onPress={() => void way?.back()} />;
 }

@@ -28,6 +28,20 @@ const ICONS: Record<(typeof MENU_ITEMS)[number], IconName> = {
   Settings: 'cog',
 };
 
+type MenuState = DrawerContentComponentProps['state'];
+
+/** The drawer closed on a fresh path to the item: Back leads to Home, and from there out of the app. */
+function startedAt(item: string, state: MenuState): MenuState {
+  const routes = state.routes.map((route) => ({ ...route, params: undefined }));
+  const path = routes.filter(({ name }) => name === 'Home' || name === item);
+  return {
+    ...state,
+    routes,
+    index: routes.findIndex(({ name }) => name === item),
+    history: path.map(({ key }) => ({ type: 'route', key })),
+  };
+}
+
 export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const colors = usePalette();
   const insets = useSafeAreaInsets();
@@ -54,10 +68,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
                 icon={ICONS[item]}
                 chevron={false}
                 selected={item === current}
-                onPress={() => {
-                  navigation.navigate(item);
-                  navigation.closeDrawer();
-                }}
+                onPress={() => navigation.reset(startedAt(item, state))}
               />
             </View>
           ))}

@@ -3,7 +3,6 @@ import { Component, type ReactNode } from 'react';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { reportError } from '@/lib/diagnostics/report-error';
 import { t } from '@/lib/i18n';
-import { clearNotice } from '@/stores/notice-store';
 import { closeSheet } from '@/stores/sheet-store';
 
 /** Shows a way back in place of a blank screen. Mounting the screens anew starts at Home. */
@@ -17,7 +16,6 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed:
   componentDidCatch(error: unknown) {
     reportError(error);
     closeSheet();
-    clearNotice();
   }
 
   render() {

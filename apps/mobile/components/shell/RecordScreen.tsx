@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import { EmptyState, Loaded, Screen } from '@/components/ui';
-import { t } from '@/lib/i18n';
+import { Loaded, Screen } from '@/components/ui';
 
 import { BackButton } from './BarButtons';
 
@@ -12,19 +12,20 @@ interface Props<Data> {
   children: (record: Data) => ReactNode;
 }
 
-/** The screen of one record, or a way back if it cannot be read or has been deleted meanwhile. */
+/** The screen of one record. Once the record has been deleted, the way back skips it. */
 export function RecordScreen<Data>({ query, children }: Props<Data>) {
+  const navigation = useNavigation();
   // A form must not open on a copy from before the last write.
   const isCurrent = query.isFetchedAfterMount || !query.isStale;
+  const isGone = isCurrent && query.data === null;
+  useEffect(() => {
+    if (isGone && navigation.isFocused()) navigation.goBack();
+  }, [isGone, navigation]);
+
   if (query.data && isCurrent) return children(query.data);
   return (
     <Screen leading={<BackButton />}>
-      <Loaded query={query}>
-        {(record) =>
-          !record &&
-          isCurrent && <EmptyState icon="delete" message={t('errors.failure.recordGone')} />
-        }
-      </Loaded>
+      <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import type { Props } from './Covered';
 
 const FILL = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 } as const;
 
-export function Covered({ covered, children }: { covered: boolean; children: ReactNode }) {
+export function Covered({ covered, fill = true, children }: Props) {
   return (
-    <div inert={covered} aria-hidden={covered} style={FILL}>
+    <div inert={covered} aria-hidden={covered} style={fill ? FILL : undefined}>
       {children}
     </div>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, size, space, type, usePalette } from '@/theme';
 
-import { FocusContext } from './FormScroll';
+import { FieldsContext } from './FormScroll';
 import { Labelled } from './Labelled';
 
 /** A sheet supplies its own input, through which it learns of the keyboard. */
@@ -23,7 +23,7 @@ interface Props extends Omit<TextInputProps, 'value' | 'style'> {
 export function Field({ label, value, hint, error, shortcuts, ...input }: Props) {
   const colors = usePalette();
   const { Input } = use(InputContext);
-  const setFocused = use(FocusContext);
+  const { focused } = use(FieldsContext);
   return (
     <Labelled label={label} hint={hint} error={error}>
       {shortcuts}
@@ -31,8 +31,8 @@ export function Field({ label, value, hint, error, shortcuts, ...input }: Props)
         aria-label={label}
         value={value ?? ''}
         maxFontSizeMultiplier={type.body.maxScale}
-        onFocus={({ currentTarget }) => setFocused(currentTarget)}
-        onBlur={() => setFocused(null)}
+        onFocus={({ currentTarget }) => focused.add(currentTarget)}
+        onBlur={() => focused.clear()}
         placeholderTextColor={colors.secondary}
         style={[
           styles.input,

@@ -1,4 +1,4 @@
-import { createContext, useRef } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import {
   type HostInstance,
   type LayoutChangeEvent,
@@ -7,25 +7,48 @@ import {
   View,
 } from 'react-native';
 
+import { useRefusalStore } from '@/stores/refusal-store';
 import { space } from '@/theme';
 
-/** A field names itself here while it has the focus. */
-export const FocusContext = createContext<(input: HostInstance | null) => void>(() => undefined);
+interface Fields {
+  /** The input that is being typed in. */
+  focused: Set<HostInstance>;
+  faulty: Set<HostInstance>;
+}
 
-/** Scrolls content with fields, and keeps the one being typed in on show as the keyboard rises. */
+const noFields = (): Fields => ({ focused: new Set(), faulty: new Set() });
+
+/** Fields enter themselves here, so that the page can bring them into view. */
+export const FieldsContext = createContext(noFields());
+
+/** Keeps the field being typed in above the keyboard, and shows the first fault of a refused save. */
 export function FormScroll({ contentContainerStyle, children, ...rest }: ScrollViewProps) {
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const focused = useRef<HostInstance | null>(null);
   const offset = useRef(0);
+  const [fields] = useState(noFields);
 
   function revealFocused({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (!content.current) return;
-    focused.current?.measureLayout(content.current, (_left, top, _width, height) => {
-      const y = top + height + space.md - layout.height;
-      if (y > offset.current) scroll.current?.scrollTo({ y, animated: false });
-    });
+    for (const input of fields.focused) {
+      input.measureLayout(content.current, (_left, top, _width, height) => {
+        const y = top + height + space.md - layout.height;
+        if (y > offset.current) scroll.current?.scrollTo({ y, animated: false });
+      });
+    }
   }
+
+  const refusals = useRefusalStore((state) => state.refusals);
+  useEffect(() => {
+    if (!content.current) return;
+    let first = Infinity;
+    for (const field of fields.faulty) {
+      field.measureLayout(content.current, (_left, top) => {
+        first = Math.min(first, top);
+        scroll.current?.scrollTo({ y: Math.max(0, first - space.md), animated: false });
+      });
+    }
+  }, [refusals, fields]);
 
   return (
     <ScrollView
@@ -38,7 +61,7 @@ export function FormScroll({ contentContainerStyle, children, ...rest }: ScrollV
       {...rest}
     >
       <View ref={content} collapsable={false} style={contentContainerStyle}>
-        <FocusContext value={(input) => void (focused.current = input)}>{children}</FocusContext>
+        <FieldsContext value={fields}>{children}</FieldsContext>
       </View>
     </ScrollView>
   );

@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnounce } from '@/hooks/ui/use-announce';
+import { space } from '@/theme';
 
-import { Stack } from './Stack';
+import { FieldsContext } from './FormScroll';
 import { Text } from './Text';
 
 export function ErrorText({ message }: { message?: string }) {
@@ -24,8 +26,17 @@ interface Props {
 
 /** A control with its label above it, and its hint or error below. */
 export function Labelled({ label, hint, error, children }: Props) {
+  const { faulty } = use(FieldsContext);
+  const view = useRef<View>(null);
+  useLayoutEffect(() => {
+    const field = view.current;
+    if (!error || !field) return;
+    faulty.add(field);
+    return () => void faulty.delete(field);
+  }, [error, faulty]);
+
   return (
-    <Stack>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text variant="detailStrong" tone="secondary">
         {label}
       </Text>
@@ -36,6 +47,8 @@ export function Labelled({ label, hint, error, children }: Props) {
           {hint}
         </Text>
       ) : null}
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: space.sm } });

@@ -1,5 +1,4 @@
 import { useQuestionStore } from '@/stores/question-store';
-import { shieldTaps } from '@/stores/tap-shield-store';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -22,10 +21,7 @@ export function QuestionDialog() {
           label={label}
           variant={destructive ? 'soft' : 'solid'}
           accent={destructive ? 'high' : 'tint'}
-          onPress={() => {
-            shieldTaps();
-            reply(answer);
-          }}
+          onPress={() => reply(answer)}
         />
       ))}
     </Dialog>

@@ -1,7 +1,9 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { type IconName, radius, usePalette } from '@/theme';
+import { notePress } from '@/stores/press-store';
+import { type IconName, usePalette } from '@/theme';
 
+import { Covered } from './Covered';
 import { Row } from './Row';
 
 interface Props {
@@ -12,17 +14,31 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, which makes it a target for a thumb. */
+/** The whole row is the control, which makes it a target for a thumb. The switch only shows it. */
 export function SwitchRow({ value, onChange, ...row }: Props) {
   const colors = usePalette();
-  const track = { backgroundColor: value ? colors.tint : colors.secondary };
   return (
-    <Pressable role="switch" aria-checked={value} onPress={() => onChange(!value)}>
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={(event) => {
+        notePress(event);
+        onChange(!value);
+      }}
+    >
       <Row
         {...row}
         trailing={
-          <View style={[styles.track, track, value && styles.on]}>
-            <View style={[styles.knob, { backgroundColor: colors.knob }]} />
+          <View style={styles.display}>
+            <Covered covered fill={false}>
+              <Switch
+                value={value}
+                trackColor={{ true: colors.tint, false: colors.secondary }}
+                thumbColor={colors.knob}
+                // The web's name for the thumb's colour while it is on.
+                {...{ activeThumbColor: colors.knob }}
+              />
+            </Covered>
           </View>
         }
       />
@@ -30,8 +46,4 @@ export function SwitchRow({ value, onChange, ...row }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: radius.round },
-  on: { alignItems: 'flex-end' },
-  knob: { width: 24, height: 24, borderRadius: radius.round },
-});
+const styles = StyleSheet.create({ display: { pointerEvents: 'none' } });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { selectedState } from '@/lib/display/selected-state';
+import { notePress } from '@/stores/press-store';
 import { size } from '@/theme';
 
 interface Props {
@@ -11,19 +12,24 @@ interface Props {
   /** For a button that toggles. */
   selected?: boolean;
   disabled?: boolean;
+  /** For a stepper, where each of several quick taps is meant. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of every control: big enough for a thumb, and it shows that it was pressed. */
-export function Tappable({ onPress, label, selected, disabled, style, children }: Props) {
+export function Tappable({ onPress, label, selected, disabled, repeats, style, children }: Props) {
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...(selected !== undefined && selectedState(selected))}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        notePress(repeats ? undefined : event);
+        onPress();
+      }}
       style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
     >
       {children}

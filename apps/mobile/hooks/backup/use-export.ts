@@ -3,7 +3,6 @@ import { useDbWrite } from '@/hooks/data/use-db';
 import { useAction } from '@/hooks/ui/use-action';
 import { prepareExport, shareExport } from '@/lib/export/share-export';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import { clearNotice } from '@/stores/notice-store';
 import { withProgress } from '@/stores/transfer-store';
 
 /** Makes the export, with progress, and offers it to the share sheet. */
@@ -11,7 +10,6 @@ export function useExport() {
   const locker = useLocker();
   const write = useDbWrite();
   return useAction(async () => {
-    clearNotice();
     const now = phoneStamp();
     const zips = await withProgress('export', (report) => prepareExport(locker, now, report));
     if (zips) await write(() => shareExport(locker, zips, now));

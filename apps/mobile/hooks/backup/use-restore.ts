@@ -8,7 +8,7 @@ import { restoreExport } from '@/lib/export/restore-export';
 import { discardTransferFiles } from '@/lib/export/transfer-files';
 import { describeRefusal, describeRestored } from '@/lib/i18n/describe-restore';
 import { useDogStore } from '@/stores/dog-store';
-import { clearNotice, showNotice } from '@/stores/notice-store';
+import { showNotice } from '@/stores/notice-store';
 import { withProgress } from '@/stores/transfer-store';
 
 function showRefusal(error: unknown): null {
@@ -24,7 +24,6 @@ export function useRestore(onRestored?: () => void) {
   return useAction(async () => {
     const sources = await pickExports();
     if (sources.length === 0) return;
-    clearNotice();
     const restored = await withProgress('restore', (report) =>
       write(async () => {
         const result = await restoreExport(locker, sources, Date.now(), report);

@@ -1,11 +1,12 @@
-import { type Dog, dogFormSchema } from '@rdt/core';
+import { type Dog, dogFormSchema, editedAt } from '@rdt/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { useLocker } from '@/hooks/account/use-locker';
 import { useDbWrite } from '@/hooks/data/use-db';
+import { editSlot, newSlot, useEditor } from '@/hooks/forms/use-editor';
 import { useForm } from '@/hooks/forms/use-form';
-import { showFailure, useAction } from '@/hooks/ui/use-action';
+import { showFailure } from '@/hooks/ui/use-action';
 import { saveDog } from '@/lib/db/dogs';
 import { sweepPhotos } from '@/lib/photos/sweep-photos';
 import { phoneStamp } from '@/lib/time/phone-clock';
@@ -36,17 +37,13 @@ export function useDogForm(existing: Dog | null, onSaved?: () => void) {
   const [initial] = useState(() => existing ?? blankDog());
   const form = useForm(initial, (now) => dogFormSchema(phoneStamp(now).slice(0, 10)));
 
-  const save = useAction(
-    async () => {
-      const dog = form.check();
-      if (!dog) return;
-      await write((db) => saveDog(db, { ...dog, updatedAt: phoneStamp() }));
-      if (!existing) switchDog(dog.id);
-      onSaved?.();
-      await sweepPhotos(locker).catch(showFailure);
-    },
-    { inline: true },
-  );
+  const slot = existing ? editSlot('dog', existing) : newSlot('dog', null);
+  const editor = useEditor(form, slot, async (dog) => {
+    await write((db) => saveDog(db, { ...dog, updatedAt: editedAt(dog.updatedAt, phoneStamp()) }));
+    if (!existing) switchDog(dog.id);
+    onSaved?.();
+    await sweepPhotos(locker).catch(showFailure);
+  });
 
-  return { form, save };
+  return { form, editor };
 }

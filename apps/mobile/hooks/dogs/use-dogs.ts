@@ -2,10 +2,15 @@ import type { Dog } from '@rdt/core';
 import { createContext, use } from 'react';
 
 import { useLocker } from '@/hooks/account/use-locker';
+import { queryKeys } from '@/hooks/data/query-keys';
+import { useDbQuery } from '@/hooks/data/use-db';
 import { showFailure } from '@/hooks/ui/use-action';
+import { listDogs } from '@/lib/db/dogs';
 import { updateSettings } from '@/lib/db/users';
 import { useDogStore } from '@/stores/dog-store';
-import { clearConfirmation } from '@/stores/notice-store';
+
+/** Read once, at the root. Everything below takes the dogs from `useDogs`. */
+export const useDogList = () => useDbQuery(queryKeys.dogs, listDogs);
 
 export const DogsContext = createContext<readonly Dog[]>([]);
 
@@ -24,7 +29,6 @@ export const useActiveDog = (): Dog => useDogById(useDogStore((state) => state.a
 export function useSwitchDog(): (dogId: string) => void {
   const { db } = useLocker();
   return (activeDogId) => {
-    clearConfirmation();
     useDogStore.setState({ activeDogId });
     updateSettings(db, { activeDogId }).catch(showFailure);
   };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { z } from 'zod';
 
 import { checkForm, type FieldErrors } from '@/lib/i18n/check-form';
+import { noteRefusal } from '@/stores/refusal-store';
 
 export interface Form<Values> {
   values: Values;
@@ -39,8 +40,9 @@ export function useForm<Values extends object>(
     check() {
       const now = Date.now();
       const { record } = checkForm(schemaAt(now), values);
-      if (!record) setCheckedAt(now);
-      return record;
+      if (record) return record;
+      setCheckedAt(now);
+      noteRefusal();
     },
   };
 }

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { interceptBack } from '@/lib/display/back-button';
 
-/** While mounted, Android's back button calls this in place of going back. */
-export function useBackButton(onBack: () => void): void {
+/** Takes Android's back button from whatever had it before, while mounted and `active`. */
+export function useBackButton(onBack: () => void, active = true): void {
   const pressed = useEffectEvent(onBack);
-  useEffect(() => interceptBack(() => pressed()), []);
+  useEffect(() => (active ? interceptBack(() => pressed()) : undefined), [active]);
 }

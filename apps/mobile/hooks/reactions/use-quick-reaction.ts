@@ -1,12 +1,8 @@
 import { asCalmTap, type Position, type Reaction } from '@rdt/core';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useLocker } from '@/hooks/account/use-locker';
-import { useDbWrite } from '@/hooks/data/use-db';
+import { useDraft } from '@/hooks/forms/use-draft';
 import { useAction } from '@/hooks/ui/use-action';
-import type { Database } from '@/lib/db/database';
-import { discardDraft, keepDraft } from '@/lib/db/drafts';
-import { reportError } from '@/lib/diagnostics/report-error';
 import { t } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
 import { showNotice } from '@/stores/notice-store';
@@ -17,13 +13,11 @@ import { useReactionWrites } from './use-reaction-writes';
 
 const NOWHERE = { lat: null, lng: null };
 
-/** One opening of the sheet. Typed text goes to disk as a draft at once, until it is saved. */
+/** One opening of the sheet. What is entered goes to disk as a draft at once, until it is saved. */
 export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
-  const { db } = useLocker();
-  const write = useDbWrite();
   const { add } = useReactionWrites();
   const form = useReactionForm(opened);
-  const { values, hasTypedText } = form;
+  const { values } = form;
 
   const [position, setPosition] = useState<Position | null>(null);
   useEffect(() => void locating?.then(setPosition), [locating]);
@@ -32,21 +26,16 @@ export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
   const backdated = values.occurredAt !== opened.occurredAt;
   const placed = (reaction: Reaction) => ({ ...reaction, ...(backdated ? NOWHERE : position) });
 
-  const hasDraft = useRef(locating === null);
-  async function syncDraft(db: Database) {
-    if (!hasTypedText && !hasDraft.current) return;
-    hasDraft.current = hasTypedText;
-    await (hasTypedText ? keepDraft(db, placed(values)) : discardDraft(db, opened.id));
-  }
-  // A failing disk is reported when the owner saves or closes, not at each letter.
-  const edited = useEffectEvent(() => syncDraft(db).catch(reportError));
-  useEffect(() => void edited(), [values, position]);
+  const { id, dogId } = values;
+  const slot = { kind: 'reaction', id, dogId, isNew: true } as const;
+  const draft = useDraft({ ...form, values: placed(values) }, slot);
 
   const save = useAction(
     async (finish: (reaction: Reaction) => Reaction) => {
       const reaction = form.check();
       if (!reaction) return;
       await add(finish(placed(reaction)), backdated ? null : locating);
+      draft.drop();
       closeSheet();
     },
     { inline: true },
@@ -55,11 +44,10 @@ export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
   async function close() {
     closeSheet();
     const run = () => openSheet({ reaction: placed(values), locating: null });
-    const action = { label: t('reactions.draft.resume'), run };
+    const action = { label: t('drafts.resume'), run };
     try {
-      await write(syncDraft);
-      if (hasTypedText) showNotice({ message: t('reactions.draft.kept'), action });
-      else if (form.isDirty) showNotice({ message: t('reactions.draft.closed'), action });
+      await draft.kept();
+      if (draft.hasInput) showNotice({ message: t('reactions.draft.kept'), action });
     } catch (error) {
       const message = t('reactions.draft.notKept', { reason: describeError(error) });
       showNotice({ message, isError: true, action });

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { reportError } from '@/lib/diagnostics/report-error';
 import { describeError } from '@/lib/i18n/describe-error';
 import { showNotice } from '@/stores/notice-store';
-import { shieldTaps } from '@/stores/tap-shield-store';
 
 export function showFailure(error: unknown): void {
   reportError(error);
@@ -25,7 +24,6 @@ export function useAction<Args extends unknown[]>(
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
-    shieldTaps();
     setBusy(true);
     setError(undefined);
     try {

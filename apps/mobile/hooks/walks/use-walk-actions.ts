@@ -11,7 +11,7 @@ import { t } from '@/lib/i18n';
 import { locationSource } from '@/lib/location/source';
 import { syncTracking } from '@/lib/location/tracking';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import { clearNotice, showNotice } from '@/stores/notice-store';
+import { showNotice } from '@/stores/notice-store';
 import { ask } from '@/stores/question-store';
 
 const askAboutSecondWalk = (name: string) =>
@@ -46,7 +46,6 @@ export function useWalkStarter(dog: Dog) {
     }
     const start = { id: randomUUID(), dogId: dog.id, now: phoneStamp() };
     const walk = await write((db) => startWalk(db, start));
-    clearNotice();
     navigation.navigate('Walk', { walkId: walk.id });
     askForLocation().catch(showFailure);
   }).run;
@@ -58,7 +57,6 @@ export function useEndWalk(walk: Walk) {
   return useAction(() =>
     write(async (db) => {
       await endWalk(db, walk, phoneStamp());
-      clearNotice();
       // The summary takes the walk screen's place, so that Back does not return to a dead walk.
       navigation.goBack();
       navigation.navigate('WalkForm', { walkId: walk.id, justEnded: true });

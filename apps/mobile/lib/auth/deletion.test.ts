@@ -2,10 +2,9 @@ import { aWalk, jsonFile, restore } from '@/testing/archives';
 import { File, filesHolding } from '@/testing/doubles/expo-file-system';
 import { keychain } from '@/testing/doubles/expo-secure-store';
 import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
-import { aDog, aReaction, NOW } from '@/testing/records';
+import { aDog, aReaction, keepSheetDraft, NOW } from '@/testing/records';
 
 import { deleteDog, listDogs, saveDog } from '../db/dogs';
-import { keepDraft } from '../db/drafts';
 import { deleteReaction, updateReaction } from '../db/reactions';
 import { deleteWalk } from '../db/walks';
 import { prepareExport } from '../export/share-export';
@@ -36,7 +35,7 @@ async function signInWithSecrets(api = fakeAuthApi().api) {
       reactions: [aReaction({ id: 'r', walkId: 'walk', note })],
     }),
   );
-  await keepDraft(locker.db, aReaction({ note: 'secret draft' }));
+  await keepSheetDraft(locker.db, aReaction({ note: 'secret draft' }));
   await prepareExport(locker, NOW);
   return locker;
 }

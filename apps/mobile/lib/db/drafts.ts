@@ -1,38 +1,62 @@
-import { type Reaction, reactionSchema } from '@rdt/core';
-import { eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import type { Dog, DogEvent, Reaction, Walk } from '@rdt/core';
+import { and, eq, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
-import { drafts, reactions } from './tables';
+import type { Database, Tx } from './database';
+import { drafts } from './tables';
 
-/** A form as it was left, so its text may be too long and its minutes out of range. */
-const draftSchema = reactionSchema.extend({
-  triggerDetail: z.string().nullable(),
-  note: z.string().nullable(),
-  recoveryMinutes: z.number().nullable(),
-});
+interface Forms {
+  reaction: Reaction;
+  walk: Walk;
+  dog: Dog;
+  event: DogEvent;
+}
+
+export type DraftKind = keyof Forms;
+
+export interface DraftKey {
+  kind: DraftKind;
+  id: string;
+}
+
+/** Where one form keeps its draft. It goes when its dog, or the record that it edits, is deleted. */
+export interface DraftSlot extends DraftKey {
+  dogId: string | null;
+  isNew: boolean;
+}
+
+/**
+ * A form as it was left, so its text may be too long and its numbers out of range. A new record is
+ * kept whole. An edit keeps only its changes, since the record may change meanwhile.
+ */
+export type Draft = {
+  [Kind in DraftKind]: DraftSlot & { kind: Kind } & (
+      { isNew: true; form: Forms[Kind] } | { isNew: false; form: Partial<Forms[Kind]> }
+    );
+}[DraftKind];
+
+const withKey = ({ kind, id }: DraftKey) => and(eq(drafts.kind, kind), eq(drafts.id, id));
 
 /** Of every dog, newest first. */
-export const listDrafts = (db: Database): Promise<Reaction[]> =>
-  db.read(async (tx) => {
-    const rows = await tx
-      .select({ form: drafts.form })
+export const listDrafts = (db: Database) =>
+  db.read((tx) =>
+    tx
+      .select()
       .from(drafts)
-      .orderBy(sql`rowid DESC`);
-    return rows.map(({ form }) => draftSchema.parse(form));
-  });
+      .orderBy(sql`rowid DESC`),
+  ) as Promise<Draft[]>;
 
-/** Keeps an unsaved form, unless it has been saved meanwhile. */
-export const keepDraft = (db: Database, form: Reaction) =>
-  db.write(async (tx) => {
-    const { id, dogId } = form;
-    if (await tx.select({ id: reactions.id }).from(reactions).where(eq(reactions.id, id)).get())
-      return;
-    await tx
+export const readDraft = (db: Database, key: DraftKey): Promise<object | undefined> =>
+  db.read(async (tx) => (await tx.select().from(drafts).where(withKey(key)).get())?.form);
+
+/** As an erase, because what the owner took out of the form must not stay on the disk. */
+export const keepDraft = (db: Database, slot: DraftSlot, form: object) =>
+  db.erase((tx) =>
+    tx
       .insert(drafts)
-      .values({ id, dogId, form })
-      .onConflictDoUpdate({ target: drafts.id, set: { form } });
-  });
+      .values({ ...slot, form })
+      .onConflictDoUpdate({ target: [drafts.kind, drafts.id], set: { ...slot, form } }),
+  );
 
-export const discardDraft = (db: Database, id: string) =>
-  db.erase((tx) => tx.delete(drafts).where(eq(drafts.id, id)));
+export const deleteDraft = (tx: Tx, key: DraftKey) => tx.delete(drafts).where(withKey(key));
+
+export const discardDraft = (db: Database, key: DraftKey) => db.erase((tx) => deleteDraft(tx, key));

@@ -1,10 +1,11 @@
-import { type Position, type Reaction, reactionSchema, type Stamp } from '@rdt/core';
+import { editedAt, type Position, type Reaction, reactionSchema, type Stamp } from '@rdt/core';
 import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import { Failure } from '../errors';
 import type { Database, Tx } from './database';
+import { deleteDraft } from './drafts';
 import { reactionColumns, reactionRow } from './rows';
-import { drafts, reactions } from './tables';
+import { reactions } from './tables';
 import { walkAt } from './walk-links';
 
 export type ReactionChanges = Partial<Omit<Reaction, 'id' | 'walkId' | 'updatedAt'>>;
@@ -47,7 +48,7 @@ export const addReaction = (db: Database, reaction: Reaction, timerOff = false) 
       .insert(reactions)
       .values({ ...row, timerOff, walkId: walkAt(row.dogId, row.at) })
       .onConflictDoNothing({ target: reactions.id });
-    await tx.delete(drafts).where(eq(drafts.id, row.id));
+    await deleteDraft(tx, { kind: 'reaction', id: row.id });
   });
 
 /** Changes only the named fields, and returns the reaction as it was and as it is now. */
@@ -55,7 +56,11 @@ export const updateReaction = (db: Database, id: string, changes: ReactionChange
   db.erase(async (tx) => {
     const before = await findReaction(tx, id);
     if (!before) throw new Failure('recordGone');
-    const after = reactionSchema.parse({ ...before, ...changes, updatedAt: now });
+    const after = reactionSchema.parse({
+      ...before,
+      ...changes,
+      updatedAt: editedAt(before.updatedAt, now),
+    });
     const row = reactionRow(after);
     const moved = after.dogId !== before.dogId || after.occurredAt !== before.occurredAt;
     const [stored] = await tx

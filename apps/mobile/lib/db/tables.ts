@@ -1,4 +1,12 @@
-import { CATEGORIES, DISTANCES, SCORE_SOURCES, SEXES, WALK_STATES } from '@rdt/core';
+import {
+  CATEGORIES,
+  DISTANCE_UNITS,
+  DISTANCES,
+  EVENT_KINDS,
+  SCORE_SOURCES,
+  SEXES,
+  WALK_STATES,
+} from '@rdt/core';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // These describe the columns for queries. Constraints and indexes are in the migrations.
@@ -17,6 +25,7 @@ export const users = sqliteTable('users', {
   activeDogId: text(),
   lastExportAt: text(),
   exportReminderDismissed: flag().default(false),
+  distanceUnit: text({ enum: DISTANCE_UNITS }).notNull().default('metres'),
 });
 
 export const dogs = sqliteTable('dogs', {
@@ -73,6 +82,7 @@ export const reactions = sqliteTable('reactions', {
   lng: real(),
   note: text(),
   detailPending: flag(),
+  isPractice: flag(),
   updatedAt: text().notNull(),
   at: integer().notNull(),
   day: integer().notNull(),
@@ -82,10 +92,22 @@ export const reactions = sqliteTable('reactions', {
   timerOff: flag().default(false),
 });
 
-export const drafts = sqliteTable('drafts', {
+export const events = sqliteTable('events', {
   id: text().primaryKey(),
   dogId: text().notNull(),
-  form: text({ mode: 'json' }).notNull(),
+  date: text().notNull(),
+  kind: text({ enum: EVENT_KINDS }).notNull(),
+  label: text().notNull(),
+  note: text(),
+  updatedAt: text().notNull(),
+});
+
+export const drafts = sqliteTable('drafts', {
+  kind: text().notNull(),
+  id: text().notNull(),
+  dogId: text(),
+  isNew: flag(),
+  form: text({ mode: 'json' }).$type<object>().notNull(),
 });
 
 export const errorLog = sqliteTable('errorLog', {

@@ -1,4 +1,4 @@
-import { instantOf, type Stamp, type Walk, walkSchema } from '@rdt/core';
+import { editedAt, instantOf, type Stamp, type Walk, walkSchema } from '@rdt/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { Failure } from '../errors';
@@ -52,7 +52,11 @@ export const startWalk = (db: Database, start: { id: string; dogId: string; now:
 export async function changeWalk(tx: Tx, id: string, changes: WalkChanges, now: Stamp) {
   const before = await findWalk(tx, id);
   if (!before) throw new Failure('recordGone');
-  const walk = walkSchema.parse({ ...before, ...changes, updatedAt: now });
+  const walk = walkSchema.parse({
+    ...before,
+    ...changes,
+    updatedAt: editedAt(before.updatedAt, now),
+  });
   const row = walkRow(walk);
   await tx.update(walks).set(row).where(eq(walks.id, id));
   if (walk.startedAt !== before.startedAt || walk.endedAt !== before.endedAt) {

@@ -29,7 +29,7 @@ test('unexpected errors are exported, until diagnostics is switched off', async 
   await noteError(new TypeError('Oops'));
   expect(await locker.messages()).toEqual([expect.stringMatching(/^TypeError\n/)]);
   expect((await unzip(await exportBytes(locker)))['error-log.csv']).toContain(
-    'keep-error-log.test.ts',
+    'keep-errors.test.ts',
   );
 
   await setDiagnostics(locker.db, false);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { dogSchema } from './dog';
+import { eventSchema } from './event';
 import { reactionSchema } from './reaction';
 import { routedWalkSchema } from './walk';
 
@@ -14,6 +15,7 @@ export const exportFileSchema = z.object({
   dogs: z.array(dogSchema),
   walks: z.array(routedWalkSchema),
   reactions: z.array(reactionSchema),
+  events: z.array(eventSchema).default([]),
 });
 
 export type ExportFile = z.output<typeof exportFileSchema>;

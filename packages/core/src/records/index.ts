@@ -1,4 +1,6 @@
 export * from './dog';
+export * from './edited';
+export * from './event';
 export * from './export-file';
 export type { Rule } from './fields';
 export * from './log-filter';

@@ -35,6 +35,8 @@ export const reactionSchema = z.object({
   lng: orNull(longitude),
   note: optionalText(2000),
   detailPending: z.boolean().default(false),
+  /** A planned set-up, as against something that just happened. */
+  isPractice: z.boolean().default(false),
   updatedAt: stamp,
 });
 

@@ -24,10 +24,14 @@ export const verifyReplySchema = z.object({ token: z.string().min(1), user: acco
 export type Account = z.output<typeof accountSchema>;
 export type VerifyReply = z.output<typeof verifyReplySchema>;
 
+export const DISTANCE_UNITS = ['metres', 'feet'] as const;
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+
 /** The user as the phone knows them. Settings never leave the phone. */
 export interface User extends Account {
   diagnosticsOptIn: boolean;
   locationEnabled: boolean;
   recordRoutes: boolean;
   activeDogId: string | null;
+  distanceUnit: DistanceUnit;
 }

@@ -2,6 +2,7 @@ export { auth } from './auth';
 export { change } from './change';
 export { common } from './common';
 export { dogs } from './dogs';
+export { drafts } from './drafts';
 export { errors } from './errors';
 export { guidance } from './guidance';
 export { history } from './history';

@@ -1,0 +1,39 @@
+export const EVENTS_AND_PRACTICE = `
+ALTER TABLE reactions ADD COLUMN isPractice INTEGER NOT NULL DEFAULT 0;
+
+ALTER TABLE users ADD COLUMN distanceUnit TEXT NOT NULL DEFAULT 'metres'
+  CHECK (distanceUnit IN ('metres', 'feet'));
+
+CREATE TABLE events (
+  id TEXT PRIMARY KEY NOT NULL,
+  dogId TEXT NOT NULL REFERENCES dogs (id) ON DELETE CASCADE,
+  date TEXT NOT NULL,
+  kind TEXT NOT NULL
+    CHECK (kind IN ('medication', 'training', 'equipment', 'health', 'home', 'other')),
+  label TEXT NOT NULL CHECK (length(label) BETWEEN 1 AND 80),
+  note TEXT CHECK (length(note) <= 2000),
+  updatedAt TEXT NOT NULL
+) STRICT;
+CREATE INDEX events_by_date ON events (dogId, date, id);
+
+CREATE TABLE draftsOfAnyForm (
+  kind TEXT NOT NULL,
+  id TEXT NOT NULL,
+  dogId TEXT REFERENCES dogs (id) ON DELETE CASCADE,
+  isNew INTEGER NOT NULL,
+  form TEXT NOT NULL,
+  PRIMARY KEY (kind, id)
+) STRICT;
+INSERT INTO draftsOfAnyForm
+  SELECT 'reaction', id, dogId, 1, json_set(form, '$.isPractice', json('false'))
+  FROM drafts ORDER BY rowid;
+DROP TABLE drafts;
+ALTER TABLE draftsOfAnyForm RENAME TO drafts;
+
+CREATE TRIGGER reaction_takes_its_draft AFTER DELETE ON reactions
+  BEGIN DELETE FROM drafts WHERE kind = 'reaction' AND id = old.id; END;
+CREATE TRIGGER walk_takes_its_draft AFTER DELETE ON walks
+  BEGIN DELETE FROM drafts WHERE kind = 'walk' AND id = old.id; END;
+CREATE TRIGGER event_takes_its_draft AFTER DELETE ON events
+  BEGIN DELETE FROM drafts WHERE kind = 'event' AND id = old.id; END
+`;

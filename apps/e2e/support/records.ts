@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Dog, ExportFile, Reaction, RoutedWalk } from '@rdt/core';
+import type { Dog, DogEvent, ExportFile, Reaction, RoutedWalk } from '@rdt/core';
 
 const LONG_AGO = '2020-01-01T12:00:00+01:00';
 
@@ -18,7 +18,6 @@ export const aDog = (fields: Partial<Dog> = {}): Dog => ({
   ...fields,
 });
 
-/** Restore refuses a time that lies more than a day after the page's clock. */
 export const aReaction = (occurredAt: string, fields: Partial<Reaction> = {}): Reaction => ({
   id: randomUUID(),
   dogId: 'dog',
@@ -35,6 +34,7 @@ export const aReaction = (occurredAt: string, fields: Partial<Reaction> = {}): R
   lng: null,
   note: null,
   detailPending: false,
+  isPractice: false,
   updatedAt: occurredAt,
   ...fields,
 });
@@ -58,6 +58,17 @@ export const aWalk = (
   ...fields,
 });
 
+export const anEvent = (date: string, fields: Partial<DogEvent> = {}): DogEvent => ({
+  id: randomUUID(),
+  dogId: 'dog',
+  date,
+  kind: 'equipment',
+  label: 'New harness',
+  note: null,
+  updatedAt: LONG_AGO,
+  ...fields,
+});
+
 /** Biscuit's, unless other dogs are given. */
 export const exportOf = (records: Partial<ExportFile> = {}): ExportFile => ({
   format: 'reactive-dog-tracker',
@@ -65,5 +76,6 @@ export const exportOf = (records: Partial<ExportFile> = {}): ExportFile => ({
   dogs: [aDog()],
   walks: [],
   reactions: [],
+  events: [],
   ...records,
 });

@@ -1,5 +1,5 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { Category } from '@rdt/core';
+import type { Category, EventKind } from '@rdt/core';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -10,4 +10,13 @@ export const categoryIcons: Record<Category, IconName> = {
   vehicle: 'car',
   unpredictable: 'flash',
   other: 'dots-horizontal',
+};
+
+export const eventIcons: Record<EventKind, IconName> = {
+  medication: 'pill',
+  training: 'school',
+  equipment: 'dog-service',
+  health: 'stethoscope',
+  home: 'home',
+  other: 'flag',
 };

@@ -31,3 +31,4 @@ export { SwitchRow } from './SwitchRow';
 export { Tappable } from './Tappable';
 export { TapShield } from './TapShield';
 export { Text } from './Text';
+export { WallClockInput } from './WallClockInput';

@@ -31,6 +31,7 @@ export const queryKeys = {
   pins: (dogId: string, filter: LogFilter, today: Day) => ['pins', dogId, filter, today],
   pinned: (ids: string[]) => ['pinned', ids],
   reaction: (id: string) => ['reaction', id],
+  event: (id: string) => ['event', id],
   walk: (id: string) => ['walk', id],
   route: (walkId: string) => ['route', walkId],
 } as const;

@@ -9,7 +9,7 @@ import { useForm } from '@/hooks/forms/use-form';
 import { showFailure } from '@/hooks/ui/use-action';
 import { saveDog } from '@/lib/db/dogs';
 import { sweepPhotos } from '@/lib/photos/sweep-photos';
-import { phoneStamp } from '@/lib/time/phone-clock';
+import { phoneDate, phoneStamp } from '@/lib/time/phone-clock';
 
 import { useSwitchDog } from './use-dogs';
 
@@ -35,7 +35,7 @@ export function useDogForm(existing: Dog | null, onSaved?: () => void) {
   const write = useDbWrite();
   const switchDog = useSwitchDog();
   const [initial] = useState(() => existing ?? blankDog());
-  const form = useForm(initial, (now) => dogFormSchema(phoneStamp(now).slice(0, 10)));
+  const form = useForm(initial, (now) => dogFormSchema(phoneDate(now)));
 
   const slot = existing ? editSlot('dog', existing) : newSlot('dog', null);
   const editor = useEditor(form, slot, async (dog) => {

@@ -32,6 +32,9 @@ function phoneOffsetAt(at: number): number {
 
 export const phoneStamp = (at: number = Date.now()): Stamp => stampAt(at, phoneOffsetAt(at));
 
+/** The phone's date, as `YYYY-MM-DD`. */
+export const phoneDate = (at?: number): string => phoneStamp(at).slice(0, 10);
+
 export function phoneClock(): Clock {
   // expo-localization counts from Sunday = 1.
   const weekday = getCalendars()[0].firstWeekday;

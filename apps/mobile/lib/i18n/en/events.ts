@@ -1,0 +1,27 @@
+export const events = {
+  add: 'Add an event',
+  editTitle: 'Edit event',
+  intro: 'Something that changed for {{name}}. Insights will compare before and since.',
+  kindLabel: 'Kind',
+  kind: {
+    medication: 'Medication',
+    training: 'Training',
+    equipment: 'Equipment',
+    health: 'Health',
+    home: 'Home life',
+    other: 'Other',
+  },
+  label: 'What changed',
+  example: {
+    medication: 'Started what the vet prescribed',
+    training: 'Began a new class',
+    equipment: 'New harness',
+    health: 'Sore paw',
+    home: 'Moved house',
+    other: 'New dog walker',
+  },
+  labelRequired: 'Say what changed, in a few words.',
+  note: 'Note',
+  saved: 'Event saved',
+  deleted: 'Event deleted',
+} as const;

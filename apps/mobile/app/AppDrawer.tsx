@@ -12,6 +12,8 @@ import { DrilldownScreen } from './DrilldownScreen';
 import { EventFormScreen } from './EventFormScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
+import { InsightsBreakdownScreen } from './InsightsBreakdownScreen';
+import { InsightsDetailScreen } from './InsightsDetailScreen';
 import { MapScreen } from './MapScreen';
 import { PastWalkScreen } from './PastWalkScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -27,7 +29,13 @@ import { WalkScreen } from './WalkScreen';
 const Drawer = createDrawerNavigator<ScreenParams>();
 
 /** These keep their place while something is opened from them. Others start afresh at each visit. */
-const KEPT_WHILE_HIDDEN = new Set<string>([...MENU_ITEMS, 'Category', 'Drilldown']);
+const KEPT_WHILE_HIDDEN = new Set<string>([
+  ...MENU_ITEMS,
+  'Category',
+  'TriggerDetail',
+  'Breakdown',
+  'Drilldown',
+]);
 
 /** A screen of the menu that was opened on something in particular has a back arrow instead. */
 const opensDrawer = ({ name, params }: { name: string; params?: object }) =>
@@ -74,6 +82,8 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
         <Drawer.Screen name="History" component={HistoryScreen} />
         <Drawer.Screen name="Insights" getComponent={insightsScreen} />
         <Drawer.Screen name="Category" getComponent={categoryScreen} />
+        <Drawer.Screen name="TriggerDetail" component={InsightsDetailScreen} />
+        <Drawer.Screen name="Breakdown" component={InsightsBreakdownScreen} />
         <Drawer.Screen name="Drilldown" component={DrilldownScreen} />
         <Drawer.Screen name="Map" component={MapScreen} />
         <Drawer.Screen name="Dogs" component={DogsScreen} />

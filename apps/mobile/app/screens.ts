@@ -1,4 +1,4 @@
-import type { Category, Day, Selection } from '@rdt/core';
+import type { Category, Day, InsightRange, Selection } from '@rdt/core';
 
 export type ScreenParams = {
   Home: undefined;
@@ -9,7 +9,15 @@ export type ScreenParams = {
   Dogs: undefined;
   Trainers: undefined;
   Settings: undefined;
-  Category: { category: Category; weeks?: number };
+  Category: { category: Category; weeks?: number; range?: InsightRange };
+  /** One detail of a trigger, such as "Off lead". */
+  TriggerDetail: { category: Category; detail: string; range?: InsightRange };
+  /** The figures behind one of Insights' answers. */
+  Breakdown: {
+    topic: 'change' | 'events' | 'patterns' | 'practice' | 'recovery';
+    range?: InsightRange;
+    category?: Category;
+  };
   /** The reactions behind a figure. With `behaviour`, only those that showed it. */
   Drilldown: { title: string; selection: Selection; behaviour?: string };
   DogForm: { dogId: string | null };

@@ -1,0 +1,13 @@
+import { cpSync } from 'node:fs';
+import path from 'node:path';
+
+import { Paths } from '../doubles/expo-file-system';
+
+// `documents` is a phone's folder as release 1 left it when killed on a walk, with its last writes
+// still in the write-ahead log. `records.json` is what that release read back. Neither ever changes.
+
+export { default as RELEASE_1 } from './records.json';
+
+/** Puts those files on the test's phone. They belong to `RELEASE_1.user.email`. */
+export const installRelease1 = (): void =>
+  cpSync(path.join(__dirname, 'documents'), Paths.document.path, { recursive: true });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatCount, formatHourSlot } from '@/lib/i18n/format-insights';
+import { formatReactions, formatHourSlot } from '@/lib/i18n/format-insights';
 
 import { HourChart } from './charts/HourChart';
 import { PointPicker } from './charts/PointPicker';
@@ -25,7 +25,7 @@ export function HoursCard({ hours }: { hours: HourFigures[] }) {
     onSelect: (hour: number) => counts[hour] && setPicked(hour),
   };
   const spoken = filled.map(({ hour, count }) =>
-    t('insights.hours.value', { hour: formatHourSlot(hour), value: formatCount(count) }),
+    t('insights.hours.value', { hour: formatHourSlot(hour), value: formatReactions(count) }),
   );
   const span = formatHourSlot(shown.hour);
   return (

@@ -4,7 +4,7 @@ import { PresetNote } from '@/components/reactions/PresetNote';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';
-import { formatCount } from '@/lib/i18n/format-insights';
+import { formatReactions } from '@/lib/i18n/format-insights';
 
 import { BarList } from './charts/BarList';
 
@@ -31,7 +31,11 @@ export function ScoreBars({ bars, presets }: Props) {
           const average = formatAverage(sum / count);
           return {
             title,
-            detail: joinFacts(formatCount(count), note, tooFewToRank && t('insights.tooFewToRank')),
+            detail: joinFacts(
+              formatReactions(count),
+              note,
+              tooFewToRank && t('insights.tooFewToRank'),
+            ),
             shown: average,
             spoken: t('insights.averageScore', { average }),
             length: sum / count / SCORES.length,

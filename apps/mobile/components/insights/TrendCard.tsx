@@ -4,7 +4,7 @@ import { PresetNote } from '@/components/reactions/PresetNote';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatCount } from '@/lib/i18n/format-insights';
+import { formatReactions } from '@/lib/i18n/format-insights';
 
 import { WeeklyTrend } from './charts/WeeklyTrend';
 import { AnswerCard } from './page/Answer';
@@ -13,7 +13,7 @@ const SCORE_AXIS = [1, 10] as const;
 
 export function TrendCard({ total, trend }: Pick<Overview, 'total' | 'trend'>) {
   const openDrilldown = useOpenDrilldown();
-  const reactions = formatCount(total.count);
+  const reactions = formatReactions(total.count);
   return (
     <AnswerCard
       question={t('insights.trend.question')}

@@ -44,3 +44,9 @@ export function describeCaveat(verdict: ChangeVerdict, change: Change): string |
   if (verdict.onlyFrom || verdict.kind === 'improving') return describeOnlyFrom(verdict);
   return t(isStillCalm(change) ? 'change.stillCalm' : 'change.setbacks');
 }
+
+export const VERDICT_LOOKS = {
+  improving: { icon: 'trending-down', accent: 'calm' },
+  worsening: { icon: 'trending-up', accent: 'moderate' },
+  steady: { icon: 'trending-neutral', accent: 'tint' },
+} as const;

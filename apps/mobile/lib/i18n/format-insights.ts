@@ -1,15 +1,34 @@
-import { type Change, dateOfDay, type Day, type KnownDistance } from '@rdt/core';
+import { type Change, dateOfDay, type Day, type Figures, type KnownDistance } from '@rdt/core';
 
 import { t } from '.';
 import { formatAverage, formatClockTime, formatDate, formatDistanceBand } from './format';
 
-/** For the end of a sentence, where the unit must not wrap alone. */
+/** "Usually calm from 15–30 m away". It never calls a distance safe. */
 export const formatCalmFrom = (band: KnownDistance): string =>
-  t('insights.distance.calmFrom', {
-    distance: formatDistanceBand(band).replace(' ', '\u00a0'),
-  });
+  t('insights.distance.calmFrom', { distance: formatWhere(band) });
 
-export const formatCount = (count: number): string => t('reactions.count', { count });
+/** A band of distance as it would be said aloud. Its unit does not wrap alone. */
+export function formatWhere(band: KnownDistance): string {
+  const distance = formatDistanceBand(band).replace(/^[<>]/, '').replace(' ', '\u00a0');
+  return t(`insights.distance.where.${band}`, { distance });
+}
+
+type Counted = Pick<Figures, 'count' | 'calmTaps'>;
+
+export const formatReactions = (count: number): string => t('reactions.count', { count });
+
+/** "12 reactions, 3 calm moments": a calm tap is never called a reaction. */
+export function formatCount({ count, calmTaps }: Counted): string {
+  const moments = t('insights.calmMoments', { count: calmTaps });
+  if (calmTaps === 0) return formatReactions(count);
+  return calmTaps === count ? moments : `${formatReactions(count - calmTaps)}, ${moments}`;
+}
+
+/** The same where room is short: a mix of the two is "15 logs". */
+export const formatLogs = (logs: Counted): string =>
+  logs.calmTaps > 0 && logs.calmTaps < logs.count
+    ? t('insights.logs', { count: logs.count })
+    : formatCount(logs);
 
 export const formatShare = (share: number | null): string =>
   share === null ? t('common.none') : t('insights.percent', { percent: Math.round(share * 100) });

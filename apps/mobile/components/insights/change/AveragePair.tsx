@@ -6,7 +6,7 @@ import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatCount } from '@/lib/i18n/format-insights';
+import { formatReactions } from '@/lib/i18n/format-insights';
 import { radius, space, usePalette } from '@/theme';
 
 interface Side {
@@ -22,7 +22,7 @@ function Average({ label, average, count, selection, fill }: Side & { fill: bool
   const shown = formatAverage(average);
   return (
     <Tappable
-      label={`${label}, ${t('insights.averageScore', { average: shown })}, ${formatCount(count)}`}
+      label={`${label}, ${t('insights.averageScore', { average: shown })}, ${formatReactions(count)}`}
       onPress={() => openDrilldown(label, selection)}
       style={[styles.side, fill && styles.fill, { borderColor: colors.hairline }]}
     >
@@ -38,7 +38,7 @@ function Average({ label, average, count, selection, fill }: Side & { fill: bool
         </Inline>
         <Inline gap="none" style={styles.count}>
           <Text variant="footnote" tone="secondary" style={styles.fill}>
-            {formatCount(count)}
+            {formatReactions(count)}
           </Text>
           <Icon name="chevron-right" tone="secondary" size={16} />
         </Inline>

@@ -23,6 +23,7 @@ import type { ScreenParams } from './screens';
 import { SettingsScreen } from './SettingsScreen';
 import { SummaryScreen } from './SummaryScreen';
 import { TrainersScreen } from './TrainersScreen';
+import { UnfinishedScreen } from './UnfinishedScreen';
 import { WalkFormScreen } from './WalkFormScreen';
 import { WalkScreen } from './WalkScreen';
 
@@ -94,6 +95,7 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
         <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
         <Drawer.Screen name="Walk" component={WalkScreen} />
         <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
+        <Drawer.Screen name="Unfinished" component={UnfinishedScreen} />
         <Drawer.Screen name="PastWalk" component={PastWalkScreen} />
         <Drawer.Screen name="EventForm" component={EventFormScreen} />
         <Drawer.Screen name="Summary" component={SummaryScreen} />

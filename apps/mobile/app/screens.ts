@@ -17,6 +17,7 @@ export type ScreenParams = {
     topic: 'change' | 'events' | 'patterns' | 'practice' | 'recovery';
     range?: InsightRange;
     category?: Category;
+    eventId?: string;
   };
   /** The reactions behind a figure. With `behaviour`, only those that showed it. */
   Drilldown: { title: string; selection: Selection; behaviour?: string };
@@ -26,6 +27,8 @@ export type ScreenParams = {
   Walk: { walkId: string };
   /** `justEnded` makes it the summary after "End walk". */
   WalkForm: { walkId: string; justEnded?: boolean };
+  /** The active dog's scores to confirm. */
+  Unfinished: undefined;
   PastWalk: undefined;
   EventForm: { eventId: string | null };
   /** The printable summary of the active dog. */

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 
 export interface FollowUp {
   reactionId: string;
-  /** Guidance for its recovery time, or the question of how close the trigger was. */
-  kind: 'guidance' | 'distance';
+  /** Guidance, or the question of how close the trigger was or how long recovery took. */
+  kind: 'guidance' | 'distance' | 'recovery';
 }
 
 export interface Notice {

@@ -4,6 +4,13 @@ ALTER TABLE reactions ADD COLUMN isPractice INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE users ADD COLUMN distanceUnit TEXT NOT NULL DEFAULT 'metres'
   CHECK (distanceUnit IN ('metres', 'feet'));
 
+ALTER TABLE users ADD COLUMN logsUntilReminder INTEGER NOT NULL DEFAULT 100;
+UPDATE users SET logsUntilReminder = 100 - (
+  SELECT count(*) FROM reactions WHERE at > coalesce(unixepoch(lastExportAt) * 1000, 0)
+) WHERE NOT exportReminderDismissed;
+CREATE TRIGGER reaction_brings_the_reminder_nearer AFTER INSERT ON reactions
+  BEGIN UPDATE users SET logsUntilReminder = logsUntilReminder - 1; END;
+
 CREATE TABLE events (
   id TEXT PRIMARY KEY NOT NULL,
   dogId TEXT NOT NULL REFERENCES dogs (id) ON DELETE CASCADE,

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 
-import { type Batch, newerRecords, readExports, type Records, type Source } from '@rdt/archive';
+import { type Batch, newerRecords, readExports, type Source } from '@rdt/archive';
+import { type Records, recordsPerKind } from '@rdt/core';
 
 async function sourceAt(path: string): Promise<Source> {
   const unreadable = (error: Error) => {
@@ -16,12 +17,15 @@ export async function readRecords(paths: readonly string[]): Promise<Records> {
   for await (const batch of readExports(await Promise.all(paths.map(sourceAt)))) {
     batches.push(batch);
   }
-  const walks = newerRecords(batches.flatMap((batch) => batch.walks));
-  const walkDogs = new Map<string | null, string>(walks.map(({ id, dogId }) => [id, dogId]));
+  const records = recordsPerKind((kind) =>
+    newerRecords(batches.flatMap((batch: Records) => batch[kind])),
+  );
+  const walkDogs = new Map<string | null, string>(
+    records.walks.map(({ id, dogId }) => [id, dogId]),
+  );
   return {
-    dogs: newerRecords(batches.flatMap((batch) => batch.dogs)),
-    walks,
-    reactions: newerRecords(batches.flatMap((batch) => batch.reactions)).map((reaction) =>
+    ...records,
+    reactions: records.reactions.map((reaction) =>
       walkDogs.get(reaction.walkId) === reaction.dogId ? reaction : { ...reaction, walkId: null },
     ),
   };

@@ -72,7 +72,7 @@ export const anEvent = (date: string, fields: Partial<DogEvent> = {}): DogEvent 
 /** Biscuit's, unless other dogs are given. */
 export const exportOf = (records: Partial<ExportFile> = {}): ExportFile => ({
   format: 'reactive-dog-tracker',
-  version: 1,
+  version: 2,
   dogs: [aDog()],
   walks: [],
   reactions: [],

@@ -64,6 +64,7 @@ test('acceptance 12: export', async ({ owner }) => {
   expect(name).toMatch(/^reactive-dog-tracker-[\d-]{10}\.zip$/);
   expect(Object.keys(files).sort()).toEqual([
     'dogs.csv',
+    'events.csv',
     'log-001.json',
     'reactions.csv',
     'walks.csv',

@@ -31,7 +31,7 @@ export const sourceOf = (bytes: Uint8Array, name = 'export.zip'): Source => ({
 export function jsonFile(records: Partial<ExportFile>): Source {
   const file = {
     format: 'reactive-dog-tracker',
-    version: 1,
+    version: 2,
     dogs: [aDog()],
     walks: [],
     reactions: [],

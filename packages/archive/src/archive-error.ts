@@ -1,3 +1,5 @@
+import type { RecordKind } from '@rdt/core';
+
 import { LIMITS, MEGABYTE } from './limits';
 
 const DESCRIPTIONS = {
@@ -10,7 +12,6 @@ const DESCRIPTIONS = {
   foreign: 'is not an export file',
   newer: 'is an export from a newer version of the app',
   invalid: 'has an invalid record',
-  future: 'has a time in the future',
   missingDog: 'has a record whose dog is in no file',
 } as const;
 
@@ -18,7 +19,7 @@ export type Problem = keyof typeof DESCRIPTIONS;
 
 /** Where a record stands in its file. `position` counts from 1. */
 export interface RecordPlace {
-  kind: 'dog' | 'walk' | 'reaction';
+  kind: RecordKind;
   position: number;
   id: string | null;
 }

@@ -1,3 +1,4 @@
+import { type RecordKind, schemaOfKind } from '@rdt/core';
 import Papa from 'papaparse';
 
 /** Without this mark, Excel reads UTF-8 as the computer's old code page. */
@@ -7,11 +8,17 @@ const LINE_END = '\r\n';
 /** Papa's own pattern misses a formula that has a line break in it, or a space before it. */
 const STARTS_A_FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 
+export const columnsOf = (kind: RecordKind): string[] =>
+  Object.keys(schemaOfKind(kind).shape).filter((field) => field !== 'route');
+
 export const csvHeader = (columns: readonly string[]): string =>
   BYTE_ORDER_MARK + columns.join() + LINE_END;
 
 /** Text that a spreadsheet would run as a formula gets an apostrophe before it. */
-export function csvRows<Row>(columns: readonly (keyof Row)[], rows: readonly Row[]): string {
+export function csvRows(
+  columns: readonly string[],
+  rows: readonly Record<string, unknown>[],
+): string {
   if (rows.length === 0) return '';
   const cells = rows.map((row) =>
     columns.map((column) => {

@@ -1,6 +1,4 @@
-import { type ExportFile, instantOf, type RoutedWalk, type Stamp } from '@rdt/core';
-
-export type Records = Pick<ExportFile, 'dogs' | 'walks' | 'reactions'>;
+import { instantOf, type RoutedWalk, type Stamp } from '@rdt/core';
 
 export interface Versioned {
   id: string;

@@ -1,15 +1,15 @@
-import { EXPORT_FORMAT, EXPORT_VERSION } from '@rdt/core';
+import { EXPORT_FORMAT, EXPORT_VERSION, perKind, type RecordKind } from '@rdt/core';
 import { z } from 'zod';
 
 import { ArchiveError, messageOf } from './archive-error';
 
 const headSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.number() });
 const list = z.custom<unknown[]>(Array.isArray, 'expected a list');
+/** A list that came after the first version may be absent. */
+const FIRST_LISTS: RecordKind[] = ['dogs', 'walks', 'reactions'];
 const listsSchema = z.object({
-  version: z.literal(EXPORT_VERSION),
-  dogs: list,
-  walks: list,
-  reactions: list,
+  version: z.int().min(1),
+  ...perKind((kind) => (FIRST_LISTS.includes(kind) ? list : list.default([]))),
 });
 
 export function describeFirstIssue({ issues: [issue] }: z.ZodError): string {

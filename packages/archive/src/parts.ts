@@ -1,39 +1,61 @@
-import { type Dog, EXPORT_FORMAT, EXPORT_VERSION, reactionSchema, walkSchema } from '@rdt/core';
+import {
+  EXPORT_FORMAT,
+  EXPORT_VERSION,
+  RECORD_KINDS,
+  type RecordCounts,
+  type Records,
+  recordsPerKind,
+} from '@rdt/core';
 
 import { ArchiveError } from './archive-error';
-import { csvRows } from './csv';
-import type { Records } from './merge';
 
-export type Entries = Omit<Records, 'dogs'>;
+/** One JSON file of an export. */
+export interface Part {
+  number: number;
+  records: Records;
+  json: Uint8Array;
+}
 
-/** One JSON file, with its rows of the CSV files. */
-export type Part = Record<'json' | keyof Entries, Uint8Array>;
-
-export const WALK_COLUMNS = walkSchema.keyof().options;
-export const REACTION_COLUMNS = reactionSchema.keyof().options;
+export const partName = (number: number): string => `log-${String(number).padStart(3, '0')}.json`;
 
 // jszip's own encoder breaks an emoji that falls on the edge of one of its blocks.
 export const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
 
-/** Roughly how many bytes the entries make in JSON. */
-export const weightOf = ({ walks, reactions }: Entries): number =>
-  400 * reactions.length + walks.reduce((sum, { route }) => sum + 300 + 70 * route.length, 0);
+/** Every part has all the dogs, so that it stands alone. The other kinds are shared out. */
+export const SHARED_OUT = RECORD_KINDS.filter((kind) => kind !== 'dogs');
 
-/** The entries as one JSON file or, if that would be over `limit` bytes, as several. */
-export function* partsOf(dogs: Dog[], entries: Entries, limit: number): Generator<Part> {
-  const { walks, reactions } = entries;
-  const file = { format: EXPORT_FORMAT, version: EXPORT_VERSION, dogs, walks, reactions };
-  const json = encode(JSON.stringify(file));
-  if (json.length <= limit) {
-    return yield {
-      json,
-      walks: encode(csvRows(WALK_COLUMNS, walks)),
-      reactions: encode(csvRows(REACTION_COLUMNS, reactions)),
-    };
-  }
-  const half = Math.floor((walks.length + reactions.length) / 2);
+export const sharedOutCount = (records: Records): number =>
+  SHARED_OUT.reduce((count, kind) => count + records[kind].length, 0);
+
+/** Roughly how many bytes the records make in JSON. */
+export const weightOf = (records: Records): number =>
+  400 * sharedOutCount(records) +
+  records.walks.reduce((sum, { route }) => sum + 70 * route.length, 0);
+
+function halves(records: Records): Records[] {
+  const half = Math.floor(sharedOutCount(records) / 2);
   if (half === 0) throw new ArchiveError('fileTooLarge', 'A single record');
-  const cut = Math.max(0, half - walks.length);
-  yield* partsOf(dogs, { walks: walks.slice(0, half), reactions: reactions.slice(0, cut) }, limit);
-  yield* partsOf(dogs, { walks: walks.slice(half), reactions: reactions.slice(cut) }, limit);
+  let left = half;
+  const first = recordsPerKind((kind) => {
+    if (kind === 'dogs') return records[kind];
+    const taken = records[kind].slice(0, left);
+    left -= taken.length;
+    return taken;
+  });
+  const second = recordsPerKind((kind) => records[kind].slice(first[kind].length));
+  return [first, { ...second, dogs: records.dogs }];
+}
+
+/**
+ * Returns a function that gives records as the next JSON file or, if that would be over `limit`
+ * bytes, as several. Each names the export's totals, by which a reader knows that another is missing.
+ */
+export function numberedParts(totals: RecordCounts, limit: number) {
+  let number = 1;
+  return function* partsOf(records: Records): Generator<Part> {
+    const head = { format: EXPORT_FORMAT, version: EXPORT_VERSION, part: number, totals };
+    const json = encode(JSON.stringify({ ...head, ...records }));
+    if (json.length <= limit) return yield { number: number++, records, json };
+    for (const half of halves(records)) yield* partsOf(half);
+  };
 }

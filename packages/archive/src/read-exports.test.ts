@@ -58,14 +58,6 @@ test('ends a running walk at its last point, or at its start if it has none', as
   ]);
 });
 
-test('a record last edited under a clock that ran ahead is still read', async () => {
-  const edited = reaction('a', { updatedAt: '2099-01-01T00:00:00+00:00' });
-  const read = await readJson(jsonOf({ reactions: [edited] }), {
-    latest: Date.parse(edited.occurredAt),
-  });
-  expect(read.reactions).toMatchObject([{ id: 'a' }]);
-});
-
 test('a dog may be in a later file, or known already', async () => {
   const dogless = sourceOf('1.json', jsonOf({ dogs: [], reactions }));
   expect((await readAll([dogless, sourceOf('2.json', jsonOf())])).reactions).toHaveLength(2);
@@ -89,7 +81,7 @@ test.each([
     jsonOf({ walks: undefined }),
     { problem: 'foreign', detail: 'walks: expected a list' },
   ],
-  ['a newer version', jsonOf({ version: 2, dogs: 'changed' }), { problem: 'newer' }],
+  ['a newer version', jsonOf({ version: 3, dogs: 'changed' }), { problem: 'newer' }],
   ['an empty file', '', { problem: 'notJson' }],
   ['a file that was cut short', jsonOf().slice(0, -20), { problem: 'notJson' }],
   ['UTF-16', Buffer.from(`\uFEFF${jsonOf()}`, 'utf16le'), { problem: 'notUtf8' }],
@@ -99,19 +91,14 @@ test.each([
     jsonOf({ reactions: [reactions[0], { ...reactions[1], score: 11 }] }),
     {
       problem: 'invalid',
-      record: { kind: 'reaction', position: 2, id: 'b' },
+      record: { kind: 'reactions', position: 2, id: 'b' },
       detail: expect.stringMatching(/^score: /),
     },
   ],
   [
     'a record that is null',
     jsonOf({ walks: [null] }),
-    { problem: 'invalid', record: { kind: 'walk', position: 1, id: null } },
-  ],
-  [
-    'a time in the future',
-    jsonOf({ reactions: [reaction('late', { occurredAt: '2026-06-15T12:00:01+02:00' })] }),
-    { problem: 'future', record: { id: 'late' }, detail: 'occurredAt: 2026-06-15T12:00:01+02:00' },
+    { problem: 'invalid', record: { kind: 'walks', position: 1, id: null } },
   ],
   [
     'a record without its dog',
@@ -119,7 +106,7 @@ test.each([
     { problem: 'missingDog', record: { id: 'w' }, detail: 'dogId: fern' },
   ],
 ])('refuses %s', async (_, content, error) => {
-  await expect(readJson(content, { latest: Date.parse(TIME) })).rejects.toMatchObject({
+  await expect(readJson(content)).rejects.toMatchObject({
     file: 'log.json',
     ...error,
   });

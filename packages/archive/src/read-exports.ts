@@ -1,15 +1,15 @@
 import {
   type Dog,
-  dogSchema,
-  instantOf,
-  reactionSchema,
-  routedWalkSchema,
-  type Stamp,
+  RECORD_KINDS,
+  type RecordKind,
+  type RecordOf,
+  type Records,
+  recordsPerKind,
+  schemaOfKind,
 } from '@rdt/core';
-import type { z } from 'zod';
 
-import { ArchiveError, type RecordPlace } from './archive-error';
-import { asCompleted, type Records } from './merge';
+import { ArchiveError } from './archive-error';
+import { asCompleted } from './merge';
 import { describeFirstIssue, parseFile } from './parse-file';
 import { type JsonSource, unpack } from './unpack';
 import type { Source } from './zip-reader';
@@ -25,22 +25,17 @@ export interface Batch extends Records {
 export interface ReadOptions {
   /** Dogs that records may belong to although no file has them. */
   knownDogIds?: readonly string[];
-  /** The last instant that does not count as the future. */
-  latest?: number;
 }
 
-const walkSchema = routedWalkSchema.transform(asCompleted);
-// Not `updatedAt`: the owner can neither see nor correct it, so it must not cost them a backup.
-const TIMES = ['occurredAt', 'startedAt', 'endedAt'] as const;
-type Checkable = { id: string; dogId?: string } & Partial<
-  Record<(typeof TIMES)[number], Stamp | null>
->;
-
 // Walks bring their routes, and so go in smaller batches.
-const BATCH_SIZES = { dog: 50, walk: 25, reaction: 500 };
+const BATCH_SIZES: Record<RecordKind, number> = {
+  dogs: 50,
+  walks: 25,
+  reactions: 500,
+  events: 500,
+};
 
 interface Reading {
-  latest: number;
   dogIds: Set<string>;
   /** For each dog that has not turned up yet, the first record that needs it. */
   strays: Map<string, ArchiveError>;
@@ -48,11 +43,12 @@ interface Reading {
 
 async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Batch> {
   const lists = parseFile(file.name, await file.read());
-  const total = lists.dogs.length + lists.walks.length + lists.reactions.length;
+  const total = RECORD_KINDS.reduce((sum, kind) => sum + lists[kind].length, 0);
   let done = 0;
 
-  function* checked<Item extends Checkable>(kind: RecordPlace['kind'], schema: z.ZodType<Item>) {
-    const list = lists[`${kind}s`];
+  function* checked<Kind extends RecordKind>(kind: Kind): Generator<RecordOf<Kind>[]> {
+    const list = lists[kind];
+    const schema = schemaOfKind(kind);
     for (let start = 0; start < list.length; start += BATCH_SIZES[kind]) {
       const raws = list.slice(start, start + BATCH_SIZES[kind]);
       // Frees a large file's memory as it is read.
@@ -66,11 +62,7 @@ async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Bat
         };
         const { data, error } = schema.safeParse(raw);
         if (error) throw fault('invalid', describeFirstIssue(error));
-        for (const field of TIMES) {
-          const time = data[field];
-          if (time && instantOf(time) > reading.latest) throw fault('future', `${field}: ${time}`);
-        }
-        const { dogId } = data;
+        const { dogId } = data as { dogId?: string };
         if (dogId && !reading.dogIds.has(dogId) && !reading.strays.has(dogId)) {
           reading.strays.set(dogId, fault('missingDog', `dogId: ${dogId}`));
         }
@@ -80,21 +72,18 @@ async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Bat
     }
   }
 
-  const batch = (records: Partial<Records>): Batch => ({
-    dogs: [],
-    walks: [],
-    reactions: [],
-    ...records,
-    readPhoto: async ({ photoUri }) => (photoUri === null ? null : file.readBeside(photoUri)),
-    progress: done / total,
-  });
-
-  for (const dogs of checked('dog', dogSchema)) {
-    for (const { id } of dogs) reading.dogIds.add(id);
-    yield batch({ dogs });
+  for (const kind of RECORD_KINDS) {
+    for (const list of checked(kind)) {
+      const records: Records = { ...recordsPerKind(() => []), [kind]: list };
+      for (const { id } of records.dogs) reading.dogIds.add(id);
+      yield {
+        ...records,
+        walks: records.walks.map(asCompleted),
+        readPhoto: async ({ photoUri }) => (photoUri === null ? null : file.readBeside(photoUri)),
+        progress: done / total,
+      };
+    }
   }
-  for (const walks of checked('walk', walkSchema)) yield batch({ walks });
-  for (const reactions of checked('reaction', reactionSchema)) yield batch({ reactions });
 }
 
 /**
@@ -103,9 +92,9 @@ async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Bat
  */
 export async function* readExports(
   sources: readonly Source[],
-  { knownDogIds = [], latest = Infinity }: ReadOptions = {},
+  { knownDogIds = [] }: ReadOptions = {},
 ): AsyncGenerator<Batch> {
-  const reading: Reading = { latest, dogIds: new Set(knownDogIds), strays: new Map() };
+  const reading: Reading = { dogIds: new Set(knownDogIds), strays: new Map() };
   for (const [sourcesDone, source] of sources.entries()) {
     const files = await unpack(source);
     for (const [filesDone, file] of files.entries()) {

@@ -1,36 +1,39 @@
+import { perKind } from '@rdt/core';
 import JSZip from 'jszip';
 
-import { csvHeader } from './csv';
-import { encode, type Part, REACTION_COLUMNS, WALK_COLUMNS } from './parts';
+import { columnsOf, csvHeader, csvRows } from './csv';
+import { encode, type Part, partName, SHARED_OUT } from './parts';
 import { addCompressed, joinBytes, type OnProgress, type Sink, streamZip } from './zip-writer';
 
 const sizeOf = (files: Iterable<Uint8Array>) =>
   [...files].reduce((size, bytes) => size + bytes.length, 0);
 
 /** One zip of an export, which can be restored by itself. `shared` goes into every one. */
-export function startVolume(shared: ReadonlyMap<string, Uint8Array>) {
+export function startVolume(shared: ReadonlyMap<string, Uint8Array>, limit: number) {
   const zip = new JSZip();
-  const walkRows = [encode(csvHeader(WALK_COLUMNS))];
-  const reactionRows = [encode(csvHeader(REACTION_COLUMNS))];
-  let size = sizeOf([...shared.values(), ...walkRows, ...reactionRows]);
-  let parts = 0;
+  const tables = perKind((kind) => [encode(csvHeader(columnsOf(kind)))]);
+  let size = sizeOf([...shared.values(), ...Object.values(tables).flat()]);
+  let isEmpty = true;
 
   return {
-    hasRoomFor: (part: Part, limit: number) =>
-      parts === 0 || size + sizeOf(Object.values(part)) <= limit,
-
-    async add(part: Part, onProgress: OnProgress) {
-      size += sizeOf(Object.values(part));
-      walkRows.push(part.walks);
-      reactionRows.push(part.reactions);
-      const name = `log-${String(++parts).padStart(3, '0')}.json`;
-      await addCompressed(zip, name, part.json, onProgress);
+    /** Returns false if the zip has no room for the part. */
+    async add({ number, records, json }: Part, onProgress: OnProgress): Promise<boolean> {
+      const rows = new Map(
+        SHARED_OUT.map((kind) => [kind, encode(csvRows(columnsOf(kind), records[kind]))]),
+      );
+      size += sizeOf([json, ...rows.values()]);
+      if (size > limit && !isEmpty) return false;
+      isEmpty = false;
+      for (const [kind, bytes] of rows) tables[kind].push(bytes);
+      await addCompressed(zip, partName(number), json, onProgress);
+      return true;
     },
 
     async finish(sink: Sink, onProgress: OnProgress) {
       for (const [name, bytes] of shared) await addCompressed(zip, name, bytes);
-      await addCompressed(zip, 'walks.csv', joinBytes(walkRows.splice(0)));
-      await addCompressed(zip, 'reactions.csv', joinBytes(reactionRows.splice(0)), onProgress);
+      for (const kind of SHARED_OUT) {
+        await addCompressed(zip, `${kind}.csv`, joinBytes(tables[kind].splice(0)), onProgress);
+      }
       await streamZip(zip, sink);
     },
   };

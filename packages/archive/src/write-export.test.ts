@@ -8,11 +8,19 @@ import { writeExport } from './write-export';
 
 async function zipsOf({ walks = [], reactions = [], limits, onProgress = () => {}, ...contents }) {
   async function* pages() {
-    yield { walks, reactions, progress: 1 };
+    yield { walks, reactions, events: [] };
   }
+  const totals = { dogs: 1, walks: walks.length, reactions: reactions.length, events: 0 };
   const zips = [];
   await writeExport(
-    { dogs: [dog()], readPhoto: async () => null, errors: null, pages: pages(), ...contents },
+    {
+      dogs: [dog()],
+      readPhoto: async () => null,
+      errors: null,
+      pages: pages(),
+      totals,
+      ...contents,
+    },
     (number) => (chunk) => (zips[number - 1] ??= []).push(chunk),
     onProgress,
     limits,
@@ -57,6 +65,7 @@ test('the CSV files start with a byte order mark, and keep numbers as numbers', 
   });
   expect(Object.keys(files).sort()).toEqual([
     'dogs.csv',
+    'events.csv',
     'log-001.json',
     'reactions.csv',
     'walks.csv',

@@ -1,35 +1,31 @@
-import { type Dog, dogSchema, type Stamp } from '@rdt/core';
+import { type Dog, type RecordCounts, type Records, recordsPerKind, type Stamp } from '@rdt/core';
 
-import { csvHeader, csvRows } from './csv';
+import { columnsOf, csvHeader, csvRows } from './csv';
 import { LIMITS, type Limits, MEGABYTE } from './limits';
-import { encode, type Entries, partsOf, weightOf } from './parts';
+import { encode, numberedParts, SHARED_OUT, sharedOutCount, weightOf } from './parts';
 import { startVolume } from './volume';
 import type { OnProgress, Sink } from './zip-writer';
 
-/** Some walks with their reactions. `progress` is how much has been read with it, from 0 to 1. */
-export interface Page extends Entries {
-  progress: number;
-}
+export type StoredError = { occurredAt: Stamp; message: string };
 
-export interface StoredError {
-  occurredAt: Stamp;
-  message: string;
-}
+/** Some of the log: walks with the reactions of their time. */
+export type Page = Omit<Records, 'dogs'>;
 
 export interface ExportContents {
   dogs: readonly Dog[];
   readPhoto(name: string): Promise<Uint8Array | null>;
   pages: AsyncIterable<Page>;
+  totals: RecordCounts;
   /** Null when diagnostics is off. */
   errors: readonly StoredError[] | null;
 }
 
 /** Small enough to parse on a phone without a long pause. */
 const PART_WEIGHT = 2 * MEGABYTE;
-/** The rest of the time goes into compressing reactions.csv. */
-const PAGES_SHARE = 0.85;
+/** The rest of the time goes into compressing the CSV files. */
+const PAGES_SHARE = 0.9;
 
-const csvFile = <Row>(columns: readonly (keyof Row & string)[], rows: readonly Row[]) =>
+const csvFile = (...[columns, rows]: Parameters<typeof csvRows>) =>
   encode(csvHeader(columns) + csvRows(columns, rows));
 
 async function sharedFiles({ dogs, readPhoto, errors }: ExportContents) {
@@ -41,7 +37,7 @@ async function sharedFiles({ dogs, readPhoto, errors }: ExportContents) {
     if (jpeg) files.set(path, jpeg);
     exported.push({ ...dog, photoUri: jpeg && path });
   }
-  files.set('dogs.csv', csvFile(dogSchema.keyof().options, exported));
+  files.set('dogs.csv', csvFile(columnsOf('dogs'), exported));
   if (errors) files.set('error-log.csv', csvFile(['occurredAt', 'message'], errors));
   return { files, dogs: exported };
 }
@@ -57,38 +53,35 @@ export async function writeExport(
   limits: Limits = LIMITS,
 ): Promise<void> {
   const { files, dogs } = await sharedFiles(contents);
-  let volume = startVolume(files);
+  const partsOf = numberedParts(contents.totals, limits.file);
+  const total = SHARED_OUT.reduce((sum, kind) => sum + contents.totals[kind], 0);
+  let volume = startVolume(files, limits.zip);
   let volumes = 0;
-  let pending: Entries[] = [];
+  let pending: Records[] = [];
   let weight = 0;
-  let progress = 0;
-  const reportAgain = () => onProgress(progress);
+  let done = 0;
+  const report = () => onProgress((PAGES_SHARE * done) / Math.max(1, total));
 
   async function writePending() {
-    const entries = {
-      walks: pending.flatMap(({ walks }) => walks),
-      reactions: pending.flatMap(({ reactions }) => reactions),
-    };
+    const records = recordsPerKind((kind) => pending.flatMap((page) => page[kind]));
     pending = [];
     weight = 0;
-    for (const part of partsOf(dogs, entries, limits.file)) {
-      if (!volume.hasRoomFor(part, limits.zip)) {
-        await volume.finish(openZip(++volumes), reportAgain);
-        volume = startVolume(files);
+    for (const part of partsOf({ ...records, dogs })) {
+      while (!(await volume.add(part, report))) {
+        await volume.finish(openZip(++volumes), report);
+        volume = startVolume(files, limits.zip);
       }
-      await volume.add(part, reportAgain);
     }
   }
 
   for await (const page of contents.pages) {
     if (weight >= PART_WEIGHT) await writePending();
-    pending.push(page);
-    weight += weightOf(page);
-    progress = page.progress * PAGES_SHARE;
-    onProgress(progress);
+    const records = { ...page, dogs: [] };
+    pending.push(records);
+    weight += weightOf(records);
+    done += sharedOutCount(records);
+    report();
   }
   await writePending();
-  await volume.finish(openZip(++volumes), (last) =>
-    onProgress(PAGES_SHARE + last * (1 - PAGES_SHARE)),
-  );
+  await volume.finish(openZip(++volumes), report);
 }

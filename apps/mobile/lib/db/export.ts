@@ -1,11 +1,13 @@
 import type { ExportContents, Page } from '@rdt/archive';
 import { instantOf, type RoutedWalk, stampAt, type Walk } from '@rdt/core';
-import { and, count, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 
 import { placeholders } from './bulk';
+import { countRecords } from './record-counts';
 import type { Database, Tx } from './database';
 import { selectDogs } from './dogs';
 import { selectErrors } from './error-log';
+import { selectEvents } from './events';
 import { reactionColumns, walkColumns } from './rows';
 import { reactions, walks } from './tables';
 import { findUser } from './users';
@@ -42,7 +44,8 @@ async function withRoutes(tx: Tx, page: readonly Walk[]): Promise<RoutedWalk[]> 
 }
 
 /** Oldest first. Walks come with the reactions of their time, so a file makes sense by itself. */
-async function* pagesOfDog(tx: Tx, dogId: string): AsyncGenerator<Omit<Page, 'progress'>> {
+async function* pagesOfDog(tx: Tx, dogId: string): AsyncGenerator<Page> {
+  const events = await selectEvents(tx, dogId);
   let lastWalk: Parameters<typeof after>[0];
   let lastReaction: typeof lastWalk;
   let nextWalk: Walk | undefined;
@@ -67,23 +70,13 @@ async function* pagesOfDog(tx: Tx, dogId: string): AsyncGenerator<Omit<Page, 'pr
         .orderBy(reactions.at, reactions.id)
         .limit(REACTIONS_PER_PAGE);
       for (const { id, occurredAt } of page.slice(-1)) lastReaction = { id, stamp: occurredAt };
-      yield { walks: routed.splice(0), reactions: page };
+      yield { walks: routed.splice(0), reactions: page, events: events.splice(0) };
     } while (page.length === REACTIONS_PER_PAGE);
   } while (nextWalk);
 }
 
 async function* pagesOf(tx: Tx, dogIds: readonly string[]): AsyncGenerator<Page> {
-  let total = 0;
-  for (const table of [walks, reactions]) {
-    total += (await tx.select({ rows: count() }).from(table).get())?.rows ?? 0;
-  }
-  let done = 0;
-  for (const dogId of dogIds) {
-    for await (const page of pagesOfDog(tx, dogId)) {
-      done += page.walks.length + page.reactions.length;
-      yield { ...page, progress: total ? done / total : 1 };
-    }
-  }
+  for (const dogId of dogIds) yield* pagesOfDog(tx, dogId);
 }
 
 /** Gives `work` the whole log, page by page. Nothing can change it until `work` is done. */
@@ -96,7 +89,12 @@ export const readAllRecords = (
     const allDogs = await selectDogs(tx);
     const dogIds = allDogs.map(({ id }) => id);
     const errors = user?.diagnosticsOptIn ? await selectErrors(tx) : null;
-    await work({ dogs: allDogs, pages: pagesOf(tx, dogIds), errors });
+    await work({
+      dogs: allDogs,
+      pages: pagesOf(tx, dogIds),
+      totals: await countRecords(tx),
+      errors,
+    });
   });
 
 /** Whether there is much to lose and no export yet. It looks at no more than 100 rows. */

@@ -1,16 +1,23 @@
 import { type Batch, newerRecords, type Versioned } from '@rdt/archive';
-import { instantOf, type Reaction, readStamp, type RoutedWalk } from '@rdt/core';
+import {
+  instantOf,
+  perKind,
+  readStamp,
+  RECORD_KINDS,
+  type RecordCounts,
+  type RecordKind,
+} from '@rdt/core';
 import { eq } from 'drizzle-orm';
 
 import type { PhotoStore } from '../photos/types';
 import { placeholders, upsertRows } from './bulk';
 import type { Database, Tx } from './database';
 import { dogRow, reactionRow, walkRow } from './rows';
-import { dogs, reactions, routePoints, users, walks } from './tables';
+import { dogs, events, reactions, routePoints, users, walks } from './tables';
 
 export interface Restored {
   /** How many records were added or replaced. */
-  counts: Record<'dogs' | 'walks' | 'reactions', number>;
+  counts: RecordCounts;
   /** The dog that is now the active one, or null if the files had none. */
   dogId: string | null;
 }
@@ -19,7 +26,7 @@ const idsOf = (records: readonly Versioned[]) => records.map(({ id }) => id);
 
 async function newerThanStored<Item extends Versioned>(
   tx: Tx,
-  table: 'dogs' | 'walks' | 'reactions',
+  table: RecordKind,
   records: readonly Item[],
 ): Promise<Item[]> {
   if (records.length === 0) return [];
@@ -48,8 +55,8 @@ async function mergeDogs(tx: Tx, batch: Batch, addPhoto: PhotoStore['add']) {
   return merged;
 }
 
-async function mergeWalks(tx: Tx, records: readonly RoutedWalk[]) {
-  const newer = await newerThanStored(tx, 'walks', records);
+async function mergeWalks(tx: Tx, batch: Batch) {
+  const newer = await newerThanStored(tx, 'walks', batch.walks);
   if (newer.length === 0) return newer;
   await upsertRows(tx, walks, newer.map(walkRow));
   await tx.plain(
@@ -66,12 +73,32 @@ async function mergeWalks(tx: Tx, records: readonly RoutedWalk[]) {
   return newer;
 }
 
-async function mergeReactions(tx: Tx, records: readonly Reaction[]) {
-  const newer = await newerThanStored(tx, 'reactions', records);
+async function mergeReactions(tx: Tx, batch: Batch) {
+  const newer = await newerThanStored(tx, 'reactions', batch.reactions);
   const rows = newer.map((reaction) => Object.assign(reactionRow(reaction), { timerOff: true }));
   await upsertRows(tx, reactions, rows);
   return newer;
 }
+
+async function mergeEvents(tx: Tx, batch: Batch) {
+  const newer = await newerThanStored(tx, 'events', batch.events);
+  await upsertRows(tx, events, newer);
+  return newer;
+}
+
+/** Stores those of the batch's records that are new or newer, and returns them. */
+type Merge = (
+  tx: Tx,
+  batch: Batch,
+  addPhoto: PhotoStore['add'],
+) => Promise<{ id: string; dogId?: string }[]>;
+
+const MERGES: Record<RecordKind, Merge> = {
+  dogs: mergeDogs,
+  walks: mergeWalks,
+  reactions: mergeReactions,
+  events: mergeEvents,
+};
 
 const UNLINK_FROM_MISSING_WALKS = `
   UPDATE reactions SET walkId = NULL
@@ -93,25 +120,24 @@ export const restoreRecords = (
     // A record's dog or walk may be in a later file.
     await tx.plain('PRAGMA defer_foreign_keys = ON');
     const dogIds = (await tx.select({ id: dogs.id }).from(dogs)).map(({ id }) => id);
-    const ids = { dogs: new Set<string>(), walks: new Set<string>(), reactions: new Set<string>() };
+    const ids = perKind(() => new Set<string>());
     let firstDogId: string | undefined;
     let changedDogId: string | undefined;
 
     for await (const batch of read(dogIds)) {
-      const newDogs = await mergeDogs(tx, batch, addPhoto);
-      const newWalks = await mergeWalks(tx, batch.walks);
-      const newReactions = await mergeReactions(tx, batch.reactions);
-      for (const { id } of newDogs) ids.dogs.add(id);
-      for (const { id } of newWalks) ids.walks.add(id);
-      for (const { id } of newReactions) ids.reactions.add(id);
+      for (const kind of RECORD_KINDS) {
+        for (const { id, dogId = id } of await MERGES[kind](tx, batch, addPhoto)) {
+          ids[kind].add(id);
+          changedDogId ??= dogId;
+        }
+      }
       firstDogId ??= batch.dogs[0]?.id;
-      changedDogId ??= newDogs[0]?.id ?? (newWalks[0] ?? newReactions[0])?.dogId;
       onProgress(batch.progress);
     }
 
     await tx.plain(UNLINK_FROM_MISSING_WALKS);
     const dogId = changedDogId ?? firstDogId ?? null;
     if (dogId !== null) await tx.update(users).set({ activeDogId: dogId });
-    const counts = { dogs: ids.dogs.size, walks: ids.walks.size, reactions: ids.reactions.size };
+    const counts = perKind((kind) => ids[kind].size);
     return { counts, dogId };
   });

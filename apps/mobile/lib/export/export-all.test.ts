@@ -1,11 +1,20 @@
-import { CATEGORIES, DISTANCES, MINUTE, SCORE_SOURCES, SEXES, stampAt } from '@rdt/core';
+import {
+  CATEGORIES,
+  DISTANCES,
+  EVENT_KINDS,
+  MINUTE,
+  SCORE_SOURCES,
+  SEXES,
+  stampAt,
+} from '@rdt/core';
 import { simulateRecords } from '@rdt/simulator';
 import fc from 'fast-check';
 
 import { aWalk, exportBytes, jsonFile, restore, sourceOf, unzip } from '@/testing/archives';
-import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
+import { aDog, anEvent, aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { listDogs, saveDog } from '../db/dogs';
+import { saveEvent } from '../db/events';
 import { addReaction } from '../db/reactions';
 import { walkRow } from '../db/rows';
 import { routePoints, walks } from '../db/tables';
@@ -28,6 +37,7 @@ async function contentsOf({ db, raw, photos }) {
     walks: all('walks ORDER BY id'),
     points: all('routePoints'),
     reactions: all('reactions ORDER BY id'),
+    events: all('events ORDER BY id'),
   };
 }
 
@@ -84,12 +94,17 @@ const arbitraryDog = fc.record({
       lng: maybe(degrees(180)),
       note: maybe(text),
       detailPending: fc.boolean(),
+      isPractice: fc.boolean(),
       updatedAt: stamp,
     }),
   ),
+  events: fc.array(
+    fc.record({ kind: fc.constantFrom(...EVENT_KINDS), label: word, note: maybe(text) }),
+    { maxLength: 3 },
+  ),
 });
 
-async function addDog({ db, photos }, dogId, { profile, photo, outings, reactions }) {
+async function addDog({ db, photos }, dogId, { profile, photo, outings, reactions, events }) {
   await saveDog(db, aDog({ ...profile, id: dogId, photoUri: photo && (await photos.add(photo)) }));
   for (const [index, { start, utcOffset, places, fields }] of outings.entries()) {
     const [startedAt, endedAt] = [start, start + 30 * MINUTE].map((at) => stampAt(at, utcOffset));
@@ -104,6 +119,9 @@ async function addDog({ db, photos }, dogId, { profile, photo, outings, reaction
     });
   }
   for (const fields of reactions) await addReaction(db, aReaction({ ...fields, dogId }), true);
+  for (const [index, fields] of events.entries()) {
+    await saveEvent(db, anEvent({ ...fields, id: `${dogId}-${index}`, dogId }), NOW);
+  }
 }
 
 test('export, then restore on a clean phone, gives back every field and photo', () =>

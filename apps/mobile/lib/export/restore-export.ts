@@ -1,12 +1,8 @@
 import { readExports, type Source } from '@rdt/archive';
-import { DAY } from '@rdt/core';
 
 import type { Locker } from '../auth/locker';
 import { type Restored, restoreRecords } from '../db/restore';
 import { sweepPhotos } from '../photos/sweep-photos';
-
-/** A clock that was set by hand in the wrong time zone is off by up to this much. */
-const CLOCK_SKEW = DAY;
 
 /** Merges zips and JSON files into the log. If `onProgress` throws, nothing changes. */
 export async function restoreExport(
@@ -15,8 +11,7 @@ export async function restoreExport(
   now: number,
   onProgress: (progress: number) => void = () => undefined,
 ): Promise<Restored> {
-  const read = (knownDogIds: string[]) =>
-    readExports(sources, { knownDogIds, latest: now + CLOCK_SKEW });
+  const read = (knownDogIds: string[]) => readExports(sources, { knownDogIds });
   // Photos are not in the transaction, so those replaced, or added in vain, are swept after it.
   // Only then, since a sweep would also take a photo just chosen in the first dog's form.
   let needsSweep = false;

@@ -1,12 +1,13 @@
 import { type ArchiveError, LIMITS, MEGABYTE } from '@rdt/archive';
+import { RECORD_KINDS } from '@rdt/core';
 
 import type { Restored } from '../db/restore';
 import { t } from '.';
 
 export function describeRestored({ counts, dogId }: Restored): string {
-  const parts = (['dogs', 'walks', 'reactions'] as const)
-    .filter((kind) => counts[kind] > 0)
-    .map((kind) => t(`settings.restore.${kind}`, { count: counts[kind] }));
+  const parts = RECORD_KINDS.filter((kind) => counts[kind] > 0).map((kind) =>
+    t(`settings.restore.${kind}`, { count: counts[kind] }),
+  );
   const last = parts.pop();
   if (!last) return t(dogId === null ? 'settings.restore.empty' : 'settings.restore.nothingNew');
   const what = parts.length ? t('settings.restore.and', { most: parts.join(', '), last }) : last;

@@ -8,9 +8,10 @@ import { EmptyState } from '@/components/ui';
 import type { HomeData } from '@/lib/db/home';
 import { t } from '@/lib/i18n';
 
+import { ForNextTime } from './ForNextTime';
 import { Highlights } from './Highlights';
+import { ScoresToConfirm } from './ScoresToConfirm';
 import { StatusCard } from './StatusCard';
-import { UnfinishedList } from './UnfinishedList';
 import { WeekCard } from './WeekCard';
 
 export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
@@ -32,6 +33,8 @@ export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
   return (
     <>
       <StatusCard status={home.status} name={dog.name} />
+      <ScoresToConfirm />
+      <ForNextTime dogId={dog.id} />
       {weekHasLogs && <WeekCard {...home} />}
       {home.timed && home.status.kind !== 'recovering' && (
         <RecoveryQuestion reaction={home.timed} />
@@ -39,7 +42,6 @@ export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
       <DraftList />
       <TipsCard dog={dog} {...home} />
       <Highlights {...home} />
-      <UnfinishedList reactions={home.unfinished} />
       <ExportReminder />
     </>
   );

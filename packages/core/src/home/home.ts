@@ -1,13 +1,14 @@
 import type { Clock } from '../calendar';
-import type { CategoryFigures } from '../insights/category-figures';
+import { computeInsights, DEFAULT_INSIGHT_RANGE, insightsStart } from '../insights';
 import { type WindowFigures, windowFigures } from '../insights/change/change';
-import { changeStart, windowOf } from '../insights/change/windows';
-import { lastDays, spanBefore } from '../insights/span';
+import { windowOf } from '../insights/change/windows';
+import { lastDays, lastWeeks, spanBefore } from '../insights/span';
 import { type MedianRecovery, usualRecovery } from '../recovery/median-recovery';
 import type { Day } from '../stamp';
 import type { Timeline } from '../timeline';
 import { dayStrip, type StripDay } from './day-strip';
-import { commonestTrigger } from './main-triggers';
+import { type CommonestTrigger, commonestTrigger } from './main-triggers';
+import { type Lesson, lessonsOf } from './next-time';
 import { homeStatus, type Status } from './status';
 import { homeTips, type Tip } from './tips';
 
@@ -24,15 +25,19 @@ export interface HomeSummary {
   /** The last 7 days, oldest first. */
   strip: StripDay[];
   /** Over the last 30 days. */
-  commonestTrigger: CategoryFigures | null;
+  commonestTrigger: CommonestTrigger | null;
+  /** For next time: at most two. */
+  lessons: Lesson[];
+  /** What advice is about when there is no lesson: the commonest of 30 days, or else of 12 weeks. */
+  likeliestTrigger: CommonestTrigger | null;
   /** Never empty. */
   tips: Tip[];
   /** Over the latest 30 recovery times. */
   recovery: MedianRecovery | null;
 }
 
-/** The first day that `summariseHome` reads. Nothing looks further back than the verdict. */
-export const homeStart = (clock: Clock): Day => changeStart(clock);
+/** The first day that `summariseHome` reads. */
+export const homeStart = (clock: Clock): Day => insightsStart(clock, DEFAULT_INSIGHT_RANGE);
 
 export function summariseHome(
   timeline: Timeline,
@@ -43,6 +48,7 @@ export function summariseHome(
   const commonest = commonestTrigger(timeline, clock);
   const tips = homeTips(timeline, clock, commonest?.category ?? null);
   const beganEarlier = timeline.firstDay !== null && timeline.firstDay < week.from;
+  const { patterns, calmDistances } = computeInsights(timeline, clock, DEFAULT_INSIGHT_RANGE);
   return {
     empty: timeline.firstDay === null,
     everWalked: timeline.everWalked,
@@ -51,6 +57,8 @@ export function summariseHome(
     weekBefore: beganEarlier ? windowFigures(windowOf(timeline, clock, spanBefore(week))) : null,
     strip: dayStrip(timeline, clock, week),
     commonestTrigger: commonest,
+    lessons: lessonsOf(patterns, calmDistances),
+    likeliestTrigger: commonest ?? commonestTrigger(timeline, clock, lastWeeks(clock, DEFAULT_INSIGHT_RANGE)),
     tips,
     recovery: usualRecovery(timeline),
   };

@@ -40,3 +40,9 @@ export const recoveryGuidance = (
   rest: needsRest(minutes),
   comparison: compare(minutes, earlierRecoveries.slice(-RECOVERY_SAMPLE)),
 });
+
+export type SnapOrBite = 'snap' | 'bite';
+
+/** The graver of the two behaviours that have guidance of their own, if either is there. */
+export const snapOrBite = (behaviours: readonly string[]): SnapOrBite | null =>
+  (['bite', 'snap'] as const).find((each) => behaviours.includes(each)) ?? null;

@@ -20,6 +20,33 @@ export const home = {
     goodNews: 'Few reactions lately for {{name}}',
     fewLately: 'Too few recent logs to compare',
   },
+  toConfirm: {
+    count_one: '1 score to confirm',
+    count_other: '{{count}} scores to confirm',
+    title: 'Scores to confirm',
+    hint: 'These were saved in a hurry. Confirm a score that is right, or open it to change it.',
+    none: 'Every score is confirmed.',
+  },
+  nextTime: {
+    title: 'For next time',
+    harder: {
+      detail: '“{{detail}}” scored {{inside}}, other {{triggers}} {{outside}}',
+      detailOfOther: '“{{detail}}” scored {{inside}}, the rest {{outside}}',
+      distance: '{{near}} scored {{inside}}, farther away {{outside}}',
+      timeOfDay: '{{time}} scored {{inside}}, other times {{outside}}',
+      stacking: 'Soon after another reaction, scores were {{inside}}, otherwise {{outside}}',
+    },
+    times: { morning: 'Mornings', afternoon: 'Afternoons', evening: 'Evenings', night: 'Nights' },
+    try: {
+      distance: 'Turn or step away early, before the trigger gets that close.',
+      timeOfDay: 'Go at another time if you can, or keep it short and quiet.',
+      timeOfDayAtHome: 'Have a quiet room and a chew ready for that time of day.',
+      stacking: 'After one reaction, head somewhere quiet for the next hour.',
+      calmDistance: 'Keep that much room, and reward each calm look.',
+    },
+    calm: '{{calmFrom}} with {{triggers}}: {{calm}} of {{count}} times',
+    with: 'With {{triggers}}',
+  },
   week: {
     title: 'Last 7 days',
     before: 'vs the 7 before',

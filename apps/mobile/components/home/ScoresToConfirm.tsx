@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Tappable, Text } from '@/components/ui';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { useUnfinishedCount } from '@/hooks/home/use-unfinished';
+import { t } from '@/lib/i18n';
+import { size, space } from '@/theme';
+
+/** Says once that the active dog's figures rest on unfinished scores, and opens them. */
+export function ScoresToConfirm() {
+  const navigation = useNavigation();
+  const count = useUnfinishedCount(useActiveDog().id);
+  if (count === 0) return null;
+  return (
+    <Tappable onPress={() => navigation.navigate('Unfinished')} style={styles.line}>
+      <Icon name="pencil-outline" size={size.smallIcon} />
+      <Text variant="detailStrong" tone="tint" style={styles.text}>
+        {t('home.toConfirm.count', { count })}
+      </Text>
+      <Icon name="chevron-right" size={size.smallIcon} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.snug,
+    paddingHorizontal: space.xs,
+    // Its height is for the thumb, and takes the place of the gap between two cards.
+    marginVertical: -space.md,
+  },
+  text: { flexShrink: 1 },
+});

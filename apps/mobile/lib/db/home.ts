@@ -23,7 +23,11 @@ export type HomeData = Awaited<ReturnType<typeof loadHome>>;
 
 export const wasEverWalked = (db: Database, dogId: string): Promise<boolean> =>
   db.read(async (tx) => {
-    const some = await tx.select({ id: walks.id }).from(walks).where(eq(walks.dogId, dogId)).limit(1);
+    const some = await tx
+      .select({ id: walks.id })
+      .from(walks)
+      .where(eq(walks.dogId, dogId))
+      .limit(1);
     return some.length > 0;
   });
 

@@ -38,9 +38,11 @@ export function adviceFor(
 ): string[] {
   const suggested = suggestedAmong(category, details);
   return [
-    ...[...new Set(suggested)].filter(hasOwnLine).map((key) => t(`guidance.detail.${key}`, { name })),
+    ...[...new Set(suggested)]
+      .filter(hasOwnLine)
+      .map((key) => t(`guidance.detail.${key}`, { name })),
     ...categoryAdvice(category, suggested, walked).map((key) =>
-      t(`guidance.advice.${key}`, { name }),
+      t(`guidance.category.${key}`, { name }),
     ),
   ];
 }

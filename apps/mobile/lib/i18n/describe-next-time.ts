@@ -16,7 +16,7 @@ import { adviceFor, type AdvisedDog } from './describe-advice';
 import type { TipText } from './describe-guidance';
 import { describePattern } from './describe-pattern';
 import { formatAverage, formatCategory, formatTrigger, joinFacts } from './format';
-import { formatCalmFrom } from './format-insights';
+import { formatWhere } from './format-insights';
 
 export interface NextTimeLine extends TipText {
   /** The logs behind the line, and a title for them. */
@@ -36,7 +36,10 @@ function patternWords(pattern: Pattern, dog: AdvisedDog): Pick<TipText, 'title' 
       const { category, detail } = situation;
       const values = { ...averages, detail, triggers: plural(category) };
       return {
-        title: t(`home.nextTime.harder.${category === 'other' ? 'detailOfOther' : 'detail'}`, values),
+        title: t(
+          `home.nextTime.harder.${category === 'other' ? 'detailOfOther' : 'detail'}`,
+          values,
+        ),
         advice: adviceFor(dog, category, [detail])[0],
       };
     }
@@ -71,13 +74,13 @@ function lessonLine(lesson: Lesson, dog: AdvisedDog): NextTimeLine {
     return { icon, accent: 'tint', ...patternWords(lesson, dog), opens };
   }
   const { category, calm, count, selection } = lesson;
-  const calmFrom = formatCalmFrom(lesson.distance);
+  const where = formatWhere(lesson.distance);
   return {
     icon: categoryIcons[category],
     accent: 'calm',
-    title: t('home.nextTime.calm', { calmFrom, triggers: plural(category), calm, count }),
+    title: t('home.nextTime.calm', { where, triggers: plural(category), calm, count }),
     advice: t('home.nextTime.try.calmDistance'),
-    opens: { title: joinFacts(formatCategory(category), calmFrom), selection },
+    opens: { title: joinFacts(formatCategory(category), where), selection },
   };
 }
 

@@ -58,7 +58,8 @@ export function summariseHome(
     strip: dayStrip(timeline, clock, week),
     commonestTrigger: commonest,
     lessons: lessonsOf(patterns, calmDistances),
-    likeliestTrigger: commonest ?? commonestTrigger(timeline, clock, lastWeeks(clock, DEFAULT_INSIGHT_RANGE)),
+    likeliestTrigger:
+      commonest ?? commonestTrigger(timeline, clock, lastWeeks(clock, DEFAULT_INSIGHT_RANGE)),
     tips,
     recovery: usualRecovery(timeline),
   };

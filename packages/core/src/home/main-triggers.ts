@@ -29,7 +29,9 @@ export function commonestTrigger(
 ): CommonestTrigger | null {
   const [trigger] = mainTriggers(timeline, clock, span);
   if (!trigger) return null;
-  const logs = within(timeline.logs, span, clock).filter((log) => log.category === trigger.category);
+  const logs = within(timeline.logs, span, clock).filter(
+    (log) => log.category === trigger.category,
+  );
   const details = rankDetails(logs, selectDays(span, trigger.category)).sort(commonestFirst);
   return { ...trigger, commonestDetail: details[0] ?? null };
 }

@@ -44,7 +44,7 @@ export const home = {
       stacking: 'After one reaction, head somewhere quiet for the next hour.',
       calmDistance: 'Keep that much room, and reward each calm look.',
     },
-    calm: '{{calmFrom}} with {{triggers}}: {{calm}} of {{count}} times',
+    calm: 'Calm {{calm}} times out of {{count}} with {{triggers}} {{where}}',
     with: 'With {{triggers}}',
   },
   week: {

@@ -2,6 +2,7 @@ import type { Change, ChangeVerdict, NoVerdict } from '@rdt/core';
 
 import { t } from '.';
 import { formatAverage, formatDate } from './format';
+import { formatLogs, joinSentences } from './format-insights';
 
 // Home and Insights both take these sentences, so that neither claims more than the other.
 
@@ -10,7 +11,7 @@ function whyNoVerdict({ reason }: NoVerdict, { recent }: Change): string {
     const date = formatDate(reason.firstComparison, 'd MMMM');
     return t(reason.moreLogsHelp ? 'change.needsLogs' : `change.${reason.kind}`, { date });
   }
-  const reactions = t('reactions.count', { count: recent.count });
+  const reactions = formatLogs(recent);
   if (reason.goodNews) {
     return t('change.goodNews', { reactions, walks: t('walks.count', { count: recent.walks }) });
   }
@@ -18,19 +19,18 @@ function whyNoVerdict({ reason }: NoVerdict, { recent }: Change): string {
   return t('change.nothingSince', { date: formatDate(reason.lastDay) });
 }
 
-/** What is known so far, why there is no verdict, and whether more logs would help. */
+/** Why there is no verdict, and whether more logs would help. */
+export const explainNoVerdict = (verdict: NoVerdict, change: Change): string =>
+  joinSentences(whyNoVerdict(verdict, change), verdict.reason.moreLogsHelp && t('change.logsHelp'));
+
+/** The same, after what is known so far. */
 export function describeNoVerdict(verdict: NoVerdict, change: Change): string {
-  const { count, sum, average } = verdict.soFar;
-  const soFar = count
-    ? t('change.soFar', { count, sum, average: formatAverage(average) })
-    : t('change.soFarNone');
-  return [
-    verdict.reason.kind !== 'fewLately' && soFar,
-    whyNoVerdict(verdict, change),
-    verdict.reason.moreLogsHelp && t('change.logsHelp'),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const { soFar, reason } = verdict;
+  const known = t(soFar.count > 1 ? 'change.soFar' : 'change.soFarFew', {
+    logs: formatLogs(soFar),
+    average: formatAverage(soFar.average),
+  });
+  return joinSentences(reason.kind !== 'fewLately' && known, explainNoVerdict(verdict, change));
 }
 
 export const isStillCalm = ({ recent }: Change): boolean => recent.calm === recent.count;

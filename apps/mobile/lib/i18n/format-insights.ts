@@ -53,3 +53,7 @@ export function formatSpan({ from, to }: { from: Day; to: Day }): string {
   const first = formatDate(from, sameYear ? 'd MMM' : undefined);
   return t('insights.span', { from: first, to: formatDate(to) });
 }
+
+/** Missing ones are left out. */
+export const joinSentences = (...sentences: (string | null | false)[]): string =>
+  sentences.filter(Boolean).join(' ');

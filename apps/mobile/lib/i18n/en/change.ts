@@ -12,9 +12,8 @@ export const change = {
   },
   setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',
   stillCalm: 'Every recent log is still calm.',
-  soFar_one: 'So far: 1 reaction, scored {{sum}}.',
-  soFar_other: 'So far: {{count}} reactions, average score {{average}}.',
-  soFarNone: 'No reactions logged so far.',
+  soFar: 'So far: {{logs}}, with an average score of {{average}}.',
+  soFarFew: 'So far: {{logs}}.',
   tooYoung: 'The first four-week comparison comes on {{date}}.',
   earlierThin:
     'The 4 weeks before hold too few reactions to compare with. The next comparison comes on {{date}}.',

@@ -34,9 +34,7 @@ export function discardCopies(): void {
 async function open(email: string): Promise<Locker> {
   const { key, file } = await storageNames(email);
   const db = await openDatabase(await connectTo(file));
-  // What is erased from the log must not live on in the last export.
-  const erase: Database['erase'] = (work) => db.erase(work).finally(discardCopies);
-  return { email, db: { ...db, erase }, photos: openPhotoStore(key) };
+  return { email, db, photos: openPhotoStore(key) };
 }
 
 export function openLocker(email: string): Promise<Locker> {

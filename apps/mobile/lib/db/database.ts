@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { isDamage } from '../errors';
 import { type Connection, inTransaction, type SqlValue } from './connection';
 import { migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -24,6 +25,8 @@ export interface Database {
   write: Job;
   /** A write that also clears what it removed out of the write-ahead log. */
   erase: Job;
+  /** Resolves with the error of the first job that finds the file damaged. */
+  damage: Promise<unknown>;
   close(): Promise<void>;
 }
 
@@ -58,23 +61,35 @@ export async function openDatabase(connection: Connection): Promise<Database> {
   });
   const tx: Tx = Object.assign(builder, { plain: query });
 
+  let onDamage: (error: unknown) => void;
+  const damage = new Promise((resolve) => (onDamage = resolve));
+
   let queue: Promise<unknown> = Promise.resolve();
   function enqueue<T>(job: () => PromiseLike<T>): Promise<T> {
     const result = queue.then(job).catch(throwCause);
-    queue = result.catch(() => undefined);
+    queue = result.catch((error: unknown) => isDamage(error) && onDamage(error));
     return result;
   }
-  const commit: Job = (work) => inTransaction(connection, async () => work(tx));
+
+  let checkpointOwed = false;
+  async function commit<T>(work: (tx: Tx) => PromiseLike<T>, clears: boolean): Promise<T> {
+    const result = await inTransaction(connection, async () => work(tx));
+    checkpointOwed ||= clears;
+    // The write stands even if the disk has no room for this. The next one tries again.
+    if (checkpointOwed) {
+      checkpointOwed = await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').then(
+        () => false,
+        () => true,
+      );
+    }
+    return result;
+  }
 
   return {
     read: (work) => enqueue(() => work(tx)),
-    write: (work) => enqueue(() => commit(work)),
-    erase: (work) =>
-      enqueue(async () => {
-        const result = await commit(work);
-        await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-        return result;
-      }),
+    write: (work) => enqueue(() => commit(work, false)),
+    erase: (work) => enqueue(() => commit(work, true)),
+    damage,
     close: () => enqueue(() => release().then(() => connection.closeAsync())),
   };
 }

@@ -2,17 +2,28 @@ export const errors = {
   failure: {
     newerDatabase: 'This log was written by a newer version of the app. Update the app to open it.',
     otherTab: 'The log is open in another tab. Close that tab, then try again.',
+    reloadPage: 'Many addresses have signed in on this page. Reload it to go on.',
     browserSettings: 'Allow location for this site from the icon beside the browser’s address bar.',
     locationOff: 'Location is switched off on this phone.',
     recordGone: 'This record has been deleted.',
+    walksOverlap: 'These times overlap another walk. Change the start or the end.',
+    notAPhoto: 'That file could not be read as a photo. Choose another, such as a JPEG or PNG.',
     invalidCode: 'That code is wrong or has expired. Check it, or send a new one.',
+    undeliverable: 'That address cannot receive mail. Check it for a typing mistake.',
     offline: 'Connect to sign in',
     rateLimited_one: 'Too many tries. Wait a minute, then try again.',
     rateLimited_other: 'Too many tries. Wait {{count}} minutes, then try again.',
     serviceUnavailable: 'Signing in is not available just now. Try again in a few minutes.',
-    serviceAddress: 'This build of the app has no secure (https) address to sign in at.',
+    serviceAddress:
+      'This build of the app has no secure (https) address to sign in at. Tell whoever made it.',
   },
-  unexpected: 'That did not work: {{cause}}',
+  disk: {
+    damaged: 'That did not finish, because the log’s file is damaged. Rescue the log first.',
+    full: 'This phone’s storage is full. Free up some space, then try again.',
+    failing:
+      'This phone’s storage did not respond, and may be full. Free up some space, then try again.',
+  },
+  unexpected: 'The app hit a fault of its own. Try again, and restart the app if it happens twice.',
   notSaved: 'Not saved. {{reason}} What you entered is still here.',
   checkFields: 'Not saved yet. Check what is marked in red.',
   field: {
@@ -23,6 +34,7 @@ export const errors = {
     future: 'This cannot be in the future.',
     ancient: 'Check the year. It needs all four digits.',
     endBeforeStart: 'The walk cannot end before it starts.',
+    walkTooLong: 'A walk can last 24 hours at most. Check the dates.',
     reversedRange: 'The start date cannot be after the end date.',
   },
   cannotOpen: 'Your log could not be opened',

@@ -16,7 +16,7 @@ export async function expectAccessible(page: Page) {
     expect(found).toEqual([]);
   }
   const short = await page
-    .locator('button, input, textarea, [role=switch]')
+    .locator(':is(button, input, textarea, [role=switch]):not([inert] *)')
     .filter({ visible: true })
     .evaluateAll(
       (controls, least) =>

@@ -48,15 +48,19 @@ function Screens() {
 }
 
 /** Everything that reads one account's log. It goes away, with all that it read, at sign-out. */
-export function SignedIn({ locker }: { locker: Locker }) {
+export function SignedIn({
+  locker,
+  children = <Screens />,
+}: {
+  locker: Locker;
+  children?: ReactNode;
+}) {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }));
   return (
     <LockerContext value={locker}>
       <QueryClientProvider client={client}>
         <TodayProvider>
-          <TransferCover>
-            <Screens />
-          </TransferCover>
+          <TransferCover>{children}</TransferCover>
         </TodayProvider>
       </QueryClientProvider>
     </LockerContext>

@@ -51,3 +51,27 @@ test.each(Object.values(tables).map((table) => [getTableName(table), table]))(
     expect(Object.keys(getTableColumns(table)).sort()).toEqual([...created].sort());
   },
 );
+
+test('rebuilding a table keeps the rows that refer to it', async () => {
+  const { connection, raw } = await dbOfFifty();
+  const definition = raw.prepare("SELECT sql FROM sqlite_schema WHERE name = 'dogs'").pluck().get();
+  const rebuild = `${definition.replace('dogs', 'newDogs')};
+    INSERT INTO newDogs SELECT * FROM dogs; DROP TABLE dogs; ALTER TABLE newDogs RENAME TO dogs`;
+
+  await migrate(connection, [...MIGRATIONS, rebuild]);
+
+  expect(raw.prepare('SELECT count(*) FROM reactions').pluck().get()).toBe(50);
+  raw.exec('DELETE FROM dogs');
+  expect(raw.prepare('SELECT count(*) FROM reactions').pluck().get()).toBe(0);
+});
+
+test('a migration that leaves rows without their dog is not committed', async () => {
+  const { connection, raw } = await dbOfFifty();
+
+  await expect(migrate(connection, [...MIGRATIONS, 'DELETE FROM dogs'])).rejects.toThrow(
+    'foreign key',
+  );
+
+  expect(raw.prepare('SELECT count(*) FROM dogs').pluck().get()).toBe(1);
+  expect(raw.pragma('foreign_keys', { simple: true })).toBe(1);
+});

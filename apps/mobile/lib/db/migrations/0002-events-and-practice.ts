@@ -1,3 +1,12 @@
+const draftGoesWithItsRecord = (kind: string) => `
+CREATE TRIGGER deleted_${kind}_takes_its_draft AFTER DELETE ON ${kind}s
+  BEGIN DELETE FROM drafts WHERE kind = '${kind}' AND id = old.id; END;`;
+
+/** In the save's own transaction, so that a kill just after it cannot offer the record again. */
+const draftGoesWhenSaved = (kind: string) => `
+CREATE TRIGGER saved_${kind}_takes_its_draft AFTER INSERT ON ${kind}s
+  BEGIN DELETE FROM drafts WHERE kind = '${kind}' AND form ->> 'id' = new.id; END;`;
+
 export const EVENTS_AND_PRACTICE = `
 ALTER TABLE reactions ADD COLUMN isPractice INTEGER NOT NULL DEFAULT 0;
 
@@ -37,10 +46,6 @@ INSERT INTO draftsOfAnyForm
 DROP TABLE drafts;
 ALTER TABLE draftsOfAnyForm RENAME TO drafts;
 
-CREATE TRIGGER reaction_takes_its_draft AFTER DELETE ON reactions
-  BEGIN DELETE FROM drafts WHERE kind = 'reaction' AND id = old.id; END;
-CREATE TRIGGER walk_takes_its_draft AFTER DELETE ON walks
-  BEGIN DELETE FROM drafts WHERE kind = 'walk' AND id = old.id; END;
-CREATE TRIGGER event_takes_its_draft AFTER DELETE ON events
-  BEGIN DELETE FROM drafts WHERE kind = 'event' AND id = old.id; END
+${['reaction', 'walk', 'event'].map(draftGoesWithItsRecord).join('')}
+${['dog', 'walk', 'event'].map(draftGoesWhenSaved).join('')}
 `;

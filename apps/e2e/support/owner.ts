@@ -8,6 +8,8 @@ import type { Service } from './service';
 interface LogEntry {
   trigger?: string;
   score?: number;
+  /** One of the chips behind the time in the sheet's header, such as "30 min ago". */
+  when?: string;
   /** Any other chips to tap, by name. */
   chips?: string[];
   recovery?: number;
@@ -112,9 +114,10 @@ export class Owner {
   }
 
   /** Fills in an open sheet. */
-  async fillSheet({ trigger, score, chips = [], recovery, note }: LogEntry) {
+  async fillSheet({ trigger, score, when, chips = [], recovery, note }: LogEntry) {
     if (trigger) await this.tap(trigger);
     if (score) await this.tap(new RegExp(`^Score ${score}:`));
+    if (when) await this.tap(/^When: /, when);
     await this.tap(...chips);
     if (recovery !== undefined) await this.field('Recovery minutes').fill(String(recovery));
     if (note) await this.field('Note').fill(note);

@@ -1,4 +1,3 @@
-import NativeSlider from '@react-native-community/slider';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
@@ -70,11 +69,11 @@ test('an owner signs in, walks, and logs with the phone’s own controls', async
   await shows(/^No logs yet/);
 
   await tap('Log reaction');
-  fireEvent(screen.UNSAFE_getByType(NativeSlider), 'valueChange', 6);
+  await tap(/^Score 6:/);
   fireEvent(screen.getByLabelText('Reactivity score'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
-  await tap('Another time', /^Date/);
+  await tap(/^When/, /^Date/);
   const picker = screen.UNSAFE_getByType('DateTimePicker');
   expect(picker.props.timeZoneName).toBe('UTC');
   await act(async () => picker.props.onValueChange({}, new Date('2025-03-10T12:00:00Z')));

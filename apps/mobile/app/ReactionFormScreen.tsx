@@ -1,17 +1,21 @@
 import { finished, type Reaction } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
+import { PracticeChip } from '@/components/reactions/PracticeChip';
 import { ReactionFields } from '@/components/reactions/ReactionFields';
+import { WhenField } from '@/components/reactions/WhenField';
+import { WhoseField } from '@/components/reactions/WhoseField';
 import { FormScreen } from '@/components/shell/FormScreen';
 import { RecordScreen } from '@/components/shell/RecordScreen';
-import { Button, Card, Choice, Labelled, Text } from '@/components/ui';
+import { Button, Card, Inline, Text } from '@/components/ui';
 import { useDogs } from '@/hooks/dogs/use-dogs';
 import { editSlot, useEditor } from '@/hooks/forms/use-editor';
 import { useReaction } from '@/hooks/reactions/use-reaction';
-import { useReactionForm } from '@/hooks/reactions/use-reaction-form';
+import { NOWHERE, useReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
 import { t } from '@/lib/i18n';
-import { formatPosition } from '@/lib/i18n/format';
+import { phoneStamp } from '@/lib/time/phone-clock';
 
 import type { ScreenProps } from './screens';
 
@@ -19,45 +23,56 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
   const { goBack } = useNavigation();
   const dogs = useDogs();
   const form = useReactionForm(reaction);
+  const { values, errors, set, wasAhead, losesPosition } = form;
+  const [openedAt] = useState(() => phoneStamp());
   const { change } = useReactionWrites();
-  const position = formatPosition(form.values);
   const editor = useEditor(form, editSlot('reaction', reaction), async () => {
-    await change(
-      reaction.id,
-      { ...form.changes, ...finished(form.values) },
-      t('reactions.updated'),
-    );
+    const changes = { ...form.changes, ...finished(values), ...(losesPosition && NOWHERE) };
+    await change(reaction.id, changes, t('reactions.updated'));
     goBack();
   });
 
+  const isPlaced = values.lat !== null;
+  const setting = (
+    <Card>
+      <WhenField
+        value={values.occurredAt}
+        now={wasAhead ? openedAt : undefined}
+        error={errors.occurredAt}
+        onChange={(occurredAt) => set({ occurredAt })}
+      />
+      {isPlaced && losesPosition && (
+        <Text variant="footnote" tone="secondary">
+          {t('reactions.locationGoes')}
+        </Text>
+      )}
+      {dogs.length > 1 && <WhoseField value={values.dogId} onChange={(dogId) => set({ dogId })} />}
+      <Inline wrap>
+        <PracticeChip form={form} />
+        {isPlaced && !losesPosition && (
+          <Button
+            variant="plain"
+            small
+            accent="high"
+            label={t('reactions.removeLocation')}
+            onPress={() => set(NOWHERE)}
+          />
+        )}
+      </Inline>
+    </Card>
+  );
+
+  const isCalmMoment = reaction.scoreSource === 'calmTap';
   return (
-    <FormScreen title={t('reactions.editTitle')} editor={editor}>
+    <FormScreen
+      title={t(isCalmMoment ? 'reactions.editCalmTitle' : 'reactions.editTitle')}
+      editor={editor}
+    >
+      {wasAhead && setting}
       <Card>
         <ReactionFields form={form} />
-        {dogs.length > 1 && (
-          <Labelled label={t('reactions.dog')}>
-            <Choice
-              label={t('reactions.dog')}
-              options={dogs.map(({ id }) => id)}
-              value={form.values.dogId}
-              labelOf={(dogId) => dogs.find(({ id }) => id === dogId)?.name ?? dogId}
-              onChange={(dogId) => form.set({ dogId })}
-            />
-          </Labelled>
-        )}
-        {position && (
-          <Labelled label={t('reactions.location')}>
-            <Text>{position}</Text>
-            <Button
-              variant="soft"
-              small
-              accent="high"
-              label={t('reactions.removeLocation')}
-              onPress={() => form.set({ lat: null, lng: null })}
-            />
-          </Labelled>
-        )}
       </Card>
+      {!wasAhead && setting}
     </FormScreen>
   );
 }

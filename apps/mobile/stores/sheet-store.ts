@@ -4,8 +4,10 @@ import { create } from 'zustand';
 export interface SheetOpening {
   /** The form's first values. They fix the dog and the time of the press. */
   reaction: Reaction;
-  /** The search for where the press happened. A draft that is taken up again has none. */
+  /** The search for where the press happened. Only a reaction that is happening now has one. */
   locating: Promise<Position | null> | null;
+  /** Set when the values are only presets. Otherwise they are the owner's, taken up again. */
+  isBlank?: boolean;
 }
 
 export const useSheetStore = create<{ open: SheetOpening | null }>(() => ({ open: null }));

@@ -4,6 +4,9 @@ export type Category = (typeof CATEGORIES)[number];
 /** Offered for every category. */
 const COMMON_BEHAVIOURS = ['bark', 'lunge', 'growl', 'freeze', 'pull', 'whine', 'hackles'] as const;
 
+/** Offered for every category too, and last, where they are least likely to be tapped by mistake. */
+const GRAVE_BEHAVIOURS = ['snap', 'bite'] as const;
+
 interface Traits {
   /** One-tap details. Like the signs and the advice, these are keys into the language file. */
   details: readonly string[];
@@ -70,4 +73,8 @@ export type Advice = (typeof CATEGORY_TRAITS)[Category]['advice'][number];
 export const behavioursFor = (category: Category): string[] => [
   ...COMMON_BEHAVIOURS,
   ...CATEGORY_TRAITS[category].signs,
+  ...GRAVE_BEHAVIOURS,
 ];
+
+/** Keys into the language file. Any other behaviour is the owner's own, and is stored as written. */
+export const BUILT_IN_BEHAVIOURS: ReadonlySet<string> = new Set(CATEGORIES.flatMap(behavioursFor));

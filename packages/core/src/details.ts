@@ -20,3 +20,12 @@ export const splitDetails = (text: string | null): string[] =>
       .map((detail) => detail.trim())
       .filter(Boolean),
   );
+
+export const hasDetail = (text: string | null, detail: string): boolean =>
+  splitDetails(text).some((each) => detailKey(each) === detailKey(detail));
+
+/** The text with the detail added at its end, or taken out if it was there. */
+export function toggleDetail(text: string | null, detail: string): string | null {
+  const others = splitDetails(text).filter((each) => detailKey(each) !== detailKey(detail));
+  return (hasDetail(text, detail) ? others : [...others, detail]).join(', ') || null;
+}

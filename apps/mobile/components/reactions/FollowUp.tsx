@@ -1,28 +1,23 @@
-import { type Distance, type Reaction } from '@rdt/core';
+import { type Distance, type Reaction, snapOrBite } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
+import { GuidanceLine } from '@/components/guidance/GuidanceLine';
 import { Stack, Text } from '@/components/ui';
-import { useDbWrite } from '@/hooks/data/use-db';
-import { useDogById } from '@/hooks/dogs/use-dogs';
 import { useReaction } from '@/hooks/reactions/use-reaction';
+import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
 import { useAction } from '@/hooks/ui/use-action';
-import { updateReaction } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
-import { phoneStamp } from '@/lib/time/phone-clock';
 import type { FollowUp } from '@/stores/notice-store';
 import { space } from '@/theme';
 
 import { DistanceChips } from './DistanceChips';
-import { RecoveryButton } from './RecoveryButton';
-import { ReactionTips } from './Tips';
+import { LateEntryQuestion } from './RecoveryQuestion';
 
 function HowClose({ reaction }: { reaction: Reaction }) {
-  const write = useDbWrite();
-  const answer = useAction((distanceBand: Distance) =>
-    write((db) => updateReaction(db, reaction.id, { distanceBand }, phoneStamp())),
-  );
+  const { setDistance } = useReactionWrites();
+  const answer = useAction((distance: Distance) => setDistance(reaction.id, distance));
   return (
-    <Stack gap="xs" style={styles.body}>
+    <Stack gap="xs">
       <Text variant="footnote" tone="secondary">
         {t('reactions.howClose')}
       </Text>
@@ -31,23 +26,30 @@ function HowClose({ reaction }: { reaction: Reaction }) {
   );
 }
 
+const QUESTIONS = { distance: HowClose, recovery: LateEntryQuestion };
+
 function FollowUpBody({ reactionId, kind }: FollowUp) {
-  const { reaction, guidance } = useReaction(reactionId).data ?? {};
-  const { name } = useDogById(reaction?.dogId ?? null);
-  if (!reaction) return null;
-  if (kind === 'distance') return <HowClose reaction={reaction} />;
+  const found = useReaction(reactionId).data;
+  if (!found) return null;
+  if (kind === 'guidance') return <GuidanceLine {...found} />;
+  const Question = QUESTIONS[kind];
   return (
-    <Stack gap="md" style={styles.body}>
-      {guidance && (
-        <ReactionTips name={name} category={reaction.triggerCategory} guidance={guidance} />
-      )}
-      <RecoveryButton reaction={reaction} />
-    </Stack>
+    <>
+      {/* What to do after a snap or bite does not wait for an answer. */}
+      {snapOrBite(found.reaction.behaviours) && <GuidanceLine {...found} />}
+      <Stack style={styles.question}>
+        <Question reaction={found.reaction} />
+      </Stack>
+    </>
   );
 }
 
 export const renderFollowUp = (followUp: FollowUp) => <FollowUpBody {...followUp} />;
 
+/** For a screen that shows the guidance itself. */
+export const renderQuestionOnly = (followUp: FollowUp) =>
+  followUp.kind !== 'guidance' && renderFollowUp(followUp);
+
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: space.md, paddingBottom: space.md },
+  question: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -1,98 +1,62 @@
-import { behavioursFor, CATEGORY_TRAITS, isCalm, type Stamp } from '@rdt/core';
+import { CATEGORY_TRAITS, isCalm } from '@rdt/core';
 
-import { Chip, ChipGroup, Choice, Field, Labelled, Stack } from '@/components/ui';
+import { Field, Labelled, Stack } from '@/components/ui';
+import { useDogById } from '@/hooks/dogs/use-dogs';
 import type { ReactionForm } from '@/hooks/reactions/use-reaction-form';
+import { useSuggestions } from '@/hooks/reactions/use-suggestions';
 import { t } from '@/lib/i18n';
-import { formatBehaviour } from '@/lib/i18n/format';
 
+import { BehavioursField } from './BehavioursField';
+import { DetailField } from './DetailField';
 import { DistanceChips } from './DistanceChips';
 import { RecoveryField } from './RecoveryField';
 import { ScoreField } from './ScoreField';
 import { TriggerChips } from './TriggerChips';
-import { WhenField } from './WhenField';
 
-function DetailField({ form }: { form: ReactionForm }) {
-  return (
-    <Field
-      label={t('reactions.detail')}
-      placeholder={t('reactions.detailPlaceholder')}
-      value={form.values.triggerDetail}
-      error={form.errors.triggerDetail}
-      onChangeText={(triggerDetail) => form.set({ triggerDetail })}
-      shortcuts={
-        <Choice
-          label={t('reactions.detailSuggestions')}
-          options={form.details}
-          value={form.chosenDetail}
-          labelOf={(detail) => detail}
-          onChange={(detail) =>
-            form.set({ triggerDetail: detail === form.chosenDetail ? null : detail })
-          }
-        />
-      }
-    />
-  );
-}
-
-function DistanceField({ form }: { form: ReactionForm }) {
-  return (
+/** What happened, the urgent fields first. `isLive` is for a reaction that is logged as it happens. */
+export function ReactionFields({ form, isLive }: { form: ReactionForm; isLive?: boolean }) {
+  const { values, errors, set } = form;
+  const { triggerCategory: category, score } = values;
+  const suggestions = useSuggestions(useDogById(values.dogId));
+  const { distanceMatters } = CATEGORY_TRAITS[category];
+  const distance = (
     <Labelled label={t('reactions.distance')}>
       <DistanceChips
-        value={form.values.distanceBand}
-        onChange={(distanceBand) => form.set({ distanceBand })}
+        value={values.distanceBand}
+        onChange={(distanceBand) => set({ distanceBand })}
       />
     </Labelled>
   );
-}
 
-function BehavioursField({ form }: { form: ReactionForm }) {
-  const { behaviours, triggerCategory } = form.values;
-  // One that was chosen under another category stays on show, or it could not be taken off.
-  const offered = [...new Set([...behavioursFor(triggerCategory), ...behaviours])];
-  return (
-    <Labelled label={t('reactions.behaviours')} error={form.errors.behaviours}>
-      <ChipGroup label={t('reactions.behaviours')}>
-        {offered.map((behaviour) => {
-          const selected = behaviours.includes(behaviour);
-          const others = behaviours.filter((each) => each !== behaviour);
-          return (
-            <Chip
-              key={behaviour}
-              label={formatBehaviour(behaviour)}
-              selected={selected}
-              onPress={() => form.set({ behaviours: selected ? others : [...others, behaviour] })}
-            />
-          );
-        })}
-      </ChipGroup>
-    </Labelled>
-  );
-}
-
-/** Every field of a reaction, the urgent ones first. `pressedAt` is given for one being logged now. */
-export function ReactionFields({ form, pressedAt }: { form: ReactionForm; pressedAt?: Stamp }) {
-  const { values, errors, set } = form;
-  const { distanceMatters } = CATEGORY_TRAITS[values.triggerCategory];
   return (
     <Stack gap="lg">
       <Stack>
-        <TriggerChips value={values.triggerCategory} onChange={form.setCategory} />
-        <ScoreField score={values.score} onChange={form.setScore} />
+        <TriggerChips value={category} onChange={(triggerCategory) => set({ triggerCategory })} />
+        <ScoreField
+          score={score}
+          scoreSource={values.scoreSource}
+          onChange={(chosen) => set({ score: chosen, scoreSource: 'chosen' })}
+        />
       </Stack>
-      <DetailField form={form} />
-      {distanceMatters && <DistanceField form={form} />}
-      <BehavioursField form={form} />
+      {distanceMatters && distance}
+      <DetailField
+        key={category}
+        value={values.triggerDetail}
+        suggestions={suggestions.details(category)}
+        error={errors.triggerDetail}
+        onChange={(triggerDetail) => set({ triggerDetail })}
+      />
+      <BehavioursField
+        value={values.behaviours}
+        suggestions={suggestions.behaviours(category)}
+        error={errors.behaviours}
+        onChange={(behaviours) => set({ behaviours })}
+      />
       <RecoveryField
         value={values.recoveryMinutes}
         invalid={errors.recoveryMinutes !== undefined}
-        hint={pressedAt && !isCalm(values.score) ? t('reactions.recovery.hint') : undefined}
+        hint={isLive && !isCalm(score) ? t('reactions.recovery.hint') : undefined}
         onChange={(recoveryMinutes) => set({ recoveryMinutes })}
-      />
-      <WhenField
-        value={values.occurredAt}
-        pressedAt={pressedAt}
-        error={errors.occurredAt}
-        onChange={(occurredAt) => set({ occurredAt })}
       />
       <Field
         multiline
@@ -101,7 +65,7 @@ export function ReactionFields({ form, pressedAt }: { form: ReactionForm; presse
         error={errors.note}
         onChangeText={(note) => set({ note })}
       />
-      {!distanceMatters && <DistanceField form={form} />}
+      {!distanceMatters && distance}
     </Stack>
   );
 }

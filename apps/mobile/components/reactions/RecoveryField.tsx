@@ -35,9 +35,11 @@ interface Props {
 }
 
 export function RecoveryField({ value, invalid, hint, onChange }: Props) {
-  const [text, setText] = useState(String(value ?? ''));
+  const [typed, setTyped] = useState('');
+  // The value can also change from outside, when a draft is taken up.
+  const text = Object.is(readMinutes(typed), value) ? typed : String(value ?? '');
   function enter(next: string) {
-    setText(next);
+    setTyped(next);
     onChange(readMinutes(next));
   }
   return (

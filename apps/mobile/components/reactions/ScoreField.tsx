@@ -1,49 +1,34 @@
-import { scoreBand } from '@rdt/core';
+import { type Reaction, scoreBand } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
-import { Inline, Slider, Stack, Text } from '@/components/ui';
+import { Inline, Stack, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatScoreMeaning } from '@/lib/i18n/format';
 import { size, space } from '@/theme';
 
-import { ScoreButtons } from './ScoreButtons';
+import { ScoreSlider } from './ScoreSlider';
 
-const spokenScore = (score: number) =>
-  t('reactions.scoreButton', { score, meaning: formatScoreMeaning(score) });
-
-export function ScoreField({
-  score,
-  onChange,
-}: {
-  score: number;
+interface Props extends Pick<Reaction, 'score' | 'scoreSource'> {
   onChange: (score: number) => void;
-}) {
-  const band = scoreBand(score);
+}
+
+export function ScoreField({ score, scoreSource, onChange }: Props) {
+  const suggested = scoreSource === 'preset';
   return (
-    <Stack gap="none">
+    <Stack gap="xs">
       <Inline gap="md" style={styles.reading}>
-        <Text variant="figure" tone={band}>
-          {score}
+        <Text variant="figure" tone={suggested ? 'secondary' : scoreBand(score)}>
+          {suggested ? t('reactions.suggestedScore', { score }) : score}
         </Text>
-        <Text variant="detailStrong" style={styles.meaning}>
+        <Text
+          variant={suggested ? 'detail' : 'detailStrong'}
+          tone={suggested ? 'secondary' : 'text'}
+          style={styles.meaning}
+        >
           {formatScoreMeaning(score)}
         </Text>
       </Inline>
-      <Slider
-        label={t('reactions.slider')}
-        valueText={spokenScore(score)}
-        min={1}
-        max={10}
-        value={score}
-        accent={band}
-        onChange={onChange}
-      />
-      <ScoreButtons
-        label={t('reactions.score')}
-        value={score}
-        spokenLabel={spokenScore}
-        onPress={onChange}
-      />
+      <ScoreSlider score={score} suggested={suggested} onChange={onChange} />
       <Inline gap="lg" style={styles.ends}>
         {[1, 10].map((end) => (
           <Text
@@ -61,9 +46,9 @@ export function ScoreField({
 }
 
 const styles = StyleSheet.create({
-  // Room for two lines, so that the buttons stay put under the thumb as the words change.
+  // Room for two lines, so that the slider stays put under the thumb as the words change.
   reading: { minHeight: size.target },
   meaning: { flex: 1 },
-  ends: { marginTop: space.snug, alignItems: 'flex-start' },
+  ends: { marginTop: space.hair, alignItems: 'flex-start' },
   highEnd: { textAlign: 'right' },
 });

@@ -1,7 +1,6 @@
 import { instantOf, MINUTE, type Stamp } from '@rdt/core';
-import { useState } from 'react';
 
-import { Chip, ChipGroup, Labelled, StampInput } from '@/components/ui';
+import { Choice, Labelled, StampInput } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
 
@@ -9,41 +8,37 @@ const MINUTES_AGO = [0, 15, 30, 60];
 
 interface Props {
   value: Stamp;
-  /** The press that opened the sheet. With one, the usual delays are offered as chips. */
-  pressedAt?: Stamp;
+  /** With a time to count back from, the usual delays are offered as chips. */
+  now?: Stamp;
   error?: string;
   onChange: (value: Stamp) => void;
+  /** After a chip, which leaves nothing more to set. */
+  onDone?: () => void;
 }
 
-export function WhenField({ value, pressedAt, error, onChange }: Props) {
-  const [picking, setPicking] = useState(!pressedAt);
+const wholeMinutesBefore = (now: Stamp, minutes: number): Stamp =>
+  minutes === 0 ? now : phoneStamp((Math.floor(instantOf(now) / MINUTE) - minutes) * MINUTE);
+
+export function WhenField({ value, now, error, onChange, onDone }: Props) {
   const label = t('reactions.when.label');
   return (
     <Labelled label={label} error={error}>
-      {pressedAt && (
-        <ChipGroup label={label}>
-          {MINUTES_AGO.map((minutes) => {
-            const stamp = minutes ? phoneStamp(instantOf(pressedAt) - minutes * MINUTE) : pressedAt;
-            return (
-              <Chip
-                key={minutes}
-                label={minutes ? t('reactions.when.ago', { minutes }) : t('reactions.when.now')}
-                selected={!picking && stamp === value}
-                onPress={() => {
-                  setPicking(false);
-                  onChange(stamp);
-                }}
-              />
-            );
-          })}
-          <Chip
-            label={t('reactions.when.other')}
-            selected={picking}
-            onPress={() => setPicking(true)}
-          />
-        </ChipGroup>
+      {now && (
+        <Choice
+          grow
+          label={label}
+          options={MINUTES_AGO}
+          value={MINUTES_AGO.find((each) => wholeMinutesBefore(now, each) === value) ?? null}
+          labelOf={(minutes) =>
+            minutes ? t('reactions.when.ago', { minutes }) : t('reactions.when.now')
+          }
+          onChange={(minutes) => {
+            onChange(wholeMinutesBefore(now, minutes));
+            onDone?.();
+          }}
+        />
       )}
-      {picking && <StampInput value={value} onChange={onChange} />}
+      <StampInput value={value} onChange={onChange} />
     </Labelled>
   );
 }

@@ -87,8 +87,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.field,
   },
   grow: { flexGrow: 1, paddingHorizontal: space.snug },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

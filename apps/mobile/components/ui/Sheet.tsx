@@ -1,6 +1,8 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheetGestureHandlers } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/navigation/use-back-button';
@@ -21,21 +23,42 @@ interface Props {
 const INPUT = { Input: SheetInput };
 const OPENING = { duration: 160 };
 
+/** Only this drags the sheet, so a slip of the thumb on a chip or the slider cannot close it. */
 function Grabber() {
+  const colors = usePalette();
+  const { handlePanGestureHandler: drag } = useBottomSheetGestureHandlers();
+  const pan = Gesture.Pan()
+    .onStart(drag.handleOnStart)
+    .onChange(drag.handleOnChange)
+    .onEnd(drag.handleOnEnd)
+    .onFinalize(drag.handleOnFinalize);
   return (
-    <View style={styles.handle}>
-      <View style={[styles.grabber, { backgroundColor: usePalette().hairline }]} />
-    </View>
+    <GestureDetector gesture={pan}>
+      <View collapsable={false} style={styles.handle}>
+        <View style={[styles.grabber, { backgroundColor: colors.hairline }]} />
+      </View>
+    </GestureDetector>
   );
 }
 
-/** A bottom sheet, open while it is mounted. */
+/**
+ * A bottom sheet, open while it is mounted.
+ *
+ * Left to itself, the library opens from an animated reaction once it has measured its container and
+ * handle. On a busy Android phone that reaction may never fire, and the sheet stays off screen. So it
+ * is told the container's height, has no handle to measure, and opens from its mount effect instead.
+ */
 export function Sheet({ label, height, onClose, children }: Props) {
   const colors = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const topInset = insets.top + space.sm;
   const sideMargin = Math.max(0, (window.width - size.column) / 2);
+  const room = window.height - topInset;
+  const container = useSharedValue({
+    height: room,
+    offset: { top: topInset, right: 0, bottom: 0, left: 0 },
+  });
   useBackButton(onClose);
   return (
     <View
@@ -46,11 +69,13 @@ export function Sheet({ label, height, onClose, children }: Props) {
     >
       <Scrim onPress={onClose} />
       <BottomSheet
-        snapPoints={[Math.min(height + insets.bottom, window.height - topInset)]}
+        snapPoints={[Math.min(height + insets.bottom, room)]}
+        containerLayoutState={container}
+        handleComponent={null}
+        animateOnMount={false}
         topInset={topInset}
         enableDynamicSizing={false}
         enablePanDownToClose
-        // Only the handle drags it, so a slip of the thumb on a chip or the slider cannot close it.
         enableContentPanningGesture={false}
         enableOverDrag={false}
         // Otherwise it keeps spare room below the screen, into which a browser can scroll it.
@@ -64,10 +89,10 @@ export function Sheet({ label, height, onClose, children }: Props) {
         accessibilityRole={null}
         accessibilityLabel={null}
         backgroundComponent={null}
-        handleComponent={Grabber}
         style={[styles.sheet, { backgroundColor: colors.card, marginHorizontal: sideMargin }]}
       >
         <View style={[styles.content, { paddingBottom: insets.bottom }]}>
+          <Grabber />
           <InputContext value={INPUT}>{children}</InputContext>
         </View>
       </BottomSheet>

@@ -1,16 +1,12 @@
-import NativeSlider from '@react-native-community/slider';
-import { View } from 'react-native';
-
-import { size, usePalette } from '@/theme';
+import { StyleSheet, View } from 'react-native';
 
 import type { SliderProps } from './slider-props';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function Slider({ label, valueText, min, max, value, accent, onChange }: SliderProps) {
-  const colors = usePalette();
+/** Makes its parent a slider for screen readers. It draws nothing: the parent does. */
+export function Slider({ label, valueText, min, max, value, onChange }: SliderProps) {
   return (
-    // The native slider does not answer VoiceOver's swipes, so this view does.
     <View
       accessible
       accessibilityRole="adjustable"
@@ -24,21 +20,7 @@ export function Slider({ label, valueText, min, max, value, accent, onChange }: 
             : Math.max(min, value - 1),
         )
       }
-    >
-      <NativeSlider
-        importantForAccessibility="no-hide-descendants"
-        minimumValue={min}
-        maximumValue={max}
-        step={1}
-        tapToSeek
-        value={value}
-        onValueChange={onChange}
-        onSlidingComplete={onChange}
-        minimumTrackTintColor={colors[accent]}
-        maximumTrackTintColor={colors.hairline}
-        thumbTintColor={colors[accent]}
-        style={{ height: size.target }}
-      />
-    </View>
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

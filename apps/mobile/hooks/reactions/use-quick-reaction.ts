@@ -1,50 +1,75 @@
-import { asCalmTap, type Position, type Reaction } from '@rdt/core';
+import { asCalmTap, instantOf, type Position, type Reaction } from '@rdt/core';
 import { useEffect, useState } from 'react';
 
+import { useDbQuery } from '@/hooks/data/use-db';
 import { useDraft } from '@/hooks/forms/use-draft';
 import { useAction } from '@/hooks/ui/use-action';
+import { isPractising } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
 import { showNotice } from '@/stores/notice-store';
-import { closeSheet, openSheet, type SheetOpening } from '@/stores/sheet-store';
+import { closeSheet, type SheetOpening } from '@/stores/sheet-store';
 
-import { useReactionForm } from './use-reaction-form';
-import { useReactionWrites } from './use-reaction-writes';
+import { NOWHERE, useReactionForm } from './use-reaction-form';
+import { resumeAction, useReactionWrites } from './use-reaction-writes';
 
-const NOWHERE = { lat: null, lng: null };
+/** The sheet's form. Until the owner sets Practice, it follows the walk of the chosen dog and time. */
+function useSheetForm({ reaction, locating, isBlank }: SheetOpening) {
+  const form = useReactionForm(reaction);
+  const { dogId, occurredAt } = form.values;
 
-/** One opening of the sheet. What is entered goes to disk as a draft at once, until it is saved. */
-export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
-  const { add } = useReactionWrites();
-  const form = useReactionForm(opened);
-  const { values } = form;
+  const [practice, setPractice] = useState(isBlank ? undefined : reaction.isPractice);
+  const { data: walkIsPractising = false } = useDbQuery(['practising', dogId, occurredAt], (db) =>
+    isPractising(db, dogId, instantOf(occurredAt)),
+  );
 
   const [position, setPosition] = useState<Position | null>(null);
   useEffect(() => void locating?.then(setPosition), [locating]);
 
-  // The phone's position says nothing about a reaction that happened earlier.
-  const backdated = values.occurredAt !== opened.occurredAt;
-  const placed = (reaction: Reaction) => ({ ...reaction, ...(backdated ? NOWHERE : position) });
+  const values = {
+    ...form.values,
+    ...(form.losesPosition ? NOWHERE : position),
+    isPractice: practice ?? walkIsPractising,
+  };
+  return {
+    ...form,
+    values,
+    // All that the sheet holds is at least as new as its draft on disk.
+    changes: values,
+    isDirty: form.isDirty || !isBlank,
+    set(changes: Partial<Reaction>) {
+      if ('isPractice' in changes) setPractice(changes.isPractice);
+      form.set(changes);
+    },
+  };
+}
 
-  const { id, dogId } = values;
-  const slot = { kind: 'reaction', id, dogId, isNew: true } as const;
-  const draft = useDraft({ ...form, values: placed(values) }, slot);
+/** One opening of the sheet. What is entered goes to disk as a draft at once, until it is saved. */
+export function useQuickReaction(opening: SheetOpening) {
+  const { add } = useReactionWrites();
+  const form = useSheetForm(opening);
+  const { values } = form;
+  const draft = useDraft(form, {
+    kind: 'reaction',
+    id: values.id,
+    dogId: values.dogId,
+    isNew: true,
+  });
 
   const save = useAction(
-    async (finish: (reaction: Reaction) => Reaction) => {
-      const reaction = form.check();
-      if (!reaction) return;
-      await add(finish(placed(reaction)), backdated ? null : locating);
+    async (reaction: Reaction) => {
+      if (!form.check()) return;
+      const locating = form.losesPosition ? null : opening.locating;
+      await add(reaction, locating, draft.hasInput ? values : undefined);
       draft.drop();
       closeSheet();
     },
     { inline: true },
   );
 
-  async function close() {
+  const close = useAction(async () => {
     closeSheet();
-    const run = () => openSheet({ reaction: placed(values), locating: null });
-    const action = { label: t('drafts.resume'), run };
+    const action = resumeAction(values);
     try {
       await draft.kept();
       if (draft.hasInput) showNotice({ message: t('reactions.draft.kept'), action });
@@ -52,14 +77,14 @@ export function useQuickReaction({ reaction: opened, locating }: SheetOpening) {
       const message = t('reactions.draft.notKept', { reason: describeError(error) });
       showNotice({ message, isError: true, action });
     }
-  }
+  });
 
   return {
     form,
     failure: save.error,
-    close,
-    save: () => save.run((reaction) => reaction),
-    saveForLater: () => save.run((reaction) => ({ ...reaction, detailPending: true })),
-    saveAsCalm: () => save.run(asCalmTap),
+    close: close.run,
+    save: () => save.run(values),
+    saveForLater: () => save.run({ ...values, detailPending: true }),
+    saveAsCalm: () => save.run(asCalmTap(values)),
   };
 }

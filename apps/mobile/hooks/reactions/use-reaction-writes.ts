@@ -1,43 +1,100 @@
-import { CATEGORY_TRAITS, finished, type Position, type Reaction } from '@rdt/core';
+import {
+  CATEGORY_TRAITS,
+  type Distance,
+  finished,
+  isEnteredLate,
+  type Position,
+  type Reaction,
+  reactionSchema,
+  scoreBand,
+  snapOrBite,
+} from '@rdt/core';
 
-import { useDbWrite } from '@/hooks/data/use-db';
+import { useLocker } from '@/hooks/account/use-locker';
+import { useDbRefresh, useDbWrite } from '@/hooks/data/use-db';
 import { useUndoable } from '@/hooks/data/use-undoable';
+import { useDogs } from '@/hooks/dogs/use-dogs';
 import {
   addReaction,
   attachPosition,
   deleteReaction,
   type ReactionChanges,
+  type StoredReaction,
+  takeBackReaction,
   updateReaction,
 } from '@/lib/db/reactions';
 import { reportError } from '@/lib/diagnostics/report-error';
 import { feelSaved } from '@/lib/display/haptics';
 import { t } from '@/lib/i18n';
-import { formatRecovery, formatTrigger } from '@/lib/i18n/format';
+import { formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import type { FollowUp } from '@/stores/notice-store';
+import { type FollowUp, showNotice } from '@/stores/notice-store';
+import { openSheet } from '@/stores/sheet-store';
 
-const pick = (reaction: Reaction, fields: string[]): ReactionChanges =>
+const pick = (reaction: StoredReaction, fields: string[]): ReactionChanges =>
   Object.fromEntries(Object.entries(reaction).filter(([field]) => fields.includes(field)));
 
-function followUpOf(reaction: Reaction): FollowUp | undefined {
-  const { id: reactionId, scoreSource, distanceBand, triggerCategory } = reaction;
-  if (reaction.recoveryMinutes !== null) return { reactionId, kind: 'guidance' };
+/** What a save or an edit brought that calls for a question or for guidance. */
+function followUpKind(after: StoredReaction, before?: StoredReaction): FollowUp['kind'] | null {
+  if (after.timerOff && !before?.timerOff) return 'recovery';
+  const { recoveryMinutes, scoreSource } = after;
+  const grave = snapOrBite(after.behaviours);
+  if (grave && grave !== snapOrBite(before?.behaviours ?? [])) return 'guidance';
+  if (recoveryMinutes !== null && recoveryMinutes !== before?.recoveryMinutes) return 'guidance';
+  if (before) return null;
+  if (scoreSource === 'chosen' && scoreBand(after.score) === 'high') return 'guidance';
   const wantsDistance =
-    distanceBand === 'unknown' && CATEGORY_TRAITS[triggerCategory].distanceMatters;
-  return scoreSource === 'calmTap' && wantsDistance ? { reactionId, kind: 'distance' } : undefined;
+    after.distanceBand === 'unknown' && CATEGORY_TRAITS[after.triggerCategory].distanceMatters;
+  return scoreSource === 'calmTap' && wantsDistance ? 'distance' : null;
+}
+
+function followUpOf(after: StoredReaction, before?: StoredReaction): FollowUp | undefined {
+  const kind = followUpKind(after, before);
+  return kind ? { reactionId: after.id, kind } : undefined;
+}
+
+/** A notice's button that opens the sheet again on what the owner had entered. */
+export const resumeAction = (reaction: Reaction) => ({
+  label: t('drafts.resume'),
+  run: () => openSheet({ reaction, locating: null }),
+});
+
+/** Returns a function that puts the dog's name before a notice, where there are several dogs. */
+export function useWhose() {
+  const dogs = useDogs();
+  return ({ dogId }: Pick<Reaction, 'dogId'>, message: string) =>
+    joinFacts(dogs.length > 1 && dogs.find(({ id }) => id === dogId)?.name, message);
 }
 
 /** Every change to a reaction. Each confirms itself once it is on disk, and can be undone. */
 export function useReactionWrites() {
+  const { db: log } = useLocker();
   const write = useDbWrite();
+  const refresh = useDbRefresh();
   const confirm = useUndoable();
+  const whose = useWhose();
 
-  /** Takes the position if `locating` has found it by now, and else attaches it when it comes. */
-  async function add(form: Reaction, locating: Promise<Position | null> | null) {
+  async function takeBack(entered: Reaction) {
+    await write((db) => takeBackReaction(db, entered));
+    showNotice({ message: t('reactions.draft.takenBack'), action: resumeAction(entered) });
+  }
+
+  /**
+   * Takes the position if `locating` has found it by now, and else attaches it when it comes.
+   * `entered` is what the sheet held, for Undo to offer back.
+   */
+  async function add(
+    form: Reaction,
+    locating: Promise<Position | null> | null,
+    entered?: Reaction,
+  ) {
     const found = await Promise.race([locating, undefined]);
-    const reaction = { ...form, ...found, updatedAt: phoneStamp() };
-    await write((db) => addReaction(db, reaction));
+    const reaction = reactionSchema.parse({ ...form, ...found, updatedAt: phoneStamp() });
+    const timerOff = isEnteredLate(reaction, Date.now());
+    await addReaction(log, reaction, timerOff);
     feelSaved();
+    // The owner has a dog to see to, so the screens behind catch up after the confirmation.
+    refresh().catch(reportError);
     if (found === undefined) {
       locating
         ?.then((late) => late && write((db) => attachPosition(db, reaction, late, phoneStamp())))
@@ -45,23 +102,22 @@ export function useReactionWrites() {
     }
 
     const trigger = formatTrigger(reaction);
-    const isCalmTap = reaction.scoreSource === 'calmTap';
-    confirm(
-      {
-        message: isCalmTap
-          ? t('reactions.stayedCalmAt', { trigger })
-          : t('reactions.saved', { trigger, score: reaction.score }),
-        followUp: followUpOf(reaction),
-      },
-      (db) => deleteReaction(db, reaction.id),
-    );
+    const message =
+      reaction.scoreSource === 'calmTap'
+        ? t('reactions.stayedCalmAt', { trigger })
+        : t('reactions.saved', { trigger, score: reaction.score });
+    const notice = {
+      message: whose(reaction, joinFacts(message, reaction.isPractice && t('reactions.practice'))),
+      followUp: followUpOf({ ...reaction, timerOff }),
+    };
+    if (!entered) return confirm(notice, (db) => deleteReaction(db, reaction.id));
+    showNotice({ ...notice, action: { label: t('common.undo'), run: () => takeBack(entered) } });
   }
 
   async function change(id: string, changes: ReactionChanges, message: string) {
     const { before, after } = await write((db) => updateReaction(db, id, changes, phoneStamp()));
-    const recoveryChanged = after.recoveryMinutes !== before.recoveryMinutes;
-    confirm({ message, followUp: recoveryChanged ? followUpOf(after) : undefined }, (db) =>
-      updateReaction(db, id, pick(before, Object.keys(changes)), phoneStamp()),
+    confirm({ message: whose(after, message), followUp: followUpOf(after, before) }, (db) =>
+      updateReaction(db, id, pick(before, [...Object.keys(changes), 'timerOff']), phoneStamp()),
     );
   }
 
@@ -76,6 +132,9 @@ export function useReactionWrites() {
         { recoveryMinutes },
         t('reactions.recovery.saved', { recovery: formatRecovery(recoveryMinutes) }),
       ),
+    /** Completes a log whose notice is still on show, and so brings none of its own. */
+    setDistance: (id: string, distanceBand: Distance) =>
+      write((db) => updateReaction(db, id, { distanceBand }, phoneStamp())),
     /** `onGone` runs before the screens learn of the deletion, so that one can leave in time. */
     async remove(id: string, onGone: () => void) {
       const { reaction, timerOff } = await write(async (db) => {
@@ -83,7 +142,10 @@ export function useReactionWrites() {
         onGone();
         return removed;
       });
-      confirm({ message: t('reactions.deleted') }, (db) => addReaction(db, reaction, timerOff));
+      const message = t(
+        reaction.scoreSource === 'calmTap' ? 'reactions.calmDeleted' : 'reactions.deleted',
+      );
+      confirm({ message: whose(reaction, message) }, (db) => addReaction(db, reaction, timerOff));
     },
   };
 }

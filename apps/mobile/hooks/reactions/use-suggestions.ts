@@ -1,4 +1,5 @@
 import {
+  behavioursFor,
   type Category,
   CATEGORY_TRAITS,
   distinctDetails,
@@ -7,6 +8,7 @@ import {
   lastDaysStart,
   likelyCategories,
   mainTriggers,
+  splitDetails,
   TRIGGER_DAYS,
 } from '@rdt/core';
 
@@ -14,7 +16,7 @@ import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { useToday } from '@/hooks/time/use-clock';
 import { loadLogs } from '@/lib/db/timeline';
-import { usualDetails } from '@/lib/db/usual-details';
+import { usualWords } from '@/lib/db/usual-details';
 import { t } from '@/lib/i18n';
 import { phoneClock } from '@/lib/time/phone-clock';
 
@@ -37,18 +39,16 @@ export function useLikelyCategories(dog: Dog) {
   };
 }
 
-/** One-tap details for a category: this dog's own, then the profile's, then the usual ones. */
-export function useDetailSuggestions(dog: Dog): (category: Category) => string[] {
-  const { data: used = [] } = useDbQuery(queryKeys.details(dog.id), (db) =>
-    usualDetails(db, dog.id),
-  );
-  return (category) =>
-    distinctDetails([
-      ...used
-        .filter((each) => each.category === category)
-        .slice(0, OWN_DETAILS_OFFERED)
-        .map(({ detail }) => detail),
-      ...knownDetails(dog.knownTriggers, category),
-      ...CATEGORY_TRAITS[category].details.map((key) => t(`vocabulary.detail.${key}`)),
-    ]);
+/** What to offer as chips: the built-in words, and those of this dog's own log and profile. */
+export function useSuggestions(dog: Dog) {
+  const { data: usual } = useDbQuery(queryKeys.details(dog.id), (db) => usualWords(db, dog.id));
+  return {
+    details: (category: Category) =>
+      distinctDetails([
+        ...(usual?.details[category] ?? []).slice(0, OWN_DETAILS_OFFERED),
+        ...knownDetails(dog.knownTriggers, category).flatMap(splitDetails),
+        ...CATEGORY_TRAITS[category].details.map((key) => t(`vocabulary.detail.${key}`)),
+      ]),
+    behaviours: (category: Category) => [...behavioursFor(category), ...(usual?.behaviours ?? [])],
+  };
 }

@@ -1,21 +1,33 @@
-import { editedAt, type Position, type Reaction, reactionSchema, type Stamp } from '@rdt/core';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import {
+  awaitsRecovery,
+  editedAt,
+  instantOf,
+  isEnteredLate,
+  type Position,
+  type Reaction,
+  reactionSchema,
+  type Stamp,
+} from '@rdt/core';
+import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 
 import { Failure } from '../errors';
 import type { Database, Tx } from './database';
 import { deleteDraft } from './drafts';
 import { reactionColumns, reactionRow } from './rows';
-import { reactions } from './tables';
+import { drafts, reactions, users, walks } from './tables';
 import { walkAt } from './walk-links';
 
-export type ReactionChanges = Partial<Omit<Reaction, 'id' | 'walkId' | 'updatedAt'>>;
+/** With what only this phone keeps about it. */
+export type StoredReaction = Reaction & { timerOff: boolean };
+
+export type ReactionChanges = Partial<Omit<StoredReaction, 'id' | 'walkId' | 'updatedAt'>>;
+
+const storedColumns = { ...reactionColumns, timerOff: reactions.timerOff };
 
 const selectReactions = (tx: Tx) => tx.select(reactionColumns).from(reactions);
 
-const findReaction = async (tx: Tx, id: string): Promise<Reaction | null> =>
-  (await selectReactions(tx).where(eq(reactions.id, id)).get()) ?? null;
-
-export const readReaction = (db: Database, id: string) => db.read((tx) => findReaction(tx, id));
+export const readReaction = (db: Database, id: string): Promise<Reaction | null> =>
+  db.read(async (tx) => (await selectReactions(tx).where(eq(reactions.id, id)).get()) ?? null);
 
 /** Newest first. For one page of ids at a time. */
 export const readReactions = (db: Database, ids: string[]): Promise<Reaction[]> =>
@@ -28,33 +40,42 @@ export const readReactions = (db: Database, ids: string[]): Promise<Reaction[]> 
 export const reactionsOfWalk = (db: Database, walkId: string): Promise<Reaction[]> =>
   db.read((tx) => selectReactions(tx).where(eq(reactions.walkId, walkId)).orderBy(reactions.at));
 
-export const unfinishedReactions = (db: Database, dogId: string, limit: number) =>
-  db.read((tx) =>
-    selectReactions(tx)
-      // Spelled as in the partial index, which SQLite uses for literal values only.
-      .where(and(eq(reactions.dogId, dogId), sql`(scoreSource = 'preset' OR detailPending = 1)`))
-      .orderBy(desc(reactions.at))
-      .limit(limit),
-  );
+/** Whether the walk in which the instant falls is on Practice: its latest log says so. */
+export const isPractising = (db: Database, dogId: string, at: number): Promise<boolean> =>
+  db.read(async (tx) => {
+    const latest = await tx
+      .select({ isPractice: reactions.isPractice })
+      .from(reactions)
+      .where(and(eq(reactions.walkId, walkAt(dogId, at)), lte(reactions.at, at)))
+      .orderBy(desc(reactions.at), sql`rowid DESC`)
+      .limit(1)
+      .get();
+    return latest?.isPractice ?? false;
+  });
 
 /**
- * Stores a new reaction on the walk in which its time falls, in place of its draft.
- * Adding the same id again changes nothing.
+ * Stores a reaction in place of its draft, on the walk that it was on or else the one in which its
+ * time falls. Adding the same id again changes nothing.
  */
 export const addReaction = (db: Database, reaction: Reaction, timerOff = false) =>
   db.write(async (tx) => {
     const row = reactionRow(reactionSchema.parse(reaction));
+    const walkId = sql`coalesce(
+      (SELECT id FROM ${walks} WHERE id = ${row.walkId}), ${walkAt(row.dogId, row.at)})`;
     await tx
       .insert(reactions)
-      .values({ ...row, timerOff, walkId: walkAt(row.dogId, row.at) })
+      .values({ ...row, timerOff, walkId })
       .onConflictDoNothing({ target: reactions.id });
     await deleteDraft(tx, { kind: 'reaction', id: row.id });
   });
 
-/** Changes only the named fields, and returns the reaction as it was and as it is now. */
+/**
+ * Changes only the named fields, and returns the reaction as it was and as it is now. An edit that
+ * would start its timer, or move it, counts as entering the reaction anew.
+ */
 export const updateReaction = (db: Database, id: string, changes: ReactionChanges, now: Stamp) =>
   db.erase(async (tx) => {
-    const before = await findReaction(tx, id);
+    const before = await tx.select(storedColumns).from(reactions).where(eq(reactions.id, id)).get();
     if (!before) throw new Failure('recordGone');
     const after = reactionSchema.parse({
       ...before,
@@ -63,12 +84,14 @@ export const updateReaction = (db: Database, id: string, changes: ReactionChange
     });
     const row = reactionRow(after);
     const moved = after.dogId !== before.dogId || after.occurredAt !== before.occurredAt;
+    const isAnew = after.occurredAt !== before.occurredAt || !awaitsRecovery(before);
+    const { timerOff = isAnew ? isEnteredLate(after, instantOf(now)) : before.timerOff } = changes;
     const [stored] = await tx
       .update(reactions)
-      .set({ ...row, walkId: moved ? walkAt(row.dogId, row.at) : before.walkId })
+      .set({ ...row, timerOff, walkId: moved ? walkAt(row.dogId, row.at) : before.walkId })
       .where(eq(reactions.id, id))
       .returning({ walkId: reactions.walkId });
-    return { before, after: { ...after, ...stored } };
+    return { before, after: { ...after, ...stored, timerOff } };
   });
 
 /** Returns what `addReaction` needs to put the reaction back. */
@@ -77,22 +100,41 @@ export const deleteReaction = (db: Database, id: string) =>
     const [removed] = await tx
       .delete(reactions)
       .where(eq(reactions.id, id))
-      .returning({ ...reactionColumns, timerOff: reactions.timerOff });
+      .returning(storedColumns);
     if (!removed) throw new Failure('recordGone');
     const { timerOff, ...reaction } = removed;
     return { reaction, timerOff };
   });
 
-/** For a fix that came after the save. A reaction that was deleted or moved in time takes none. */
+/** Undoes a save from the sheet. What the owner had entered there becomes its draft again. */
+export const takeBackReaction = (db: Database, form: Reaction) =>
+  db.erase(async (tx) => {
+    const { id, dogId } = form;
+    await tx.delete(reactions).where(eq(reactions.id, id));
+    await tx.insert(drafts).values({ kind: 'reaction', id, dogId, isNew: true, form });
+  });
+
+/**
+ * For a fix that came after the save. It is not stored if the reaction was deleted or moved in time
+ * meanwhile, or if Location was switched off.
+ */
 export const attachPosition = (
   db: Database,
   { id, occurredAt }: Reaction,
   position: Position,
   now: Stamp,
 ) =>
-  db.write((tx) =>
-    tx
+  db.write(async (tx) => {
+    const wanted = and(
+      eq(reactions.id, id),
+      eq(reactions.occurredAt, occurredAt),
+      sql`(SELECT locationEnabled FROM ${users})`,
+    );
+    const saved = await selectReactions(tx).where(wanted).get();
+    if (!saved) return;
+    const updatedAt = editedAt(saved.updatedAt, now);
+    await tx
       .update(reactions)
-      .set({ ...position, updatedAt: now })
-      .where(and(eq(reactions.id, id), eq(reactions.occurredAt, occurredAt))),
-  );
+      .set({ ...position, updatedAt })
+      .where(wanted);
+  });

@@ -3,7 +3,7 @@ import { MINUTE, stampAt } from '@rdt/core';
 import { aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { addReaction, deleteReaction, updateReaction } from './reactions';
-import { dismissTimer, earlierRecoveries, timedReaction } from './recoveries';
+import { earlierRecoveries, setTimerOff, timedReaction } from './recoveries';
 
 const minutesOn = (minutes) => stampAt(Date.parse(NOW) + minutes * MINUTE, 120);
 
@@ -11,7 +11,11 @@ async function dbWith(...fields) {
   const { db } = await openTestDb();
   const reactions = fields.map(aReaction);
   for (const reaction of reactions) await addReaction(db, reaction);
-  return { db, reactions, timedId: async () => (await timedReaction(db, 'dog'))?.id };
+  return {
+    db,
+    reactions,
+    timedId: async () => (await timedReaction(db, 'dog', Date.parse(minutesOn(10))))?.id,
+  };
 }
 
 describe('the timer', () => {
@@ -40,13 +44,34 @@ describe('the timer', () => {
     expect(await timedId()).toBe(reactions[0].id);
   });
 
+  test('passes over a reaction whose time has not come', async () => {
+    const { reactions, timedId } = await dbWith({}, { occurredAt: minutesOn(11) });
+    expect(await timedId()).toBe(reactions[0].id);
+  });
+
+  test.each([
+    ['dating it back', {}, { occurredAt: minutesOn(-60) }],
+    ['raising a calm score', { score: 2 }, { score: 8 }],
+    ['emptying its recovery time', { recoveryMinutes: 5 }, { recoveryMinutes: null }],
+  ])('is not started late by %s', async (_, fields, changes) => {
+    const { db, reactions, timedId } = await dbWith(fields);
+    await updateReaction(db, reactions[0].id, changes, minutesOn(16));
+    expect(await timedId()).toBeUndefined();
+  });
+
+  test('keeps running through an edit of the note', async () => {
+    const { db, reactions, timedId } = await dbWith({});
+    await updateReaction(db, reactions[0].id, { note: 'Still pacing' }, minutesOn(40));
+    expect(await timedId()).toBe(reactions[0].id);
+  });
+
   test('does not fall back to an older reaction once settled or dismissed', async () => {
     const { db, reactions, timedId } = await dbWith({}, { occurredAt: minutesOn(5) });
     await updateReaction(db, reactions[1].id, { recoveryMinutes: 3 }, NOW);
     expect(await timedId()).toBeUndefined();
 
     await updateReaction(db, reactions[1].id, { recoveryMinutes: null }, NOW);
-    await dismissTimer(db, reactions[1].id);
+    await setTimerOff(db, reactions[1].id, true);
     expect(await timedId()).toBeUndefined();
   });
 });

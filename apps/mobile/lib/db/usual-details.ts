@@ -1,19 +1,33 @@
-import type { Category } from '@rdt/core';
+import { BUILT_IN_BEHAVIOURS, CATEGORIES, type Category, detailKey, splitDetails } from '@rdt/core';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 
-const LATEST_REACTIONS = 200;
+const LATEST_LOGS = 200;
 
-/** The details of the dog's latest reactions, commonest first, each as it was last spelled. */
-export const usualDetails = (db: Database, dogId: string) =>
+/** From words that come newest first: each once, as it was last spelled, the commonest first. */
+function byUse(words: string[]): string[] {
+  const uses = new Map<string, { word: string; count: number }>();
+  for (const word of words) {
+    const key = detailKey(word);
+    const use = uses.get(key) ?? { word, count: 0 };
+    use.count++;
+    uses.set(key, use);
+  }
+  return [...uses.values()].sort((a, b) => b.count - a.count).map(({ word }) => word);
+}
+
+/** The details, by category, and the owner's own behaviours in the dog's latest logs. */
+export const usualWords = (db: Database, dogId: string) =>
   db.read(async (tx) => {
-    // Beside max(), SQLite takes the other columns from the row that has the maximum.
-    const rows = await tx.values<[Category, string]>(sql`
-      SELECT triggerCategory, triggerDetail, max(at) AS latest
-      FROM (SELECT triggerCategory, triggerDetail, detailKey, at FROM reactions
-        WHERE dogId = ${dogId} ORDER BY at DESC LIMIT ${LATEST_REACTIONS})
-      WHERE detailKey IS NOT NULL
-      GROUP BY triggerCategory, detailKey ORDER BY count(*) DESC, latest DESC`);
-    return rows.map(([category, detail]) => ({ category, detail }));
+    const rows = await tx.values<[Category, string | null, string]>(sql`
+      SELECT triggerCategory, triggerDetail, behaviours FROM reactions
+      WHERE dogId = ${dogId} ORDER BY at DESC LIMIT ${LATEST_LOGS}`);
+    const detailsOf = (wanted: Category) =>
+      byUse(rows.flatMap(([category, text]) => (category === wanted ? splitDetails(text) : [])));
+    const behaviours = rows.flatMap(([, , list]) => JSON.parse(list) as string[]);
+    return {
+      details: Object.fromEntries(CATEGORIES.map((category) => [category, detailsOf(category)])),
+      behaviours: byUse(behaviours.filter((each) => !BUILT_IN_BEHAVIOURS.has(each))),
+    };
   });

@@ -1,6 +1,10 @@
-import { MAX_RECOVERY_MINUTES, type Reaction } from '../records';
+import { isDatedAhead, MAX_RECOVERY_MINUTES, type Reaction } from '../records';
+import { isCalm } from '../scores';
 import { instantOf, MINUTE } from '../stamp';
 import { needsRest } from './guidance';
+
+/** A reaction entered later than this has probably passed, so no timer is assumed. */
+const LATE_ENTRY_MINUTES = 15;
 
 export type TimerPhase =
   /** "Settled" stores `minutes` at once. */
@@ -16,6 +20,17 @@ export function timerPhase(reactionAt: number, now: number): TimerPhase {
   return { kind: needsRest(minutes) ? 'late' : 'running', minutes };
 }
 
-/** Whether there is a timed reaction, and it is not yet too long ago to time. */
+/** Whether there is a timed reaction, whose time has come and is not too long ago to time. */
 export const isStillTiming = (timed: Pick<Reaction, 'occurredAt'> | null, now: number): boolean =>
-  timed !== null && timerPhase(instantOf(timed.occurredAt), now).kind !== 'lapsed';
+  timed !== null &&
+  !isDatedAhead(timed, now) &&
+  timerPhase(instantOf(timed.occurredAt), now).kind !== 'lapsed';
+
+export const awaitsRecovery = (reaction: Pick<Reaction, 'score' | 'recoveryMinutes'>): boolean =>
+  !isCalm(reaction.score) && reaction.recoveryMinutes === null;
+
+/** Whether the owner is asked how long the recovery took, in place of a timer. By whole minutes. */
+export const isEnteredLate = (reaction: Reaction, now: number): boolean =>
+  awaitsRecovery(reaction) &&
+  Math.floor(now / MINUTE) - Math.floor(instantOf(reaction.occurredAt) / MINUTE) >
+    LATE_ENTRY_MINUTES;

@@ -63,6 +63,8 @@ export const vocabulary = {
     flee: 'Flee',
     stare: 'Stare',
     chase: 'Chase',
+    snap: 'Snap',
+    bite: 'Bite',
   },
   distance: {
     lt5: '<5 m',

@@ -3,14 +3,11 @@ import type { DrawerScreenProps } from '@react-navigation/drawer';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
 import { FilterInForce } from '@/components/filters/FilterInForce';
-import { FilterTitle } from '@/components/filters/FilterTitle';
-import { EmptyHistory } from '@/components/history/EmptyHistory';
 import { HistoryList } from '@/components/history/HistoryList';
 import { BackButton, MenuButton } from '@/components/shell/BarButtons';
 import { Screen } from '@/components/ui';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useToday } from '@/hooks/time/use-clock';
-import { t } from '@/lib/i18n';
 import { setFilter, useFilterStore } from '@/stores/filter-store';
 
 import type { ScreenParams } from './screens';
@@ -22,7 +19,8 @@ export function HistoryScreen({
   const chosen = useFilterStore();
   // The day lasts for this visit only, so it never enters the shared filter by itself.
   const filter = params ? filterOfDay(params.day) : chosen;
-  const search = { dogId: useActiveDog().id, filter, today: useToday() };
+  const dogId = useActiveDog().id;
+  const today = useToday();
 
   function change(next: LogFilter) {
     setFilter(next);
@@ -37,10 +35,10 @@ export function HistoryScreen({
       footer={isFiltered(filter) && <FilterInForce filter={filter} onChange={change} />}
     >
       <HistoryList
-        key={JSON.stringify(search)}
-        search={search}
-        header={<FilterTitle title={t('menu.History')} filter={filter} onChange={change} />}
-        empty={<EmptyHistory onChange={change} />}
+        key={JSON.stringify([dogId, filter, today])}
+        dogId={dogId}
+        filter={filter}
+        onChange={change}
       />
     </Screen>
   );

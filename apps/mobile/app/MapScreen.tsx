@@ -9,14 +9,13 @@ import { MenuButton } from '@/components/shell/BarButtons';
 import { EmptyState, Loaded, Screen, Text } from '@/components/ui';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { usePins } from '@/hooks/map/use-pins';
-import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { setFilter, useFilterStore } from '@/stores/filter-store';
 
 export function MapScreen() {
   const filter = useFilterStore();
   const dogId = useActiveDog().id;
-  const query = usePins({ dogId, filter, today: useToday() });
+  const query = usePins(dogId, filter);
   const filtered = isFiltered(filter);
 
   const empty = filtered ? (

@@ -1,7 +1,7 @@
-import { CATEGORIES, type LogFilter, logFilterSchema } from '@rdt/core';
+import { CATEGORIES, type LogFilter, logFilterSchema, MAX_SEARCH_LENGTH } from '@rdt/core';
 import { useState } from 'react';
 
-import { Button, Choice, DateField, Dialog, Labelled } from '@/components/ui';
+import { Button, Choice, DateField, Dialog, Field, Labelled } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { checkForm } from '@/lib/i18n/check-form';
 import { formatCategory } from '@/lib/i18n/format';
@@ -31,8 +31,19 @@ export function FilterDialog({ filter, onChange, onClose }: FilterProps & { onCl
     <Dialog
       title={t('history.filter.title')}
       onClose={onClose}
-      action={<Button label={t('history.filter.apply')} disabled={!record} onPress={apply} />}
+      action={<Button label={t('history.filter.apply')} onPress={apply} />}
     >
+      <Field
+        label={t('history.filter.text')}
+        value={draft.text}
+        error={errors.text}
+        onChangeText={(text) => set({ text })}
+        maxLength={MAX_SEARCH_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onSubmitEditing={apply}
+      />
       <Labelled label={t('history.filter.category')}>
         <Choice
           grow

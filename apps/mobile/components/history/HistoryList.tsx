@@ -1,56 +1,62 @@
-import { type ReactElement, useCallback } from 'react';
-import { type ListRenderItemInfo, StyleSheet, type ViewToken } from 'react-native';
+import { countedDay, isFiltered } from '@rdt/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
-import { List, Loaded, pageContent } from '@/components/ui';
-import { type HistoryRow, useHistory } from '@/hooks/history/use-history';
-import type { Search } from '@/lib/db/filter-sql';
+import type { FilterProps } from '@/components/filters/FilterDialog';
+import { FilterTitle } from '@/components/filters/FilterTitle';
+import { Button, Inline, Stack } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
+import { type HistoryEntry, useHistory } from '@/hooks/history/use-history';
+import { useToday } from '@/hooks/time/use-clock';
+import { t } from '@/lib/i18n';
+import { formatDay } from '@/lib/i18n/format';
 
-import { HistoryItem } from './HistoryItem';
+import { EmptyHistory } from './EmptyHistory';
+import { HistoryRow } from './HistoryRow';
 
-interface Props {
-  search: Search;
-  header: ReactElement;
-  empty: ReactElement;
-}
+const FUTURE = Infinity;
 
-const renderRow = ({ item }: ListRenderItemInfo<HistoryRow>) => (
-  <HistoryItem
-    entry={item.entry}
-    day={item.day}
-    opensDay={item.opensDay}
-    closesDay={item.closesDay}
-  />
-);
+const renderEntry = (entry: HistoryEntry) => <HistoryRow entry={entry} />;
 
-export function HistoryList({ search, header, empty }: Props) {
-  const history = useHistory(search);
-  const { isEmpty, setPageInView, loadMore } = history;
-
-  // The list throws if this function is ever another.
-  const noteView = useCallback(
-    ({ viewableItems: [first] }: { viewableItems: ViewToken<HistoryRow>[] }) =>
-      first && setPageInView(first.item.page),
-    [setPageInView],
-  );
-
+function AddButtons() {
+  const navigation = useNavigation();
+  const look = { small: true, variant: 'soft', style: styles.add } as const;
   return (
-    <Loaded query={history}>
-      {(rows) => (
-        <List
-          data={rows}
-          renderItem={renderRow}
-          ListHeaderComponent={header}
-          ListEmptyComponent={isEmpty ? empty : null}
-          onViewableItemsChanged={noteView}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
-          initialNumToRender={12}
-          windowSize={7}
-          contentContainerStyle={[pageContent, styles.content]}
-        />
-      )}
-    </Loaded>
+    <Inline wrap>
+      <Button
+        {...look}
+        label={t('history.addWalk')}
+        onPress={() => navigation.navigate('PastWalk')}
+      />
+      <Button
+        {...look}
+        label={t('events.add')}
+        onPress={() => navigation.navigate('EventForm', { eventId: null })}
+      />
+    </Inline>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: 0 } });
+export function HistoryList({ dogId, filter, onChange }: FilterProps & { dogId: string }) {
+  const today = useToday();
+  return (
+    <PagedList
+      pages={useHistory(dogId, filter)}
+      keyOf={({ kind, id }) => `${kind} ${id}`}
+      renderEntry={renderEntry}
+      sections={{
+        of: ({ day, isFuture }) => (isFuture ? FUTURE : countedDay(day, { today })),
+        title: (day) => (day === FUTURE ? t('history.future.title') : formatDay(day, today)),
+      }}
+      header={
+        <Stack gap="md">
+          <FilterTitle title={t('menu.History')} filter={filter} onChange={onChange} />
+          {!isFiltered(filter) && <AddButtons />}
+        </Stack>
+      }
+      empty={<EmptyHistory onChange={onChange} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });

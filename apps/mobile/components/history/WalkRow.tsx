@@ -7,7 +7,9 @@ import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatClockTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
 
-export function WalkRow({ walk }: { walk: Walk }) {
+import { NoteMark } from './NoteMark';
+
+export function WalkRow({ walk, when }: { walk: Walk; when?: string }) {
   const navigation = useNavigation();
   const Badges = useLargeText() ? Stack : Inline;
   return (
@@ -15,11 +17,12 @@ export function WalkRow({ walk }: { walk: Walk }) {
       icon="walk"
       title={t('walks.title')}
       detail={joinFacts(
-        formatClockTime(walk.startedAt),
+        when ?? formatClockTime(walk.startedAt),
         walk.state === 'active' ? t('history.running') : formatWalkLength(walk),
       )}
       trailing={
         <Badges style={styles.badges}>
+          <NoteMark note={walk.note} />
           {walk.isWin && <Badge label={t('walks.win')} accent="calm" />}
           {walk.overallScore !== null && <ScoreBadge score={walk.overallScore} />}
         </Badges>

@@ -3,31 +3,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ReactionRow } from '@/components/reactions/ReactionRow';
 import { Button, Hairline, IconButton, Inline, Loaded, Text } from '@/components/ui';
-import { queryKeys } from '@/hooks/data/query-keys';
-import { useDbQuery } from '@/hooks/data/use-db';
-import { useToday } from '@/hooks/time/use-clock';
+import { usePinned } from '@/hooks/map/use-pins';
 import { useAnnounce } from '@/hooks/ui/use-announce';
-import { readReactions } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
-import { formatDayAndTime } from '@/lib/i18n/format';
 import type { Pin } from '@/lib/map/markers';
 import { radius, shadow, space, usePalette } from '@/theme';
 
 const PAGE = 20;
 
 function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
-  const today = useToday();
   return (
-    <Loaded query={useDbQuery(queryKeys.pinned(ids), (db) => readReactions(db, ids))}>
+    <Loaded query={usePinned(ids)}>
       {(reactions) =>
         reactions.map((reaction) => (
           <View key={reaction.id}>
             <Hairline inset={space.lg} />
-            <ReactionRow
-              reaction={reaction}
-              when={formatDayAndTime(reaction.occurredAt, today)}
-              opens={opens}
-            />
+            <ReactionRow reaction={reaction} dated opens={opens} />
           </View>
         ))
       }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
+import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { type Camera, scaleBar } from '@/lib/map/camera';
 import { space, usePalette } from '@/theme';
 
@@ -9,14 +10,10 @@ const LONGEST = 96;
 
 export function ScaleBar({ camera }: { camera: Camera }) {
   const borderColor = usePalette().text;
-  const { metres, length } = scaleBar(camera, LONGEST);
+  const { distance, unit, length } = scaleBar(camera, LONGEST, useDistanceUnit());
   return (
     <View style={styles.corner}>
-      <Text variant="caption">
-        {metres < 1000
-          ? t('map.metres', { distance: metres })
-          : t('map.kilometres', { distance: metres / 1000 })}
-      </Text>
+      <Text variant="caption">{t(`map.scale.${unit}`, { distance })}</Text>
       <View style={[styles.bar, { width: length, borderColor }]} />
     </View>
   );

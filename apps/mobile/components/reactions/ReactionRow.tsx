@@ -1,34 +1,55 @@
-import { isUnfinished, type Reaction } from '@rdt/core';
+import { isUnfinished, type Reaction, snapOrBite } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
-import { Row, ScoreBadge } from '@/components/ui';
+import { NoteMark } from '@/components/history/NoteMark';
+import { Inline, Row, ScoreBadge } from '@/components/ui';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
-import { formatClockTime, formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
+import {
+  formatBehaviour,
+  formatClockTime,
+  formatDayAndTime,
+  formatRecovery,
+  formatTrigger,
+  joinFacts,
+} from '@/lib/i18n/format';
 import { categoryIcons } from '@/theme';
 
 interface Props {
   reaction: Reaction;
-  /** In place of the time alone, for a list that is not grouped by day. */
+  /** Adds the day to the time, for a list that is not grouped by day. */
+  dated?: boolean;
+  /** In place of the time. */
   when?: string;
   /** Off inside a form, where leaving would lose what was typed. */
   opens?: boolean;
 }
 
-export function ReactionRow({ reaction, when, opens = true }: Props) {
+export function ReactionRow({ reaction, dated, when, opens = true }: Props) {
   const navigation = useNavigation();
-  const { id, recoveryMinutes } = reaction;
+  const today = useToday();
+  const { id, occurredAt, recoveryMinutes } = reaction;
+  const teeth = snapOrBite(reaction.behaviours);
   return (
     <Row
       icon={categoryIcons[reaction.triggerCategory]}
+      accent={teeth ? 'high' : undefined}
       title={formatTrigger(reaction)}
       detail={joinFacts(
-        when ?? formatClockTime(reaction.occurredAt),
-        reaction.scoreSource === 'calmTap' && t('reactions.stayedCalm'),
+        when ?? (dated ? formatDayAndTime(occurredAt, today) : formatClockTime(occurredAt)),
+        teeth && formatBehaviour(teeth),
+        reaction.scoreSource === 'calmTap' && t('history.calmMoment'),
+        reaction.isPractice && t('history.practice'),
         recoveryMinutes !== null &&
           t('reactions.recovery.saved', { recovery: formatRecovery(recoveryMinutes) }),
         isUnfinished(reaction) && t('reactions.unfinished.badge'),
       )}
-      trailing={<ScoreBadge score={reaction.score} />}
+      trailing={
+        <Inline>
+          <NoteMark note={reaction.note} />
+          <ScoreBadge score={reaction.score} />
+        </Inline>
+      }
       onPress={opens ? () => navigation.navigate('ReactionDetail', { reactionId: id }) : undefined}
     />
   );

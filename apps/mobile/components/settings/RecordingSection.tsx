@@ -1,38 +1,45 @@
 import { RowGroup, Section, SwitchRow } from '@/components/ui';
-import { useDbWrite } from '@/hooks/data/use-db';
-import { useAction } from '@/hooks/ui/use-action';
-import { setDiagnostics } from '@/lib/db/error-log';
-import { type LocalUser, updateSettings } from '@/lib/db/users';
+import { type LocalUser, useSettings } from '@/hooks/account/use-user';
 import { t } from '@/lib/i18n';
 
-/** What the app may record besides what the owner enters. */
+/** What the app may record besides what the owner enters, and how it shows distances. */
 export function RecordingSection({ user }: { user: LocalUser }) {
-  const change = useAction(useDbWrite()).run;
+  const change = useSettings();
   return (
-    <Section title={t('settings.privacy')}>
+    <>
+      <Section title={t('settings.privacy')}>
+        <RowGroup>
+          <SwitchRow
+            icon="map-marker"
+            title={t('settings.location')}
+            detail={t('settings.locationDetail')}
+            value={user.locationEnabled}
+            onChange={(locationEnabled) => change({ locationEnabled })}
+          />
+          <SwitchRow
+            icon="map-marker-path"
+            title={t('settings.routes')}
+            detail={t(user.locationEnabled ? 'settings.routesDetail' : 'settings.routesPaused')}
+            value={user.recordRoutes}
+            onChange={(recordRoutes) => change({ recordRoutes })}
+          />
+          <SwitchRow
+            icon="wrench"
+            title={t('settings.diagnostics')}
+            detail={t('settings.diagnosticsDetail')}
+            value={user.diagnosticsOptIn}
+            onChange={(diagnosticsOptIn) => change({ diagnosticsOptIn })}
+          />
+        </RowGroup>
+      </Section>
       <RowGroup>
         <SwitchRow
-          icon="map-marker"
-          title={t('settings.location')}
-          detail={t('settings.locationDetail')}
-          value={user.locationEnabled}
-          onChange={(locationEnabled) => change((db) => updateSettings(db, { locationEnabled }))}
-        />
-        <SwitchRow
-          icon="map-marker-path"
-          title={t('settings.routes')}
-          detail={t(user.locationEnabled ? 'settings.routesDetail' : 'settings.routesPaused')}
-          value={user.recordRoutes}
-          onChange={(recordRoutes) => change((db) => updateSettings(db, { recordRoutes }))}
-        />
-        <SwitchRow
-          icon="wrench"
-          title={t('settings.diagnostics')}
-          detail={t('settings.diagnosticsDetail')}
-          value={user.diagnosticsOptIn}
-          onChange={(on) => change((db) => setDiagnostics(db, on))}
+          icon="ruler"
+          title={t('map.inFeet.title')}
+          value={user.distanceUnit === 'feet'}
+          onChange={(inFeet) => change({ distanceUnit: inFeet ? 'feet' : 'metres' })}
         />
       </RowGroup>
-    </Section>
+    </>
   );
 }

@@ -4,7 +4,8 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { LockerContext } from '@/hooks/account/use-locker';
 import { useDbWrite } from '@/hooks/data/use-db';
-import { PAGE_SIZE } from '@/lib/db/history-pages';
+import { TodayContext } from '@/hooks/time/use-clock';
+import { PAGE_SIZE } from '@/lib/db/pages';
 import { addReaction, deleteReaction } from '@/lib/db/reactions';
 import { aReaction, NOW, openTestDb } from '@/testing/records';
 
@@ -21,14 +22,15 @@ test('after long scrolling a write reads few pages, and far ones catch up as the
   const client = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity } } });
   const wrapper = ({ children }) => (
     <LockerContext value={{ db }}>
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      <QueryClientProvider client={client}>
+        <TodayContext value={today}>{children}</TodayContext>
+      </QueryClientProvider>
     </LockerContext>
   );
-  const search = { dogId: 'dog', filter: NO_FILTER, today };
-  const { result } = renderHook(() => ({ ...useHistory(search), write: useDbWrite() }), {
+  const { result } = renderHook(() => ({ ...useHistory('dog', NO_FILTER), write: useDbWrite() }), {
     wrapper,
   });
-  const ids = () => result.current.data.map(({ entry }) => Number(entry.id));
+  const ids = () => result.current.data.flat().map(({ id }) => Number(id));
 
   for (let page = 0; page < PAGES; page++) {
     await waitFor(() => expect(ids()).toHaveLength((page + 1) * PAGE_SIZE));

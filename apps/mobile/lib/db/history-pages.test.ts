@@ -2,6 +2,7 @@ import {
   CATEGORIES,
   dateOfDay,
   DAY,
+  dayOfDate,
   HOUR,
   NO_FILTER,
   readStamp,
@@ -10,9 +11,10 @@ import {
 } from '@rdt/core';
 import fc from 'fast-check';
 
-import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
+import { aDog, anEvent, aReaction, NOW, openTestDb } from '@/testing/records';
 
-import { hasLogs, PAGE_SIZE, readHistoryPage } from './history-pages';
+import { hasLogs, readHistoryPage } from './history-pages';
+import { PAGE_SIZE } from './pages';
 import { readPins } from './pins';
 import { reactionRow, walkRow } from './rows';
 import * as tables from './tables';
@@ -30,10 +32,11 @@ const aWalk = ({ startedAt, ...fields }) =>
     ...fields,
   });
 
-async function dbOf(reactions, walks = []) {
+async function dbOf(reactions, walks = [], events = []) {
   const opened = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
   await opened.db.write(async (tx) => {
     for (const walk of walks) await tx.insert(tables.walks).values(walkRow(walk));
+    for (const event of events) await tx.insert(tables.events).values(event);
     for (let from = 0; from < reactions.length; from += 500) {
       await tx.insert(tables.reactions).values(reactions.slice(from, from + 500).map(reactionRow));
     }
@@ -43,7 +46,7 @@ async function dbOf(reactions, walks = []) {
 
 // Few instants, so that pages end inside ties, in the zones that lie farthest apart.
 const stamps = fc
-  .tuple(fc.integer({ min: -20, max: 2 }), fc.constantFrom(-720, 0, 330, 840))
+  .tuple(fc.integer({ min: -20, max: 5 }), fc.constantFrom(-720, 0, 330, 840))
   .map(([step, offset]) => stampAt(now + step * 7 * HOUR, offset));
 const dogIds = fc.constantFrom('dog', 'dog', 'dog', 'other');
 const scores = fc.integer({ min: 1, max: 10 });
@@ -69,9 +72,15 @@ const reactionLists = numbered(
   300,
 );
 const walkLists = numbered({ dogId: dogIds, startedAt: stamps }, aWalk, 100);
+const eventLists = numbered(
+  { dogId: dogIds, date: fc.integer({ min: today - 9, max: today + 3 }).map(dateOfDay) },
+  anEvent,
+  50,
+);
 const filters = fc.oneof(
   fc.constant(NO_FILTER),
   fc.record({
+    text: fc.constant(null),
     from: dates,
     to: dates,
     category: sometimes(fc.constantFrom(...CATEGORIES.slice(0, 3))),
@@ -83,16 +92,23 @@ const filters = fc.oneof(
   }),
 );
 
-function modelOf(reactions, walks, { from, to, category, scores }) {
-  const entries = [
+function modelOf(reactions, walks, events, { from, to, category, scores }) {
+  const timed = [
     ...reactions.map((it) => ({ ...it, kind: 'reaction', ...readStamp(it.occurredAt) })),
     ...walks.map((it) => ({ ...it, kind: 'walk', ...readStamp(it.startedAt) })),
   ];
-  return entries
+  const heading = (event) => {
+    const day = dayOfDate(event.date);
+    const instants = timed.filter((it) => it.dogId === 'dog' && it.day === day).map(({ at }) => at);
+    const at = instants.length ? Math.max(...instants) : day * DAY + 10 * HOUR;
+    return { ...event, kind: 'event', day, at };
+  };
+  return [...timed, ...events.map(heading)]
     .filter((entry) => {
       const date = dateOfDay(Math.min(entry.day, today));
       return (
         entry.dogId === 'dog' &&
+        (!(from || to) || entry.at <= now + DAY) &&
         (!from || date >= from) &&
         (!to || date <= to) &&
         (!category || entry.triggerCategory === category) &&
@@ -106,24 +122,30 @@ const names = (entries) => entries.map(({ kind, id }) => `${kind} ${id}`);
 
 test('the pages hold what matches, in order, and each can be read again between its ends', () =>
   fc.assert(
-    fc.asyncProperty(reactionLists, walkLists, filters, async (reactions, walks, filter) => {
-      const { db } = await dbOf(reactions, walks);
-      const search = { dogId: 'dog', filter, today };
-      const listed = [];
-      let after;
-      do {
-        const { entries, next } = await readHistoryPage(db, search, { after });
-        listed.push(...entries);
-        if (next) {
-          expect(entries).toHaveLength(PAGE_SIZE);
-          const again = await readHistoryPage(db, search, { after, through: next });
-          expect(names(again.entries)).toEqual(names(entries));
-        }
-        after = next;
-      } while (after);
-      expect(names(listed)).toEqual(names(modelOf(reactions, walks, filter)));
-      await db.close();
-    }),
+    fc.asyncProperty(
+      reactionLists,
+      walkLists,
+      eventLists,
+      filters,
+      async (reactions, walks, events, filter) => {
+        const { db } = await dbOf(reactions, walks, events);
+        const search = { dogId: 'dog', filter, today, now };
+        const listed = [];
+        let after;
+        do {
+          const { entries, next } = await readHistoryPage(db, search, { after });
+          listed.push(...entries);
+          if (next) {
+            expect(entries).toHaveLength(PAGE_SIZE);
+            const again = await readHistoryPage(db, search, { after, through: next });
+            expect(names(again.entries)).toEqual(names(entries));
+          }
+          after = next;
+        } while (after);
+        expect(names(listed)).toEqual(names(modelOf(reactions, walks, events, filter)));
+        await db.close();
+      },
+    ),
     { seed: 7, numRuns: 50 },
   ));
 
@@ -131,7 +153,7 @@ test('the pins are the matching reactions that have a place, and the rest are co
   fc.assert(
     fc.asyncProperty(reactionLists, filters, async (reactions, filter) => {
       const { db } = await dbOf(reactions);
-      const matching = modelOf(reactions, [], filter);
+      const matching = modelOf(reactions, [], [], filter).filter(({ at }) => at <= now + DAY);
       const expected = matching
         .filter(({ lat, lng }) => lat !== null && lng !== null)
         .map(({ id, at, triggerCategory: category, score, lat, lng }) => ({
@@ -142,7 +164,7 @@ test('the pins are the matching reactions that have a place, and the rest are co
           lat,
           lng,
         }));
-      const { pins, unlocated } = await readPins(db, { dogId: 'dog', filter, today });
+      const { pins, unlocated } = await readPins(db, { dogId: 'dog', filter, today, now });
       const byId = (a, b) => a.id - b.id;
       expect(pins.sort(byId)).toEqual(expected.sort(byId));
       expect(unlocated).toBe(matching.length - expected.length);
@@ -154,6 +176,93 @@ test('the pins are the matching reactions that have a place, and the rest are co
 test('a dog has logs once it has a walk or a reaction of its own', async () => {
   const { db } = await dbOf([], [aWalk({ id: 'walk', dogId: 'other', startedAt: NOW })]);
   expect([await hasLogs(db, 'dog'), await hasLogs(db, 'other')]).toEqual([false, true]);
+});
+
+const searchFor = (parts) => ({ dogId: 'dog', filter: { ...NO_FILTER, ...parts }, today, now });
+
+test('only what lies over a day ahead is marked as dated in the future', async () => {
+  const [edge, beyond] = [0, 1].map((more) => stampAt(now + DAY + more, 120));
+  const { db } = await dbOf(
+    [aReaction({ id: 'edge', occurredAt: edge }), aReaction({ id: 'far', occurredAt: beyond })],
+    [aWalk({ id: 'edge', startedAt: edge }), aWalk({ id: 'far', startedAt: beyond })],
+    [anEvent({ id: 'edge', date: '2026-06-16' }), anEvent({ id: 'far', date: '2026-06-17' })],
+  );
+  const { entries } = await readHistoryPage(db, searchFor({}));
+  expect(entries).toHaveLength(6);
+  expect(names(entries.filter(({ isFuture }) => isFuture))).toEqual([
+    'event far',
+    'reaction far',
+    'walk far',
+  ]);
+});
+
+describe('a search', () => {
+  const finds = async (note, text) => {
+    const { db } = await dbOf([aReaction({ note })]);
+    const { entries } = await readHistoryPage(db, searchFor({ text }));
+    await db.close();
+    return entries.length === 1;
+  };
+
+  test.each([
+    ['Met the Postman', 'postman'],
+    ['Met the Postman 🐕', 'POSTMAN  met'],
+    ['Outside the CAFÉ', 'cafe'],
+    ['Outside the cafe', 'Café'],
+    ['Two cafe\u0301s', 'cafés'],
+    ['Hauptstraße', 'STRASSE'],
+    ['Hauptstrasse', 'straße'],
+    ['Łódź, Ørsted', 'lodz orsted'],
+    ['Người đưa thư', 'nguoi dua'],
+    ['ПОЧТАЛЬОН с ёлкой', 'почтальон елкой'],
+    ['ΣΚΎΛΟΣ', 'σκυλος'],
+    ['İSTANBUL', 'istanbul'],
+    ['郵便屋さんが来た', 'さんが'],
+    ['Didn’t bark', "didn't"],
+    ["Didn't bark", 'didn’t'],
+    ['A 🐕 again', '🐕'],
+  ])('finds %j by %j', async (note, text) => expect(await finds(note, text)).toBe(true));
+
+  test.each([
+    ['Met the Postman', 'postman dog'],
+    ['Met the Postmän', 'postwoman'],
+    ['さんか', 'さんが'],
+  ])('does not find %j by %j', async (note, text) => expect(await finds(note, text)).toBe(false));
+
+  test('takes every sign as itself', () => {
+    const texts = fc.string({
+      unit: fc.constantFrom(...'a%_\\*?[]^-\'"!'),
+      minLength: 1,
+      maxLength: 4,
+    });
+    return fc.assert(
+      fc.asyncProperty(texts, texts, fc.constantFrom('', ' ñ'), async (note, text, more) => {
+        expect(await finds(note + more, text)).toBe(note.includes(text));
+        expect(await finds(note + more, note)).toBe(true);
+      }),
+      { seed: 7, numRuns: 80 },
+    );
+  });
+
+  test('reads details and the words of walks and events, and narrows the pins too', async () => {
+    const { db } = await dbOf(
+      [
+        aReaction({ id: 'both', triggerDetail: 'Off lead', note: 'In the rain', lat: 1, lng: 1 }),
+        aReaction({ id: 'neither', lat: 1, lng: 1 }),
+      ],
+      [
+        aWalk({ id: 'wet', startedAt: NOW, weatherFeel: 'Rain' }),
+        aWalk({ id: 'dry', startedAt: NOW }),
+      ],
+      [anEvent({ id: 'coat', label: 'New raincoat' }), anEvent()],
+    );
+    const found = async (text) => names((await readHistoryPage(db, searchFor({ text }))).entries);
+    expect(await found('rain')).toEqual(['reaction both', 'walk wet', 'event coat']);
+    expect(await found('rain lead')).toEqual(['reaction both']);
+    expect(await readPins(db, searchFor({ text: 'rain' }))).toMatchObject({
+      pins: [{ id: 'both' }],
+    });
+  });
 });
 
 describe('among 10,000 reactions, a page looks at few of them', () => {
@@ -187,7 +296,7 @@ describe('among 10,000 reactions, a page looks at few of them', () => {
     ['a page far down a date range', { to: dateOfDay(today - 1) }, PAGE_SIZE, deep],
   ])('%s', async (...[, parts, found, after]) => {
     looked = 0;
-    const search = { dogId: 'dog', filter: { ...NO_FILTER, ...parts }, today };
+    const search = searchFor(parts);
     expect((await readHistoryPage(db, search, { after })).entries).toHaveLength(found);
     expect(looked).toBeGreaterThanOrEqual(found);
     expect(looked).toBeLessThan(10 * PAGE_SIZE);

@@ -1,66 +1,93 @@
-import { asksForReactions, type Day, type Reaction, type Walk } from '@rdt/core';
-import { desc, type SQL, sql } from 'drizzle-orm';
+import {
+  asksForReactions,
+  DAY,
+  type Day,
+  type EventKind,
+  horizonOf,
+  type Reaction,
+  type Walk,
+} from '@rdt/core';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { matchingReactions, matchingWalks, type Search } from './filter-sql';
+import {
+  matchingEvents,
+  matchingReactions,
+  matchingWalks,
+  type Search,
+  TIMED_EVENTS,
+} from './filter-sql';
+import { type Page, PAGE_SIZE, type PageBounds } from './pages';
 import { reactionColumns, walkColumns } from './rows';
 import { reactions, walks } from './tables';
 
-export const PAGE_SIZE = 40;
-
-export type HistoryEntry = { at: number; day: Day } & (
-  ({ kind: 'reaction' } & Reaction) | ({ kind: 'walk' } & Walk)
+export type HistoryEntry = { at: number; day: Day; isFuture: boolean } & (
+  | { kind: 'event'; id: string; eventKind: EventKind; label: string; note: string | null }
+  | ({ kind: 'reaction' } & Reaction)
+  | ({ kind: 'walk' } & Walk)
 );
 
-/** A place in History's order: newest first, then reactions before walks, then by falling id. */
+/** A place in History's order: newest first, then by the kind's name, then by falling id. */
 export type Cursor = Pick<HistoryEntry, 'at' | 'kind' | 'id'>;
 
-/** The entries below `after`: all down to `through` itself or, without that, one page of them. */
-export interface PageBounds {
-  after?: Cursor;
-  through?: Cursor;
-}
-
-export interface HistoryPage {
-  entries: HistoryEntry[];
-  /** Where the next page starts, if an open-ended one was cut short. */
-  next: Cursor | null;
-}
+const MATCHING = { event: matchingEvents, reaction: matchingReactions, walk: matchingWalks };
 
 function below(kind: Cursor['kind'], cursor: Cursor): SQL {
   if (kind === cursor.kind) return sql`(at < ${cursor.at} OR id < ${cursor.id})`;
-  return kind === 'walk' ? sql`(at <= ${cursor.at})` : sql`(at < ${cursor.at})`;
+  return kind > cursor.kind ? sql`(at <= ${cursor.at})` : sql`(at < ${cursor.at})`;
 }
 
 /** Picks the page in the index alone, so that only its own rows are read. */
-function inPage(kind: Cursor['kind'], search: Search, { after, through }: PageBounds): SQL {
-  const interval = { earliest: through?.at, latest: after?.at };
-  const matching = (kind === 'walk' ? matchingWalks : matchingReactions)(search, interval);
+function inPage(kind: Cursor['kind'], search: Search, { after, through }: PageBounds<Cursor>): SQL {
+  if (kind !== 'reaction' && asksForReactions(search.filter)) return sql`FALSE`;
+  const matching = MATCHING[kind](search, { earliest: through?.at, latest: after?.at });
   return sql`rowid IN (SELECT rowid ${matching}
     ${after && sql`AND ${below(kind, after)}`}
     ${through && sql`AND (at > ${through.at} OR NOT ${below(kind, through)})`}
     ORDER BY at DESC, id DESC LIMIT ${through ? -1 : PAGE_SIZE + 1})`;
 }
 
-export const readHistoryPage = (db: Database, search: Search, bounds: PageBounds = {}) =>
-  db.read(async (tx): Promise<HistoryPage> => {
+const PLACE = { at: sql<number>`at`, day: sql<Day>`day` };
+const BY_ID = sql`id DESC`;
+const EVENT_COLUMNS = {
+  id: sql<string>`id`,
+  eventKind: sql<EventKind>`kind`,
+  label: sql<string>`label`,
+  note: sql<string | null>`note`,
+};
+
+export const readHistoryPage = (db: Database, search: Search, bounds: PageBounds<Cursor> = {}) =>
+  db.read(async (tx): Promise<Page<HistoryEntry, Cursor>> => {
+    const eventRows = await tx
+      .select({ ...EVENT_COLUMNS, ...PLACE })
+      .from(TIMED_EVENTS)
+      .where(inPage('event', search, bounds))
+      .orderBy(BY_ID);
     const reactionRows = await tx
-      .select({ ...reactionColumns, at: reactions.at, day: reactions.day })
+      .select({ ...reactionColumns, ...PLACE })
       .from(reactions)
       .where(inPage('reaction', search, bounds))
-      .orderBy(desc(reactions.id));
-    const walkRows = asksForReactions(search.filter)
-      ? []
-      : await tx
-          .select({ ...walkColumns, at: walks.at, day: walks.day })
-          .from(walks)
-          .where(inPage('walk', search, bounds))
-          .orderBy(desc(walks.id));
+      .orderBy(BY_ID);
+    const walkRows = await tx
+      .select({ ...walkColumns, ...PLACE })
+      .from(walks)
+      .where(inPage('walk', search, bounds))
+      .orderBy(BY_ID);
 
+    const horizon = horizonOf(search.now);
     // The sort is stable, so entries of one instant keep the order that they have here.
-    const entries = [
-      ...reactionRows.map((row) => ({ kind: 'reaction' as const, ...row })),
-      ...walkRows.map((row) => ({ kind: 'walk' as const, ...row })),
+    const entries: HistoryEntry[] = [
+      ...eventRows.map((row) => ({
+        ...row,
+        kind: 'event' as const,
+        isFuture: row.day * DAY > horizon,
+      })),
+      ...reactionRows.map((row) => ({
+        ...row,
+        kind: 'reaction' as const,
+        isFuture: row.at > horizon,
+      })),
+      ...walkRows.map((row) => ({ ...row, kind: 'walk' as const, isFuture: row.at > horizon })),
     ].sort((a, b) => b.at - a.at);
 
     const last = !bounds.through && entries.length > PAGE_SIZE && entries[PAGE_SIZE - 1];
@@ -75,6 +102,7 @@ export const hasLogs = (db: Database, dogId: string): Promise<boolean> =>
   db.read(async (tx) => {
     const [found] = await tx.get<[number]>(sql`
       SELECT EXISTS (SELECT 1 FROM reactions WHERE dogId = ${dogId})
-        OR EXISTS (SELECT 1 FROM walks WHERE dogId = ${dogId})`);
+        OR EXISTS (SELECT 1 FROM walks WHERE dogId = ${dogId})
+        OR EXISTS (SELECT 1 FROM events WHERE dogId = ${dogId})`);
     return found === 1;
   });

@@ -1,4 +1,4 @@
-import type { Category } from '@rdt/core';
+import { type Category, horizonOf } from '@rdt/core';
 import { sql } from 'drizzle-orm';
 
 import type { Pin } from '../map/markers';
@@ -14,7 +14,7 @@ export const readPins = (db: Database, search: Search) =>
     const [count, json] = await tx.get<[number, string]>(sql`
       SELECT count(*), json_group_array(json_array(id, at, triggerCategory, score, lat, lng))
         FILTER (WHERE lat IS NOT NULL AND lng IS NOT NULL)
-      ${reactionsByKind(search)}`);
+      ${reactionsByKind(search, { latest: horizonOf(search.now) })}`);
     const pins = (JSON.parse(json) as PinRow[]).map((row) => ({
       id: row[0],
       at: row[1],

@@ -18,6 +18,7 @@ const describeScores = ({ lowest, highest }: NonNullable<LogFilter['scores']>) =
 
 export const describeFilter = (filter: LogFilter, today: Day): string =>
   joinFacts(
+    filter.text && t('history.filter.words', { text: filter.text }),
     describeDates(filter, today),
     filter.category && formatCategory(filter.category),
     filter.scores && describeScores(filter.scores),

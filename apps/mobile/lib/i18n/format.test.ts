@@ -1,11 +1,14 @@
-import { dayOfDate } from '@rdt/core';
+import { dayOfDate, DISTANCES } from '@rdt/core';
 
 import { t } from '.';
+import { showDistancesIn } from './distance-unit';
 import {
   formatAverage,
   formatBehaviour,
   formatDay,
   formatDayAndTime,
+  formatDistanceBand,
+  formatDistanceLimit,
   formatElapsed,
   formatRate,
   formatRecovery,
@@ -14,6 +17,7 @@ import {
 const today = dayOfDate('2026-03-30');
 
 test.each([
+  ['2027-03-30', 'Tue 30 Mar 2027'],
   ['2026-03-31', 'Today'],
   ['2026-03-30', 'Today'],
   ['2026-03-29', 'Yesterday'],
@@ -25,6 +29,38 @@ test.each([
 
 test('a time reads as the clock showed it where it was logged', () => {
   expect(formatDayAndTime('2026-03-10T20:25:00-07:00', today)).toBe('Tue 10 Mar, 20:25');
+});
+
+test.each([
+  ['en-US', ['Mar 10', 'March 10', 'Mar 10, 2026', 'Tue, Mar 10']],
+  ['en-CA', ['Mar 10', 'March 10', 'Mar 10, 2026', 'Tue, Mar 10']],
+  ['en-AU', ['10 Mar', '10 March', '10 Mar 2026', 'Tue 10 Mar']],
+  ['de-DE', ['10 Mar', '10 March', '10 Mar 2026', 'Tue 10 Mar']],
+])('dates follow the order of a phone set to %s', (languageTag, texts) => {
+  jest.isolateModules(() => {
+    jest
+      .spyOn(jest.requireMock('expo-localization'), 'getLocales')
+      .mockReturnValue([{ languageTag }]);
+    const there = jest.requireActual('./format');
+    const day = dayOfDate('2026-03-10');
+    const dates = ['d MMM', 'd MMMM', undefined].map((pattern) => there.formatDate(day, pattern));
+    expect([...dates, there.formatDay(day, today)]).toEqual(texts);
+  });
+});
+
+test('the same bands read in feet', () => {
+  showDistancesIn('feet');
+  expect(DISTANCES.map(formatDistanceBand)).toEqual([
+    '<15 ft',
+    '15–50 ft',
+    '50–100 ft',
+    '>100 ft',
+    'Unknown',
+  ]);
+  expect(formatDistanceLimit('5to15')).toBe('50 ft');
+  showDistancesIn('metres');
+  expect(formatDistanceLimit('5to15')).toBe('15 m');
+  expect(formatDistanceBand('5to15')).toBe('5–15 m');
 });
 
 test('figures are rounded for display only, halves up', () => {

@@ -2,7 +2,6 @@ import {
   behavioursFor,
   CATEGORIES,
   type Category,
-  countedDay,
   dateOfDay,
   type Day,
   type Distance,
@@ -18,21 +17,42 @@ import {
   type Walk,
 } from '@rdt/core';
 import { format } from 'date-fns/format';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import { t, type PlainKey } from '.';
+import { useDistanceUnit } from './distance-unit';
 
 const BUILT_IN_BEHAVIOURS = new Set(CATEGORIES.flatMap(behavioursFor));
 
 export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
 
-/** A day in a date-fns pattern. Noon exists in every zone on every day. */
+const monthComesFirst = /11.*22/.test(
+  new Intl.DateTimeFormat(getLocales()[0].languageTag, {
+    month: 'numeric',
+    day: 'numeric',
+    timeZone: 'UTC',
+  }).format(Date.parse('2000-11-22')),
+);
+
+const inPhoneOrder = (pattern: string): string =>
+  monthComesFirst
+    ? pattern
+        .replace(/d (M+)/, '$1 d')
+        .replace('E M', 'E, M')
+        .replace('d y', 'd, y')
+    : pattern;
+
+/**
+ * A day in a date-fns pattern that has the day first: "10 Mar 2026" becomes "Mar 10, 2026" where
+ * the phone has it so. Noon exists in every zone on every day.
+ */
 export const formatDate = (day: Day, pattern = 'd MMM yyyy'): string =>
-  format(new Date(`${dateOfDay(day)}T12:00:00`), pattern);
+  format(new Date(`${dateOfDay(day)}T12:00:00`), inPhoneOrder(pattern));
 
 /** "Today", "Yesterday", "Tue 10 Mar", or with the year when that is another. */
 export function formatDay(day: Day, today: Day): string {
-  if (countedDay(day, { today }) === today) return t('common.today');
+  // A flight west can leave a record a day ahead. Any further, and the clock was wrong.
+  if (day === today || day === today + 1) return t('common.today');
   if (day === today - 1) return t('common.yesterday');
   const sameYear = dateOfDay(day).slice(0, 4) === dateOfDay(today).slice(0, 4);
   return formatDate(day, sameYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
@@ -92,7 +112,20 @@ export const joinFacts = (...facts: (string | null | undefined | false)[]): stri
 export const formatCategory = (category: Category): string => t(`vocabulary.category.${category}`);
 
 export const formatDistanceBand = (distance: Distance): string =>
-  t(`vocabulary.distance.${distance}`);
+  distance !== 'unknown' && useDistanceUnit.getState() === 'feet'
+    ? t(`map.inFeet.band.${distance}`)
+    : t(`vocabulary.distance.${distance}`);
+
+const BAND_ENDS = {
+  metres: { lt5: 5, '5to15': 15, '15to30': 30 },
+  feet: { lt5: 15, '5to15': 50, '15to30': 100 },
+};
+
+/** Where a band ends: "15 m" or "50 ft". */
+export function formatDistanceLimit(upTo: keyof typeof BAND_ENDS.metres): string {
+  const unit = useDistanceUnit.getState();
+  return t(`map.scale.${unit}`, { distance: BAND_ENDS[unit][upTo] });
+}
 
 export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
   joinFacts(formatCategory(reaction.triggerCategory), reaction.triggerDetail);

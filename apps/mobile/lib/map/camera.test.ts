@@ -52,14 +52,20 @@ test('the ground stays under the finger', () => {
   });
 });
 
-test('the scale bar is a round distance, as long as that is on the map', () => {
+test('the scale bar is a round distance in the chosen units, as long as that is on the map', () => {
+  const metresIn = {
+    metres: { metres: 1, kilometres: 1000 },
+    feet: { feet: 0.3048, miles: 1609.344 },
+  };
+  const zooms = fc.integer({ min: 8, max: MAX_ZOOM });
   fc.assert(
-    fc.property(positions, fc.integer({ min: 8, max: MAX_ZOOM }), (position, zoom) => {
+    fc.property(positions, zooms, fc.constantFrom('metres', 'feet'), (position, zoom, chosen) => {
       const camera = { ...position, zoom };
-      const { metres, length } = scaleBar(camera, 96);
-      expect(String(metres)).toMatch(/^[125]0*$/);
+      const { distance, unit, length } = scaleBar(camera, 96, chosen);
+      expect(String(distance)).toMatch(/^[125]0{0,3}$/);
       expect(length).toBeLessThanOrEqual(96);
-      expect(metresBetween(camera, dragged(camera, { x: length, y: 0 })) / metres).toBeCloseTo(1);
+      const metres = metresBetween(camera, dragged(camera, { x: length, y: 0 }));
+      expect(metres / metresIn[chosen][unit] / distance).toBeCloseTo(1);
     }),
     { seed: 7 },
   );

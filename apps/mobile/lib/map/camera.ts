@@ -1,4 +1,4 @@
-import { metresBetween, type Position } from '@rdt/core';
+import { type DistanceUnit, metresBetween, type Position } from '@rdt/core';
 
 // Web Mercator as Google's map has it: at zoom 0 the world is one tile, and each level doubles it.
 
@@ -93,12 +93,16 @@ export function cameraFitting(
   return { ...centre, zoom: clamp(Math.log2(scale), 0, closest) };
 }
 
+const METRES_IN = { metres: 1, kilometres: 1000, feet: 0.3048, miles: 1609.344 };
+const LONGER = { metres: 'kilometres', feet: 'miles' } as const;
+
 /** The longest round distance that fits in `most` points, and its length on the map. */
-export function scaleBar(camera: Camera, most: number) {
+export function scaleBar(camera: Camera, most: number, chosen: DistanceUnit) {
   const pointEast = { lat: camera.lat, lng: camera.lng + 360 / worldWidth(camera.zoom) };
-  const metresPerPoint = metresBetween(camera, pointEast);
-  const room = metresPerPoint * most;
+  const metres = metresBetween(camera, pointEast) * most;
+  const unit = metres < METRES_IN[LONGER[chosen]] ? chosen : LONGER[chosen];
+  const room = metres / METRES_IN[unit];
   const power = 10 ** Math.floor(Math.log10(room));
-  const metres = power * ([5, 2].find((step) => step * power <= room) ?? 1);
-  return { metres, length: metres / metresPerPoint };
+  const distance = power * ([5, 2].find((step) => step * power <= room) ?? 1);
+  return { distance, unit, length: (most * distance) / room };
 }

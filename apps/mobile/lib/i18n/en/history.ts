@@ -1,8 +1,18 @@
 export const history = {
   empty: 'No logs yet',
-  emptyHint: '{{name}}’s walks and reactions will be listed here by day.',
+  emptyHint: '{{name}}’s walks and logs will be listed here by day.',
   showAll: 'Show everything',
   running: 'In progress',
+  addWalk: 'Add a past walk',
+  event: 'Event',
+  calmMoment: 'Calm moment',
+  practice: 'Practice',
+  hasNote: 'Has a note',
+  future: {
+    title: 'Dated in the future',
+    hint: 'Left out of all figures until it is corrected.',
+    correct: 'Correct the date',
+  },
   filter: {
     open: 'Filter',
     title: 'Filters',
@@ -10,6 +20,8 @@ export const history = {
     clear: 'Clear filters',
     inForce: 'Filtered: {{filter}}',
     noMatches: 'Nothing matches these filters',
+    text: 'Search notes and details',
+    words: '“{{text}}”',
     from: 'From',
     to: 'To',
     category: 'Trigger',

@@ -4,8 +4,16 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   recentre: 'Recentre',
-  metres: '{{distance}} m',
-  kilometres: '{{distance}} km',
+  scale: {
+    metres: '{{distance}} m',
+    kilometres: '{{distance}} km',
+    feet: '{{distance}} ft',
+    miles: '{{distance}} mi',
+  },
+  inFeet: {
+    title: 'Distances in feet',
+    band: { lt5: '<15 ft', '5to15': '15–50 ft', '15to30': '50–100 ft', gt30: '>100 ft' },
+  },
   single: 'Reaction here',
   cluster: '{{total}} reactions here',
   clusterFace: '×{{total}}',

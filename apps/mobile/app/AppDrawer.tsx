@@ -4,6 +4,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { DrawerMenu, MENU_ITEMS } from '@/components/shell/DrawerMenu';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
 import { t } from '@/lib/i18n';
+import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { usePalette } from '@/theme';
 
 import { DogFormScreen } from './DogFormScreen';
@@ -52,6 +53,8 @@ const categoryScreen = () =>
 
 export function AppDrawer({ onMove }: { onMove: () => void }) {
   const colors = usePalette();
+  // Home stays mounted behind Settings, and must be drawn anew in another unit.
+  const unit = useDistanceUnit();
   return (
     <NavigationContainer
       onStateChange={onMove}
@@ -71,7 +74,7 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
         })}
         screenLayout={({ route, children }) => (
           <ScreenFrame
-            key={JSON.stringify(route.params)}
+            key={JSON.stringify([route.params, route.name === 'Home' && unit])}
             kept={KEPT_WHILE_HIDDEN.has(route.name)}
             swipesBack={!opensDrawer(route)}
           >

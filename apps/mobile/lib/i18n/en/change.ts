@@ -4,10 +4,12 @@ export const change = {
     improving: {
       calmTaps: 'This comes from more calm moments being logged, not from milder reactions.',
       mix: 'This comes from a different mix of triggers, not from milder reactions to each.',
+      practice: 'This comes from practice, not from milder real encounters.',
     },
     worsening: {
       calmTaps: 'This comes from fewer calm moments being logged, not from stronger reactions.',
       mix: 'This comes from a different mix of triggers, not from stronger reactions to each.',
+      practice: 'This comes from practice, not from harder real encounters.',
     },
   },
   setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',

@@ -1,4 +1,4 @@
-import type { Category, Day, InsightRange, Selection } from '@rdt/core';
+import type { Category, Day, Selection } from '@rdt/core';
 
 export type ScreenParams = {
   Home: undefined;
@@ -9,13 +9,13 @@ export type ScreenParams = {
   Dogs: undefined;
   Trainers: undefined;
   Settings: undefined;
-  Category: { category: Category; weeks?: number; range?: InsightRange };
+  Category: { category: Category; weeks?: number };
   /** One detail of a trigger, such as "Off lead". */
-  TriggerDetail: { category: Category; detail: string; range?: InsightRange };
+  TriggerDetail: { category: Category; detail: string; weeks?: number };
   /** The figures behind one of Insights' answers. */
   Breakdown: {
     topic: 'change' | 'events' | 'patterns' | 'practice' | 'recovery';
-    range?: InsightRange;
+    weeks?: number;
     category?: Category;
     eventId?: string;
   };

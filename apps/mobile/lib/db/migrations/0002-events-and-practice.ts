@@ -9,6 +9,7 @@ CREATE TRIGGER saved_${kind}_takes_its_draft AFTER INSERT ON ${kind}s
 
 export const EVENTS_AND_PRACTICE = `
 ALTER TABLE reactions ADD COLUMN isPractice INTEGER NOT NULL DEFAULT 0;
+CREATE INDEX reactions_by_category ON reactions (dogId, triggerCategory, day, isPractice, at);
 
 ALTER TABLE users ADD COLUMN distanceUnit TEXT NOT NULL DEFAULT 'metres'
   CHECK (distanceUnit IN ('metres', 'feet'));

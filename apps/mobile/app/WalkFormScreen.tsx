@@ -1,4 +1,4 @@
-import { notAfter, walkSchema } from '@rdt/core';
+import { enteredWalkSchema } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { RouteMap } from '@/components/map/RouteMap';
@@ -11,7 +11,7 @@ import { useDbWrite } from '@/hooks/data/use-db';
 import { editSlot, useEditor } from '@/hooks/forms/use-editor';
 import { useForm } from '@/hooks/forms/use-form';
 import { useWalkRecord } from '@/hooks/walks/use-walks';
-import { updateWalk } from '@/lib/db/walks';
+import { saveWalks } from '@/lib/db/walk-edits';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
 import { showNotice } from '@/stores/notice-store';
@@ -21,9 +21,9 @@ import type { ScreenProps } from './screens';
 function WalkEditor({ walk, reactions, justEnded }: WalkWithReactions & { justEnded?: boolean }) {
   const navigation = useNavigation();
   const write = useDbWrite();
-  const form = useForm(walk, (now) => notAfter(walkSchema, ['startedAt', 'endedAt'], now));
-  const editor = useEditor(form, editSlot('walk', walk), async () => {
-    await write((db) => updateWalk(db, walk.id, form.changes, phoneStamp()));
+  const form = useForm(walk, (now) => enteredWalkSchema(walk, now));
+  const editor = useEditor(form, editSlot('walk', walk), async (record) => {
+    await write((db) => saveWalks(db, [record], phoneStamp()));
     navigation.goBack();
     if (justEnded) navigation.navigate('Home');
     showNotice({ message: t('walks.saved') });

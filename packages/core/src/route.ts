@@ -1,4 +1,4 @@
-import { HOUR, SECOND } from './stamp';
+import { HOUR, MINUTE, SECOND } from './stamp';
 
 export interface Position {
   lat: number;
@@ -20,10 +20,19 @@ export const LONGEST_WALK = 6 * HOUR;
 /** A reaction takes a fix from this near to the press, before or after. */
 export const FIX_WINDOW = 30 * SECOND;
 export const WORST_ACCURACY_METRES = 100;
+/** Two clocks that differ by less than this are taken to agree. */
+export const CLOCK_SLACK = MINUTE;
+/** This many fixes that agree with each other outvote fewer points that lie elsewhere. */
+export const QUORUM = 3;
 
 const SAMPLE_INTERVAL = 10 * SECOND;
 const SAMPLE_METRES = 15;
 const EARTH_RADIUS_METRES = 6_371_000;
+// In metres a second.
+const SPRINTING = 10;
+const DRIVING = 50;
+/** Allows for the error of the point that a fix is compared with. */
+const DRIFT_METRES = 50;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -46,31 +55,81 @@ const isTrustworthy = ({ lat, lng, accuracy }: Fix): boolean =>
 export const locatesPress = (fix: Fix, pressedAt: number): boolean =>
   isTrustworthy(fix) && Math.abs(fix.at - pressedAt) <= FIX_WINDOW;
 
+/** Whether someone at `point` could also have been at the fix. */
+export const isWithinReach = (point: TimedPosition, fix: Fix, speed = SPRINTING): boolean =>
+  metresBetween(point, fix) <=
+  DRIFT_METRES + (fix.accuracy ?? 0) + (speed * Math.abs(fix.at - point.at)) / SECOND;
+
+/** A receiver may keep its own time. Fixes that it dates in the future are moved to the present. */
+export function onPhoneClock(fixes: readonly Fix[], now: number): Fix[] {
+  const lead = fixes.reduce((most, { at }) => Math.max(most, at - now), 0);
+  return fixes.map((fix) => (fix.at > now + CLOCK_SLACK ? { ...fix, at: fix.at - lead } : fix));
+}
+
+const isDue = (last: TimedPosition | undefined, fix: Fix): boolean =>
+  !last ||
+  fix.at - last.at >= SAMPLE_INTERVAL ||
+  (fix.at > last.at && metresBetween(last, fix) >= SAMPLE_METRES);
+
+/** How many of the route's last points were the wild ones, now that a quorum starts at `fix`. */
+function countOutvoted(route: readonly TimedPosition[], fix: Fix): number {
+  const newestFirst = route.slice(-QUORUM).reverse();
+  const sound = newestFirst.findIndex((point) => isWithinReach(point, fix));
+  if (sound >= 0) return sound;
+  return route.length < QUORUM ? route.length : 0;
+}
+
+export interface RouteChange {
+  added: TimedPosition[];
+  /** Stored points that later fixes have shown to be wrong. */
+  removed: TimedPosition[];
+  /** The newest fix that was believed, whether or not a point was due. */
+  latest: Fix | null;
+  /** Fixes too far off to have walked to. Given again with the next batch, they may gain a quorum. */
+  doubted: Fix[];
+}
+
 /**
- * Which of the fixes to add to a walk's route: one every 10 s or 15 m, by their own timestamps.
- * Batches come late, unsorted and overlapping, so `stored` holds the points around them.
+ * What the fixes do to a walk's route: a point every 10 s or 15 m, by their own timestamps.
+ * Batches come late, unsorted and overlapping, so `stored` holds the points among them, in order,
+ * and `QUORUM` more before those.
  */
-export function samplesToAdd(
-  fixes: readonly Fix[],
+export function extendRoute(
   stored: readonly TimedPosition[],
+  fixes: readonly Fix[],
   walkStart: number,
-): TimedPosition[] {
-  const usable = fixes.filter(
-    (fix) => isTrustworthy(fix) && fix.at >= walkStart && fix.at <= walkStart + LONGEST_WALK,
-  );
-  const isStored = new Set(stored);
-  const added: TimedPosition[] = [];
-  let last: TimedPosition | undefined;
-  for (const point of [...stored, ...usable].sort((a, b) => a.at - b.at)) {
-    if (!isStored.has(point)) {
-      const isDue =
-        !last ||
-        point.at - last.at >= SAMPLE_INTERVAL ||
-        (point.at > last.at && metresBetween(last, point) >= SAMPLE_METRES);
-      if (!isDue) continue;
-      added.push(point);
-    }
-    last = point;
+): RouteChange {
+  const usable = fixes.filter((fix) => {
+    const next = stored.find(({ at }) => at >= fix.at);
+    const isOnWalk = fix.at >= walkStart && fix.at <= walkStart + LONGEST_WALK;
+    return isOnWalk && isTrustworthy(fix) && (!next || isWithinReach(next, fix));
+  });
+  const steps = [
+    ...stored.map((point) => ({ point, fix: null })),
+    ...usable.map((fix) => ({ point: fix, fix })),
+  ].sort((a, b) => a.point.at - b.point.at);
+
+  const route: TimedPosition[] = [];
+  let latest: Fix | null = null;
+  let doubted: Fix[] = [];
+  function believe(fix: Fix) {
+    if (isDue(route.at(-1), fix)) route.push(fix);
+    latest = fix;
+    doubted = [];
   }
-  return added;
+
+  for (const { point, fix } of steps) {
+    const [last, previous] = [route.at(-1), doubted.at(-1)];
+    if (!fix) route.push(point);
+    else if (!last || isWithinReach(last, fix)) believe(fix);
+    else if (!previous || !isWithinReach(previous, fix, DRIVING)) doubted = [fix];
+    else if (fix.at > previous.at) doubted.push(fix);
+
+    if (doubted[0] && doubted.length === QUORUM) {
+      route.length -= countOutvoted(route, doubted[0]);
+      doubted.forEach(believe);
+    }
+  }
+  const added = route.filter((point) => !stored.includes(point));
+  return { added, removed: stored.filter((point) => !route.includes(point)), latest, doubted };
 }

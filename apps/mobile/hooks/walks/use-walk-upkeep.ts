@@ -1,12 +1,12 @@
-import { SECOND } from '@rdt/core';
+import { CLOCK_SLACK, SECOND, type Walk } from '@rdt/core';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useLocker } from '@/hooks/account/use-locker';
 import { useUser } from '@/hooks/account/use-user';
-import { useDbRefresh } from '@/hooks/data/use-db';
+import { useDbRefresh, useDbWrite } from '@/hooks/data/use-db';
 import { useForeground } from '@/hooks/time/use-clock';
 import { showFailure } from '@/hooks/ui/use-action';
-import { completeOverdueWalks } from '@/lib/db/routes';
+import { followClockBack, tendWalks } from '@/lib/db/walks';
 import { t } from '@/lib/i18n';
 import { syncTracking } from '@/lib/location/tracking';
 import { useTracking } from '@/lib/location/tracking-state';
@@ -17,6 +17,24 @@ import { useActiveWalks } from './use-walks';
 
 const RETRY_INTERVAL = 10 * SECOND;
 
+/** Moves the running walks back with the phone's clock. Without a route, only this can tell how far. */
+function useClockWatch(): void {
+  const write = useDbWrite();
+  const walks = useActiveWalks().data;
+  const wentBack = useEffectEvent((asSeen: Walk[], seenAt: number) => {
+    write((db) => followClockBack(db, asSeen, seenAt, phoneStamp())).catch(showFailure);
+  });
+  useEffect(() => {
+    if (!walks?.length) return;
+    let seenAt = Date.now();
+    const watch = setInterval(() => {
+      if (Date.now() < seenAt - CLOCK_SLACK) wentBack(walks, seenAt);
+      seenAt = Date.now();
+    }, SECOND);
+    return () => clearInterval(watch);
+  }, [walks]);
+}
+
 /**
  * Completes forgotten walks each time that the app opens, and keeps route recording in step with
  * whatever started or ended a walk or changed a setting.
@@ -26,11 +44,12 @@ export function useWalkUpkeep(): void {
   const refresh = useDbRefresh();
   const walkCount = useActiveWalks().data?.length;
   const user = useUser().data;
+  useClockWatch();
 
   async function completeForgotten() {
-    if ((await completeOverdueWalks(db, phoneStamp())) === 0) return;
-    await refresh();
-    showNotice({ message: t('walks.completedForYou') });
+    const { ended, changed } = await tendWalks(db, phoneStamp());
+    if (changed) await refresh();
+    if (ended > 0) showNotice({ message: t('walks.completedForYou') });
   }
   function tidyUp() {
     completeForgotten()

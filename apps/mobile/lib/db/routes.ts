@@ -1,23 +1,21 @@
 import {
+  extendRoute,
   type Fix,
   instantOf,
-  LONGEST_WALK,
   type Position,
+  QUORUM,
   readStamp,
-  samplesToAdd,
+  type RouteChange,
   type Stamp,
-  stampAt,
   type Walk,
 } from '@rdt/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
+import { upsertRows } from './bulk';
 import type { Database, Tx } from './database';
 import { routePoints } from './tables';
 import { findUser } from './users';
-import { changeWalk, selectActiveWalks } from './walks';
-
-const isOverdue = (walk: Walk, now: Stamp) =>
-  instantOf(now) - instantOf(walk.startedAt) > LONGEST_WALK;
+import { followClock, isOverdue, selectActiveWalks } from './walks';
 
 export const readRoute = (db: Database, walkId: string): Promise<Position[]> =>
   db.read((tx) =>
@@ -28,55 +26,51 @@ export const readRoute = (db: Database, walkId: string): Promise<Position[]> =>
       .orderBy(routePoints.at),
   );
 
-/** The active walks that take route points, and whether any still wants more at `now`. */
+/** The active walks that take route points, newest first, and whether any wants more at `now`. */
 async function recordingWalks(tx: Tx, now: Stamp) {
   const user = await findUser(tx);
-  const walks = user?.locationEnabled && user.recordRoutes ? await selectActiveWalks(tx) : [];
+  const isOn = user?.locationEnabled && user.recordRoutes;
+  const walks = isOn ? await selectActiveWalks(tx).orderBy(sql`at DESC`) : [];
   return { walks, wanted: walks.some((walk) => !isOverdue(walk, now)) };
 }
 
 export const wantsRoute = (db: Database, now: Stamp): Promise<boolean> =>
   db.read(async (tx) => (await recordingWalks(tx, now)).wanted);
 
+async function addToRoute(tx: Tx, walk: Walk, fixes: readonly Fix[], now: Stamp) {
+  const { at: nowAt, offset: utcOffset } = readStamp(now);
+  const walkId = walk.id;
+  const onWalk = eq(routePoints.walkId, walkId);
+  const earliest = fixes.reduce((first, fix) => Math.min(first, fix.at), nowAt);
+  const lookBack = sql`SELECT at FROM routePoints WHERE walkId = ${walkId} AND at <= ${earliest}
+    ORDER BY at DESC LIMIT 1 OFFSET ${QUORUM - 1}`;
+  const around = await tx
+    .select()
+    .from(routePoints)
+    .where(and(onWalk, sql`at >= coalesce((${lookBack}), 0)`))
+    .orderBy(routePoints.at);
+
+  const change = extendRoute(around, fixes, instantOf(walk.startedAt));
+  const wrong = change.removed.map(({ at }) => at);
+  if (wrong.length > 0) {
+    await tx.delete(routePoints).where(and(onWalk, inArray(routePoints.at, wrong)));
+  }
+  const rows = change.added.map(({ at, lat, lng }) => ({ walkId, at, utcOffset, lat, lng }));
+  await upsertRows(tx, routePoints, rows);
+  return change;
+}
+
 /**
- * Adds the fixes that are due to the route of every active walk, if the settings allow it.
- * Returns how many points it stored, and whether any walk still wants more at `now`.
+ * Adds the fixes that are due to the route of every active walk, if the settings allow it, in one
+ * transaction. `latest` and `doubted` are the verdicts of the oldest walk, which knows the most.
  */
 export const recordFixes = (db: Database, fixes: readonly Fix[], now: Stamp) =>
   db.write(async (tx) => {
     const { walks, wanted } = await recordingWalks(tx, now);
-    const { at: nowAt, offset } = readStamp(now);
-    const earliest = fixes.reduce((first, fix) => Math.min(first, fix.at), nowAt);
-
-    let stored = 0;
-    for (const { id: walkId, startedAt } of walks) {
-      const lastBefore = sql`SELECT max(at) FROM routePoints WHERE walkId = ${walkId} AND at <= ${earliest}`;
-      const around = await tx
-        .select()
-        .from(routePoints)
-        .where(and(eq(routePoints.walkId, walkId), sql`at >= coalesce((${lastBefore}), 0)`));
-      for (const { at, lat, lng } of samplesToAdd(fixes, around, instantOf(startedAt))) {
-        await tx.insert(routePoints).values({ walkId, at, utcOffset: offset, lat, lng });
-        stored++;
-      }
+    const changes: RouteChange[] = [];
+    for (const walk of walks) {
+      changes.push(await addToRoute(tx, await followClock(tx, walk, now), fixes, now));
     }
-    return { stored, wanted };
-  });
-
-/** Ends each walk that has run for over 6 hours: at its last route point, or after the 6 hours. */
-export const completeOverdueWalks = (db: Database, now: Stamp): Promise<number> =>
-  db.write(async (tx) => {
-    const overdue = (await selectActiveWalks(tx)).filter((walk) => isOverdue(walk, now));
-    for (const walk of overdue) {
-      const start = readStamp(walk.startedAt);
-      const [last = { at: start.at + LONGEST_WALK, utcOffset: start.offset }] = await tx
-        .select()
-        .from(routePoints)
-        .where(eq(routePoints.walkId, walk.id))
-        .orderBy(desc(routePoints.at))
-        .limit(1);
-      const endedAt = stampAt(last.at, last.utcOffset);
-      await changeWalk(tx, walk.id, { state: 'completed', endedAt }, now);
-    }
-    return overdue.length;
+    const { latest = null, doubted = [] } = changes.at(-1) ?? {};
+    return { wanted, grew: changes.some(({ added }) => added.length > 0), latest, doubted };
   });

@@ -5,7 +5,7 @@ import { isRunningInExpoGo } from 'expo';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 
-import { gps } from '@/testing/doubles/expo-location';
+import { gps, receive } from '@/testing/doubles/expo-location';
 import { fakeAuthApi, RIGHT_CODE } from '@/testing/fake-auth-api';
 import { aDog, NOW, OWNER } from '@/testing/records';
 
@@ -31,7 +31,19 @@ const location = (seconds, latitude = 51.5, longitude = -0.12, accuracy = 5) => 
   timestamp: START + seconds * SECOND + 0.25,
   coords: { latitude, longitude, accuracy },
 });
-const report = (fix) => gps.watchers.forEach((watcher) => watcher(fix));
+async function report(fix) {
+  const locations = receive(fix);
+  if (locations) await runTask({ data: { locations } });
+}
+
+/** Walks north at 1 m a second, with a fix every 2 seconds. */
+async function stroll(from, to) {
+  for (let second = from; second <= to; second += 2) {
+    jest.setSystemTime(START + second * SECOND);
+    await report(location(second, 51.5 + second / 111_195));
+  }
+}
+const metresNorth = ({ lat }) => Math.round((lat - 51.5) * 111_195);
 
 let db, walk;
 
@@ -69,6 +81,54 @@ describe('recording', () => {
       { lat: 51.5, lng: -0.12 },
       { lat: 51.5002, lng: -0.12 },
     ]);
+  });
+
+  test('in a pocket, takes one transaction a minute and loses no point', async () => {
+    await syncTracking(db);
+    AppState.currentState = 'background';
+    const write = jest.spyOn(db, 'write');
+    await stroll(0, 600);
+
+    expect(write).toHaveBeenCalledTimes(10);
+    expect(await readRoute(db, 'walk')).toHaveLength(61);
+  });
+
+  test('is up to date for a press straight out of the pocket, and on the map from then on', async () => {
+    await syncTracking(db);
+    AppState.currentState = 'background';
+    await stroll(0, 88);
+    AppState.currentState = 'active';
+
+    expect(metresNorth(await positionAtPress(db, Date.now()))).toBe(88);
+    await stroll(90, 90);
+    expect(metresNorth((await readRoute(db, 'walk')).at(-1))).toBe(90);
+  });
+
+  test('gives a wild fix no point and no pin, and follows a real move', async () => {
+    await syncTracking(db);
+    async function pinAfter(second, latitude) {
+      jest.setSystemTime(START + second * SECOND);
+      await report(location(second, latitude, -0.12, 20));
+      return (await positionAtPress(db, Date.now())).lat;
+    }
+    const pins = [];
+    for (const [index, lat] of [48.1001, 48.1003, 48.12, 48.1005, 48.2, 48.2, 48.2].entries()) {
+      pins.push(await pinAfter(index * 2, lat));
+    }
+
+    expect(pins).toEqual([48.1001, 48.1003, 48.1003, 48.1005, 48.1005, 48.1005, 48.2]);
+    const route = (await readRoute(db, 'walk')).map(({ lat }) => lat);
+    expect(route).toEqual([48.1001, 48.1003, 48.1005, 48.2]);
+  });
+
+  test('goes on when the clock is set back and the receiver keeps the true time', async () => {
+    await syncTracking(db);
+    await stroll(0, 20);
+    for (const second of [22, 40]) {
+      jest.setSystemTime(START + second * SECOND - HOUR);
+      await report(location(second, 51.5 + second / 111_195));
+    }
+    expect((await readRoute(db, 'walk')).map(metresNorth)).toEqual([0, 10, 20, 40]);
   });
 
   test('goes on after a batch with only an error, and stops itself after 6 hours', async () => {
@@ -129,7 +189,8 @@ describe('recording', () => {
   test('falls back to a foreground watcher in Expo Go', async () => {
     isRunningInExpoGo.mockReturnValue(true);
     await syncTracking(db);
-    report(location(1));
+    await report(location(1));
+    await syncTracking(db);
 
     expect(await readRoute(db, 'walk')).toHaveLength(1);
     expect([gps.task, useTracking.getState().recording]).toEqual([null, 'foreground']);
@@ -159,8 +220,8 @@ describe('the permission', () => {
 
 describe('the position at a press', () => {
   test('is the walk’s latest fix, or a recent one that the phone has', async () => {
-    gps.lastKnown = location(-29, 50);
-    expect(await positionAtPress(db, START)).toEqual({ lat: 50, lng: -0.12 });
+    gps.lastKnown = location(-29, 51.501);
+    expect(await positionAtPress(db, START)).toEqual({ lat: 51.501, lng: -0.12 });
 
     await runTask({ data: { locations: [location(0)] } });
     expect(await positionAtPress(db, START)).toEqual({ lat: 51.5, lng: -0.12 });
@@ -169,8 +230,8 @@ describe('the position at a press', () => {
   test('waits for a fix that is accurate enough, then stops looking', async () => {
     const position = positionAtPress(db, START);
     await jest.advanceTimersByTimeAsync(20 * SECOND);
-    report(location(19, 50, -0.12, 2000));
-    report(location(20));
+    await report(location(19, 50, -0.12, 2000));
+    await report(location(20));
 
     expect(await position).toEqual({ lat: 51.5, lng: -0.12 });
     expect(gps.watchers.size).toBe(0);
@@ -180,11 +241,19 @@ describe('the position at a press', () => {
     gps.lastKnown = location(-600);
     const position = positionAtPress(db, START);
     await jest.advanceTimersByTimeAsync(SECOND);
-    report(location(-600));
+    await report(location(-600));
     await jest.advanceTimersByTimeAsync(29 * SECOND);
 
     expect(await position).toBeNull();
     expect(gps.watchers.size).toBe(0);
+  });
+
+  test('is null when it comes after Location was switched off', async () => {
+    const position = positionAtPress(db, START);
+    await jest.advanceTimersByTimeAsync(5 * SECOND);
+    await updateSettings(db, { locationEnabled: false });
+    await report(location(5));
+    expect(await position).toBeNull();
   });
 
   test.each([

@@ -1,4 +1,4 @@
-import { type Fix, FIX_WINDOW, SECOND, WORST_ACCURACY_METRES } from '@rdt/core';
+import { type Fix, FIX_WINDOW, MINUTE, SECOND, WORST_ACCURACY_METRES } from '@rdt/core';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
@@ -60,6 +60,9 @@ export const locationSource: LocationSource = {
     if (isRunningInExpoGo()) return false;
     await Location.startLocationUpdatesAsync(ROUTE_TASK, {
       ...FREQUENT_FIXES,
+      // Only while the app is out of sight does the module hold fixes back, to hand them over
+      // together. It hands over what it holds when the app returns.
+      deferredUpdatesInterval: MINUTE,
       activityType: Location.ActivityType.Fitness,
       // Once iOS pauses updates, as it would during a long sniff, it never resumes them.
       pausesUpdatesAutomatically: false,

@@ -8,6 +8,7 @@ interface TrackingState {
   permission: LocationPermission | null;
   /** `foreground` records only while the app is open; `failed` wanted to record and could not. */
   recording: 'off' | 'foreground' | 'background' | 'failed';
+  /** The latest fix that the route believed. */
   lastFix: Fix | null;
   /** Goes up whenever route points were stored, which happens outside any screen. */
   routeRevision: number;

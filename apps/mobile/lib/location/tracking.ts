@@ -1,4 +1,4 @@
-import type { Fix } from '@rdt/core';
+import { type Fix, onPhoneClock } from '@rdt/core';
 import { AppState } from 'react-native';
 
 import type { Database } from '../db/database';
@@ -8,13 +8,15 @@ import { phoneStamp } from '../time/phone-clock';
 import { locationSource } from './source';
 import { useTracking } from './tracking-state';
 
-// One stream of fixes feeds every active walk. Starts and stops take turns, so that a slow start
-// cannot finish after the stop that followed it.
+// One stream of fixes feeds every active walk. Starts, stops and batches take turns, so that a slow
+// start cannot finish after the stop that followed it.
 
 let turn: Promise<unknown> = Promise.resolve();
 let stopWatcher: (() => void) | null = null;
+/** Fixes that looked wild. The next ones may yet show that the move was real. */
+let doubted: Fix[] = [];
 
-function inTurn(change: () => Promise<void>): Promise<void> {
+function inTurn<T>(change: () => Promise<T>): Promise<T> {
   const result = turn.then(change);
   turn = result.catch(() => undefined);
   return result;
@@ -23,6 +25,7 @@ function inTurn(change: () => Promise<void>): Promise<void> {
 async function stop() {
   stopWatcher?.();
   stopWatcher = null;
+  doubted = [];
   useTracking.setState({ recording: 'off', lastFix: null });
   await locationSource.stopBackground();
 }
@@ -59,10 +62,19 @@ export const syncTracking = (db: Database): Promise<void> =>
 
 /** Stores what is due at once, and stops the stream when no walk wants it any more. */
 export async function receiveFixes(db: Database, fixes: readonly Fix[]): Promise<void> {
-  const { stored, wanted } = await recordFixes(db, fixes, phoneStamp());
-  if (!wanted) return syncTracking(db);
-  useTracking.setState(({ lastFix, routeRevision }) => ({
-    lastFix: fixes.reduce((last, fix) => (last && last.at > fix.at ? last : fix), lastFix),
-    routeRevision: routeRevision + Math.min(stored, 1),
-  }));
+  const wanted = await inTurn(async () => {
+    const now = Date.now();
+    const result = await recordFixes(
+      db,
+      [...doubted, ...onPhoneClock(fixes, now)],
+      phoneStamp(now),
+    );
+    doubted = result.doubted;
+    useTracking.setState(({ lastFix, routeRevision }) => ({
+      lastFix: result.latest ?? lastFix,
+      routeRevision: routeRevision + Number(result.grew),
+    }));
+    return result.wanted;
+  });
+  if (!wanted) await syncTracking(db);
 }

@@ -1,5 +1,5 @@
 import type { LocationObject } from 'expo-location';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export const Accuracy = { High: 4 };
 export const ActivityType = { Fitness: 3 };
@@ -16,10 +16,29 @@ const fresh = () => ({
   watchers: new Set<(location: LocationObject) => void>(),
   /** The options of the registered task. It outlives the app. */
   task: null as Record<string, unknown> | null,
+  /** Fixes that the module holds back from the task, and the last one that it handed over. */
+  held: [] as LocationObject[],
+  handedOver: null as LocationObject | null,
 });
 
 export const gps = fresh();
 export const resetGps = () => void Object.assign(gps, fresh());
+
+/**
+ * The receiver gets a fix. Returns the batch that the task is woken with, if any: at once in front,
+ * and otherwise when `deferredUpdatesInterval` has passed, by the fixes' own timestamps.
+ */
+export function receive(fix: LocationObject): LocationObject[] | null {
+  gps.lastKnown = fix;
+  gps.watchers.forEach((watcher) => watcher(fix));
+  if (!gps.task) return null;
+  gps.held.push(fix);
+  const waited = fix.timestamp - (gps.handedOver ?? gps.held[0] ?? fix).timestamp;
+  const interval = Number(gps.task.deferredUpdatesInterval ?? 0);
+  if (AppState.currentState !== 'active' && waited < interval) return null;
+  gps.handedOver = fix;
+  return gps.held.splice(0);
+}
 
 function requireAccess() {
   if (gps.status !== 'granted') throw new Error('Not authorized to use location services');
@@ -65,5 +84,5 @@ export const hasStartedLocationUpdatesAsync = async () => gps.task !== null;
 
 export async function stopLocationUpdatesAsync(name: string) {
   if (!gps.task) throw new Error(`Task '${name}' not found`);
-  gps.task = null;
+  Object.assign(gps, { task: null, held: [], handedOver: null });
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Rules that span fields or need the clock. A failed one is named in its issue's `params`. */
-export type Rule = 'future' | 'ancient' | 'endBeforeStart' | 'reversedRange';
+export type Rule = 'future' | 'ancient' | 'endBeforeStart' | 'walkTooLong' | 'reversedRange';
 
 export const id = z.string().min(1).max(100);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantOf } from '../stamp';
+import { DAY, instantOf, MINUTE, type Stamp } from '../stamp';
 import {
   brokenRule,
   id,
@@ -12,6 +12,7 @@ import {
   score,
   stamp,
 } from './fields';
+import { notAfter } from './past';
 
 export const WALK_STATES = ['active', 'completed'] as const;
 
@@ -41,3 +42,57 @@ export const routedWalkSchema = walkSchema.safeExtend({ route: z.array(routePoin
 export type RoutePoint = z.output<typeof routePointSchema>;
 export type Walk = z.output<typeof walkSchema>;
 export type RoutedWalk = z.output<typeof routedWalkSchema>;
+
+export type WalkTimes = Pick<Walk, 'startedAt' | 'endedAt'>;
+
+/** A walk of which only the times are known yet. */
+export const blankWalk = (known: Pick<Walk, 'id' | 'dogId'> & WalkTimes): Walk =>
+  walkSchema.parse({
+    ...known,
+    state: known.endedAt === null ? 'active' : 'completed',
+    isWin: false,
+    updatedAt: known.startedAt,
+  });
+
+const minuteOf = (time: Stamp) => Math.floor(instantOf(time) / MINUTE);
+
+/** The owner sees whole minutes, so a walk covers all of its first and its last. */
+export const coveredBy = ({ startedAt, endedAt }: WalkTimes) => ({
+  from: minuteOf(startedAt) * MINUTE,
+  to: endedAt === null ? Number.MAX_SAFE_INTEGER : (minuteOf(endedAt) + 1) * MINUTE - 1,
+});
+
+/** The difference between the two times as they are shown. Null while the walk has no end. */
+export const walkMinutes = ({ startedAt, endedAt }: WalkTimes): number | null =>
+  endedAt === null ? null : minuteOf(endedAt) - minuteOf(startedAt);
+
+/** Which of a walk's times differ from the saved ones. Both, for a new walk. */
+export const changedTimes = (walk: WalkTimes, saved: WalkTimes | null) =>
+  (['startedAt', 'endedAt'] as const).filter((field) => walk[field] !== saved?.[field]);
+
+/** Hidden seconds must not put an end before a start that shows the same minute. */
+function withoutHiddenSeconds(walk: Walk): Walk {
+  const { startedAt, endedAt } = walk;
+  const isReversed = endedAt !== null && instantOf(endedAt) < instantOf(startedAt);
+  return isReversed && walkMinutes(walk) === 0 ? { ...walk, endedAt: startedAt } : walk;
+}
+
+/**
+ * A walk as the owner enters it. Only the times that differ from `saved` are held to the rules: the
+ * others were set by the app, or by a clock that has changed since.
+ */
+export function enteredWalkSchema(saved: WalkTimes | null, now: number): z.ZodType<Walk> {
+  const rulesFor = (walk: Walk) => {
+    const changed = changedTimes(walk, saved);
+    return notAfter(walkSchema, changed, now).refine(
+      () => changed.length === 0 || (walkMinutes(walk) ?? Infinity) <= DAY / MINUTE,
+      brokenRule('walkTooLong', 'endedAt', 'the walk lasts over 24 hours'),
+    );
+  };
+  return z.custom<Walk>().transform((entered, context) => {
+    const walk = withoutHiddenSeconds(entered);
+    const { data, error } = rulesFor(walk).safeParse(walk);
+    for (const issue of error?.issues ?? []) context.addIssue({ ...issue });
+    return data ?? z.NEVER;
+  });
+}

@@ -2,6 +2,7 @@ export const walks = {
   start: 'Start walk',
   end: 'End walk',
   reaction: 'Reaction!',
+  pastWalk: 'Add a past walk',
   activeTitle: 'Walking {{name}}',
   banner: '{{name}} is on a walk',
   second: {

@@ -3,26 +3,27 @@ import { MINUTE, SECOND } from '@rdt/core';
 import { fastify } from 'fastify';
 
 import type { Config } from './config';
-import type { Database } from './db/database';
+import type { Store } from './db/database';
 import { reasonOf } from './errors';
 import { authRoutes } from './routes/auth';
 import { replyToFailure } from './routes/failures';
 import { healthRoute } from './routes/health';
 import { webRoutes } from './routes/web';
 import { createAccounts } from './services/accounts';
-import { createLimiter } from './services/limiter';
+import { createLimiter, PROXY_ADVICE } from './services/limiter';
 import type { Mailer } from './services/mailer';
 import { clearExpired } from './services/sweep';
 
 interface Parts {
   config: Config;
-  db: Database;
+  store: Store;
   mailer: Mailer;
   /** The folder of the web build, to serve at `/`. */
   webRoot?: string;
 }
 
-export function createApp({ config, db, mailer, webRoot }: Parts) {
+export function createApp({ config, store, mailer, webRoot }: Parts) {
+  const { db } = store;
   const app = fastify({
     logger: { level: config.logLevel },
     trustProxy: config.trustedProxies ?? false,
@@ -38,6 +39,13 @@ export function createApp({ config, db, mailer, webRoot }: Parts) {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
 
+  let warned = false;
+  app.addHook('onRequest', async ({ headers, ip, socket }) => {
+    if (warned || !headers['x-forwarded-for'] || ip !== socket.remoteAddress) return;
+    warned = true;
+    app.log.warn(`A request came through a proxy that is not trusted. ${PROXY_ADVICE}`);
+  });
+
   // A connection that is kept alive after its last reply would hold up the shutdown.
   let closing = false;
   app.addHook('preClose', async () => void (closing = true));
@@ -48,8 +56,8 @@ export function createApp({ config, db, mailer, webRoot }: Parts) {
   // Any origin may call: there are no cookies, so a page gains nothing from its visitor.
   app.register(cors, { methods: ['GET', 'POST', 'DELETE'], exposedHeaders: ['Retry-After'] });
   app.register(authRoutes, {
-    accounts: createAccounts(db, config.secret),
-    limit: createLimiter(db, config),
+    accounts: createAccounts(store, config.secret),
+    limit: createLimiter(db, config, app.log),
     mailer,
   });
   app.register(healthRoute, { db });

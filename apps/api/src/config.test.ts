@@ -24,6 +24,7 @@ test.each([
   ['DATABASE_URL', 'mysql://user:hunter2@host/name'],
   ['SMTP_URL', 'user:hunter2@mail.example.com'],
   ['AUTH_SECRET', 'hunter2'],
+  ['ADDRESS_KEY', 'hunter2'],
   ['TRUST_PROXY', 'true'],
   ['LIMIT_CODES_PER_CLIENT', '0'],
 ])('%s=%s is refused by name, and no password is repeated', (name, value) => {

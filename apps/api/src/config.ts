@@ -5,6 +5,7 @@ const DEVELOPMENT_SECRET = 'development-only-secret-never-used-in-production';
 const count = (fallback: number) => z.coerce.number().int().min(1).max(1e9).default(fallback);
 const address = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `expected an address such as ${example}` }).optional();
+const secret = z.string().min(32, 'expected at least 32 characters').optional();
 
 const isNetwork = (entry: string) =>
   z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).safeParse(entry).success;
@@ -20,7 +21,8 @@ const settingsSchema = z.object({
   DATA_DIR: z.string().default('.data'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().default('Reactive Dog Tracker <no-reply@localhost>'),
-  AUTH_SECRET: z.string().min(32, 'expected at least 32 characters').optional(),
+  AUTH_SECRET: secret,
+  ADDRESS_KEY: secret,
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(',').map((entry) => entry.trim()))
@@ -60,6 +62,7 @@ export function readConfig(env: Record<string, string | undefined>) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     secret: settings.AUTH_SECRET ?? DEVELOPMENT_SECRET,
+    addressKey: settings.ADDRESS_KEY,
     trustedProxies: settings.TRUST_PROXY,
     apiOrigin: settings.API_URL && new URL(settings.API_URL).origin,
     logLevel: settings.LOG_LEVEL,

@@ -8,6 +8,9 @@ export class RateLimitedError extends Error {
 
 export class MailError extends Error {}
 
+/** The mail server works, and says that the address takes no mail. */
+export class UndeliverableError extends Error {}
+
 /** What went wrong, fit for a log. Drizzle's own message lists the query's parameters. */
 export function reasonOf(error: unknown): string {
   if (error instanceof DrizzleQueryError) return reasonOf(error.cause);

@@ -91,6 +91,17 @@ describe('on the embedded database', () => {
     expect(service.output()).not.toContain(OWNER);
   });
 
+  test('a proxy that is not trusted is logged once, and so is a used-up allowance', async () => {
+    const service = run({ DATA_DIR: temporaryFolder(), LIMIT_GUESSES_PER_CLIENT: '2' });
+    const api = await service.ready();
+    await times(2, () => api.call('/health', { headers: { 'x-forwarded-for': '192.0.2.1' } }));
+    for (let guess = 0; guess < 4; guess++) await api.verify(OWNER, '000000');
+
+    await service.stop();
+    expect(service.output().match(/not trusted.*TRUST_PROXY/g)).toHaveLength(1);
+    expect(service.output().match(/guess allowance.*TRUST_PROXY/g)).toHaveLength(1);
+  });
+
   // Windows has no signal that a process can catch.
   test.skipIf(process.platform === 'win32')('a shutdown answers what is under way', async () => {
     const { server, port } = await silentServer();

@@ -7,9 +7,11 @@ import { openPostgres } from './db/postgres';
 import { reasonOf } from './errors';
 import { smtpMailer, terminalMailer } from './services/mailer';
 
-async function openDatabase({ databaseUrl, dataDir }: Config) {
+async function openDatabase({ databaseUrl, dataDir, addressKey }: Config) {
   try {
-    return await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir));
+    return await (databaseUrl
+      ? openPostgres(databaseUrl, addressKey)
+      : openEmbedded(dataDir, addressKey));
   } catch (error) {
     const setting = databaseUrl ? 'DATABASE_URL' : 'DATA_DIR';
     throw new Error(`The database at ${setting} did not open. ${reasonOf(error)}`);
@@ -19,7 +21,7 @@ async function openDatabase({ databaseUrl, dataDir }: Config) {
 export async function startServer(config: Config, webRoot?: string) {
   const mailer = config.smtpUrl ? smtpMailer(config.smtpUrl, config.mailFrom) : terminalMailer;
   const connection = await openDatabase(config);
-  const app = createApp({ config, db: connection.db, mailer, webRoot });
+  const app = createApp({ config, store: connection, mailer, webRoot });
 
   /** Finishes the requests under way before it lets go of what they use. */
   async function close() {

@@ -14,6 +14,7 @@ Environment
   SMTP_URL       Mail server; without it, sign-in codes are printed here
   MAIL_FROM      Sender of the sign-in mails
   AUTH_SECRET    Key for hashing the codes, at least 32 characters
+  ADDRESS_KEY    Key for hashing the addresses, likewise; once set, it must stay the same
   NODE_ENV       "production" requires SMTP_URL and AUTH_SECRET
 
 docs/service.md lists every setting, the rate limits among them.`;

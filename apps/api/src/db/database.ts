@@ -4,8 +4,13 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 export type Database = PgDatabase<PgQueryResultHKT>;
 
-export interface Connection {
+export interface Store {
   db: Database;
+  /** Gives what the database holds in place of an e-mail address. */
+  hashAddress(email: string): string;
+}
+
+export interface Connection extends Store {
   close(): Promise<void>;
 }
 

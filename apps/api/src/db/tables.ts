@@ -4,11 +4,11 @@ const instant = (name: string) => timestamp(name, { withTimezone: true }).notNul
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
-  email: text('email').notNull().unique(),
+  addressHash: text('address_hash').notNull().unique('users_email_unique'),
   createdAt: instant('created_at').defaultNow(),
 });
 
-/** Tokens do not expire: the app reads a refused token as "the account is gone already". */
+/** Tokens do not expire: a phone needs its token only to delete the account, maybe years on. */
 export const tokens = pgTable(
   'tokens',
   {
@@ -22,7 +22,7 @@ export const tokens = pgTable(
 
 /** The latest code of each address. */
 export const codes = pgTable('codes', {
-  email: text('email').primaryKey(),
+  addressHash: text('address_hash').primaryKey(),
   hash: text('hash').notNull(),
   tries: integer('tries').notNull(),
   used: boolean('used').notNull(),
@@ -34,4 +34,11 @@ export const counters = pgTable('counters', {
   key: text('key').primaryKey(),
   count: integer('count').notNull(),
   expiresAt: instant('expires_at'),
+});
+
+/** One row: see address-key.ts. Until it exists, the `address_hash` columns hold addresses. */
+export const addressKey = pgTable('address_key', {
+  key: text('key').primaryKey(),
+  /** Tells whether ADDRESS_KEY is the one that was used before. */
+  outerCheck: text('outer_check'),
 });

@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
-import { MailError, RateLimitedError, reasonOf } from '../errors';
+import { MailError, RateLimitedError, reasonOf, UndeliverableError } from '../errors';
 
 export function replyToFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (error instanceof RateLimitedError) {
@@ -14,6 +14,10 @@ export function replyToFailure(error: FastifyError, request: FastifyRequest, rep
       ({ path, message }) => `${path[0]?.toString() ?? 'body'}: ${message}`,
     );
     return reply.code(400).send({ error: 'invalid_request', message: issues.join('; ') });
+  }
+  if (error instanceof UndeliverableError) {
+    request.log.warn(`The mail server refused an address: ${error.message}`);
+    return reply.code(422).send({ error: 'undeliverable' });
   }
   if (error instanceof MailError || error instanceof DrizzleQueryError) {
     const part = error instanceof MailError ? 'mail server' : 'database';

@@ -1,24 +1,27 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, type VerifyReply } from '@rdt/core';
+import { CODE_LENGTH, CODE_MINUTES, CODE_TRIES, type Account } from '@rdt/core';
 import { and, eq, gt, inArray, lt, not, sql } from 'drizzle-orm';
 
-import type { Database } from '../db/database';
+import type { Store } from '../db/database';
 import { codes, tokens, users } from '../db/tables';
 import { now, secondsFromNow } from '../db/time';
 import { keyedHash, tokenHash } from './hash';
 
-export const CODE_MINUTES = 10;
-const CODE_TRIES = 5;
+export const newCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+
+interface Session {
+  token: string;
+  user: Omit<Account, 'email'>;
+}
 
 export type Accounts = ReturnType<typeof createAccounts>;
 
 /** Each operation is one SQL statement, so it is atomic across requests and instances. */
-export function createAccounts(db: Database, secret: string) {
+export function createAccounts({ db, hashAddress }: Store, secret: string) {
   return {
     /** Replaces the address's code. It never reads `users`, so it cannot reveal an account. */
-    async issueCode(email: string): Promise<string> {
-      const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+    async keepCode(email: string, code: string): Promise<void> {
       const fresh = {
         hash: keyedHash(secret, email, code),
         tries: 0,
@@ -27,14 +30,14 @@ export function createAccounts(db: Database, secret: string) {
       };
       await db
         .insert(codes)
-        .values({ email, ...fresh })
-        .onConflictDoUpdate({ target: codes.email, set: fresh });
-      return code;
+        .values({ addressHash: hashAddress(email), ...fresh })
+        .onConflictDoUpdate({ target: codes.addressHash, set: fresh });
     },
 
     /** Spends one try. The right code is used up, and gives a token for a new or known user. */
-    async redeemCode(email: string, code: string): Promise<VerifyReply | null> {
+    async redeemCode(email: string, code: string): Promise<Session | null> {
       const token = randomBytes(32).toString('base64url');
+      const addressHash = hashAddress(email);
       const usable = and(not(codes.used), lt(codes.tries, CODE_TRIES), gt(codes.expiresAt, now));
 
       // Parallel guesses queue on the row's lock, and each then sees what the one before it left.
@@ -45,14 +48,16 @@ export function createAccounts(db: Database, secret: string) {
             tries: sql`${codes.tries} + 1`,
             used: eq(codes.hash, keyedHash(secret, email, code)),
           })
-          .where(and(eq(codes.email, email), usable))
+          .where(and(eq(codes.addressHash, addressHash), usable))
           .returning({ used: codes.used }),
       );
       const account = db.$with('account').as(
         db
           .insert(users)
-          .select(sql`select gen_random_uuid(), ${email}, now() from ${guess} where ${guess.used}`)
-          .onConflictDoUpdate({ target: users.email, set: { email } })
+          .select(
+            sql`select gen_random_uuid(), ${addressHash}, now() from ${guess} where ${guess.used}`,
+          )
+          .onConflictDoUpdate({ target: users.addressHash, set: { addressHash } })
           .returning(),
       );
       const issued = db
@@ -62,7 +67,9 @@ export function createAccounts(db: Database, secret: string) {
         );
 
       const [user] = await db.with(guess, account, issued).select().from(account);
-      return user ? { token, user: { ...user, createdAt: user.createdAt.toISOString() } } : null;
+      return user
+        ? { token, user: { id: user.id, createdAt: user.createdAt.toISOString() } }
+        : null;
     },
 
     /** Removes the token's user with all their tokens and codes. False for an unknown token. */
@@ -73,10 +80,15 @@ export function createAccounts(db: Database, secret: string) {
         .where(eq(tokens.hash, tokenHash(token)));
       const user = db
         .$with('erased_user')
-        .as(db.delete(users).where(inArray(users.id, owner)).returning({ email: users.email }));
+        .as(
+          db
+            .delete(users)
+            .where(inArray(users.id, owner))
+            .returning({ addressHash: users.addressHash }),
+        );
       const code = db
         .$with('erased_code')
-        .as(db.delete(codes).where(inArray(codes.email, db.select().from(user))));
+        .as(db.delete(codes).where(inArray(codes.addressHash, db.select().from(user))));
 
       const erased = await db.with(user, code).select().from(user);
       return erased.length > 0;

@@ -1,4 +1,5 @@
-import { lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
 import ipaddr from 'ipaddr.js';
 
 import type { Config } from '../config';
@@ -7,6 +8,9 @@ import { counters } from '../db/tables';
 import { now, secondsFromNow } from '../db/time';
 import { RateLimitedError } from '../errors';
 import { keyedHash } from './hash';
+
+export const PROXY_ADVICE =
+  'Behind a proxy, all users are one client unless it sends X-Forwarded-For and TRUST_PROXY names it.';
 
 /** One IPv6 customer holds a whole /64, so that counts as one client. */
 function clientOf(ip: string): string {
@@ -18,14 +22,16 @@ function clientOf(ip: string): string {
 export type Limiter = ReturnType<typeof createLimiter>;
 
 /** Counts an action in fixed windows, and throws `RateLimitedError` past a limit. */
-export function createLimiter(db: Database, { secret, limits }: Config) {
+export function createLimiter(db: Database, { secret, limits }: Config, log: FastifyBaseLogger) {
   const windowEnd = secondsFromNow(limits.windowSeconds);
   const lapsed = lte(counters.expiresAt, now);
 
+  /** Returns a function that gives the turn back. */
   async function count(action: 'code' | 'guess', kind: 'client' | 'address', who: string) {
+    const key = keyedHash(secret, action, kind, who);
     const [counter] = await db
       .insert(counters)
-      .values({ key: keyedHash(secret, action, kind, who), count: 1, expiresAt: windowEnd })
+      .values({ key, count: 1, expiresAt: windowEnd })
       .onConflictDoUpdate({
         target: counters.key,
         set: {
@@ -37,14 +43,27 @@ export function createLimiter(db: Database, { secret, limits }: Config) {
         count: counters.count,
         secondsLeft: sql<number>`ceil(extract(epoch from ${counters.expiresAt} - now()))::int`,
       });
-    if (counter && counter.count > limits[action][kind]) {
+    const giveBack = async () => {
+      await db
+        .update(counters)
+        .set({ count: sql`${counters.count} - 1` })
+        .where(and(eq(counters.key, key), gt(counters.count, 0)));
+    };
+
+    const limit = limits[action][kind];
+    if (counter && counter.count > limit) {
+      await giveBack();
       throw new RateLimitedError(counter.secondsLeft);
     }
+    if (kind === 'client' && counter?.count === limit) {
+      log.warn(`One client has used up its ${action} allowance. ${PROXY_ADVICE}`);
+    }
+    return giveBack;
   }
 
-  return async (action: 'code' | 'guess', ip: string, email: string) => {
-    // The client comes first, so that one who is refused cannot use up other people's allowances.
-    await count(action, 'client', clientOf(ip));
-    await count(action, 'address', email);
-  };
+  // The client comes first, so that one who is refused cannot use up other people's allowances.
+  return async (action: 'code' | 'guess', ip: string, email: string) => ({
+    client: await count(action, 'client', clientOf(ip)),
+    address: await count(action, 'address', email),
+  });
 }

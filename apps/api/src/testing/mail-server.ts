@@ -7,13 +7,17 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that keeps the latest message for each recipient. */
 export async function startMailServer() {
   const inbox = new Map<string, string>();
-  const state = { refusing: false };
+  const state = { refusing: false, recipientReply: null as [code: number, text: string] | null };
   const codeIn = (message = '') => message.match(/code is (\d{6})/)?.[1] ?? 'none';
 
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      const [responseCode, reply] = state.recipientReply ?? [];
+      done(reply ? Object.assign(new Error(`${reply}: <${address}>`), { responseCode }) : null);
+    },
     async onData(stream, { envelope }, done) {
       const message = await text(stream);
       for (const { address } of envelope.rcptTo) inbox.set(address, message);

@@ -5,8 +5,8 @@ import pg from 'pg';
 /** Set by scripts/with-postgres.sh. Without it, the tests run on PGlite alone. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-async function administer(statement: string) {
-  const client = new pg.Client(postgresUrl);
+async function administer(statement: string, url = postgresUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -20,6 +20,7 @@ export async function createTestDatabase() {
 
   return {
     url: url.href,
+    run: (statements: string) => administer(statements, url.href),
     async goDown() {
       await administer(`alter database ${name} allow_connections false`);
       await administer(

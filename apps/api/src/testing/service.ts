@@ -5,7 +5,8 @@ import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 
 import { createApp } from '../app';
 import { readConfig } from '../config';
-import { type Database, migrationsFolder } from '../db/database';
+import { settleAddressKey } from '../db/address-key';
+import { migrationsFolder, type Store } from '../db/database';
 import { openPostgres } from '../db/postgres';
 import { codes, counters, tokens, users } from '../db/tables';
 import { smtpMailer } from '../services/mailer';
@@ -19,13 +20,14 @@ const openers = {
     const client = await PGlite.create();
     const db = drizzle(client);
     await migrate(db, { migrationsFolder });
-    return { databases: [db, db], close: () => client.close() };
+    const store = { db, ...(await settleAddressKey(db, undefined)) };
+    return { stores: [store, store], close: () => client.close() };
   },
   async PostgreSQL() {
     const { url, drop } = await createTestDatabase();
     const connections = await Promise.all([openPostgres(url), openPostgres(url)]);
     const close = () => Promise.all(connections.map((each) => each.close())).then(drop);
-    return { databases: connections.map(({ db }) => db), close };
+    return { stores: connections, close };
   },
 };
 
@@ -35,24 +37,25 @@ export const engines: Engine[] = postgresUrl ? ['PGlite', 'PostgreSQL'] : ['PGli
 
 /** Gives each test of a suite an empty database, a mail server and a way to start two instances. */
 export function serviceOn(engine: Engine) {
-  let store: { databases: Database[]; close(): Promise<void> };
+  let opened: { stores: Store[]; close(): Promise<void> };
   let mail: Awaited<ReturnType<typeof startMailServer>>;
 
   beforeAll(async () => {
-    [store, mail] = await Promise.all([openers[engine](), startMailServer()]);
+    [opened, mail] = await Promise.all([openers[engine](), startMailServer()]);
   });
   beforeEach(async () => {
-    for (const table of [tokens, users, codes, counters]) await store.databases[0]!.delete(table);
+    for (const table of [tokens, users, codes, counters]) await opened.stores[0]!.db.delete(table);
     mail.inbox.clear();
+    Object.assign(mail.state, { refusing: false, recipientReply: null });
   });
-  afterAll(() => Promise.all([store.close(), mail.close()]));
+  afterAll(() => Promise.all([opened.close(), mail.close()]));
 
   return async function start(env: Record<string, string> = {}, webRoot?: string) {
     const config = readConfig({ LOG_LEVEL: 'silent', ...env });
     const mailer = smtpMailer(mail.url, config.mailFrom);
     const urls = await Promise.all(
-      store.databases.map((db) => {
-        const app = createApp({ config, db, mailer, webRoot });
+      opened.stores.map((store) => {
+        const app = createApp({ config, store, mailer, webRoot });
         onTestFinished(() => app.close());
         return app.listen({ host: '127.0.0.1', port: 0 });
       }),
@@ -65,7 +68,7 @@ export function serviceOn(engine: Engine) {
     }
     const signIn = async (email: string) => (await two.verify(email, await codeFor(email))).body;
 
-    return { one, two, url: urls[0]!, db: store.databases[0]!, mail, codeFor, signIn };
+    return { one, two, url: urls[0]!, db: opened.stores[0]!.db, mail, codeFor, signIn };
   };
 }
 

@@ -20,8 +20,14 @@ await runCommand(async () => {
   const records = await readRecords(positionals.map(fromCaller));
   const reactions = groupBy(records.reactions, ({ dogId }) => dogId);
   const walks = groupBy(records.walks, ({ dogId }) => dogId);
+  const events = groupBy(records.events, ({ dogId }) => dogId);
   for (const { id } of records.dogs) {
-    const timeline = timelineOf(reactions.get(id) ?? [], walks.get(id) ?? []);
+    const own = {
+      reactions: reactions.get(id) ?? [],
+      walks: walks.get(id) ?? [],
+      events: events.get(id) ?? [],
+    };
+    const timeline = timelineOf(own, clock);
     console.log(JSON.stringify(reportOf(id, timeline, clock)));
   }
 });

@@ -32,6 +32,9 @@ export function weekStart(day: Day, firstWeekday: number): Day {
 export const rangeStart = (clock: Clock, weeks: number): Day =>
   weekStart(clock.today, clock.firstWeekday) - 7 * (weeks - 1);
 
+/** No time zone starts a day as much as a day before UTC does. */
+export const earliestInstantOf = (day: Day): number => (day - 1) * DAY;
+
 /**
  * The last instant that figures and timers read. A record beyond it was logged under a wrong clock:
  * it is kept and exported, and History offers to correct it.

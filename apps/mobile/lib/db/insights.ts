@@ -2,76 +2,147 @@ import {
   type Category,
   type Clock,
   computeCategoryInsights,
+  computeDetailInsights,
   computeInsights,
-  type Day,
-  figuresOf,
+  type DatedEvent,
+  drilldownOf,
+  eventCard,
+  eventSpan,
   homeTips,
-  insightsStart,
-  rangeStart,
+  insightsSpans,
+  openingRange,
+  type Outline,
+  type Overview,
+  progressOf,
+  progressSpans,
   type Selection,
-  selectionStart,
+  selectionSpans,
+  selectionToday,
   selectLogs,
+  type Span,
+  type Timeline,
   usualBehaviours,
 } from '@rdt/core';
 import { sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { earliestInstantOf, loadTimeline } from './timeline';
+import { inSpan, readTimeline } from './timeline';
 
-/** The behaviours of the dog's reactions from that day on, by id. Only some pages need them. */
-async function loadBehaviours(db: Database, dogId: string, from: Day, category?: Category) {
-  const rows = await db.read((tx) =>
-    tx.values<[string, string]>(sql`
-      SELECT id, behaviours FROM reactions
-      WHERE dogId = ${dogId} AND at >= ${earliestInstantOf(from)} AND behaviours <> '[]'
-        AND triggerCategory = coalesce(${category ?? null}, triggerCategory)`),
+export type { Drilldown } from '@rdt/core';
+
+/** The behaviours of the dog's reactions in those days, by id. Only some pages need them. */
+async function loadBehaviours(db: Database, dogId: string, clock: Clock, spans: Span[]) {
+  const rows = await Promise.all(
+    spans.map((span) =>
+      db.read((tx) =>
+        tx.values<[string, string]>(sql`
+          SELECT id, behaviours FROM reactions
+          WHERE ${inSpan(dogId, span, clock)} AND behaviours <> '[]'`),
+      ),
+    ),
   );
-  return new Map(rows.map((row) => [row[0], JSON.parse(row[1]) as string[]]));
+  const texts = new Map(rows.flat());
+  return (id: string) => JSON.parse(texts.get(id) ?? '[]') as string[];
 }
 
-/** What Insights shows of one dog. It reads the range or the last eight weeks, and no further back. */
-export async function loadInsights(db: Database, dogId: string, clock: Clock, weeks: number) {
-  const timeline = await loadTimeline(db, dogId, insightsStart(clock, weeks));
+/** The verdicts alone, which are quick to read and which no range affects. */
+export async function loadProgress(db: Database, dogId: string, clock: Clock) {
+  const timeline = await readTimeline(db, dogId, clock, (outline) => progressSpans(outline, clock));
+  return { ...progressOf(timeline, clock), enoughData: timeline.enoughData };
+}
+
+export type ProgressData = Awaited<ReturnType<typeof loadProgress>>;
+
+/** What Insights shows of one dog. With `weeks` null, the range suits the age of the log. */
+export async function loadInsights(
+  db: Database,
+  dogId: string,
+  clock: Clock,
+  chosenWeeks: number | null,
+) {
+  const weeksFor = (outline: Outline) => chosenWeeks ?? openingRange(outline, clock);
+  const timeline = await readTimeline(db, dogId, clock, (outline) =>
+    insightsSpans(outline, clock, weeksFor(outline)),
+  );
+  const weeks = weeksFor(timeline);
   const insights = computeInsights(timeline, clock, weeks);
   return { ...insights, weeks, tips: homeTips(timeline, clock, insights.mostChallenging) };
 }
 
 export type InsightsData = Awaited<ReturnType<typeof loadInsights>>;
 
-export async function loadCategoryInsights(
+/** A category's or a detail's page, with the behaviours of its logs. */
+async function loadTriggerPage<Page extends Overview>(
+  db: Database,
+  dogId: string,
+  clock: Clock,
+  weeks: number,
+  pageOf: (timeline: Timeline) => Page,
+) {
+  const timeline = await readTimeline(db, dogId, clock, (outline) =>
+    insightsSpans(outline, clock, weeks),
+  );
+  const page = pageOf(timeline);
+  const behavioursOf = await loadBehaviours(db, dogId, clock, [page.range]);
+  const lists = selectLogs(timeline, clock, page.total.selection).map(({ id }) => behavioursOf(id));
+  return { ...page, weeks, behaviours: usualBehaviours(lists) };
+}
+
+export const loadCategoryInsights = (
   db: Database,
   dogId: string,
   clock: Clock,
   weeks: number,
   category: Category,
-) {
-  const [timeline, behaviours] = await Promise.all([
-    loadTimeline(db, dogId, insightsStart(clock, weeks)),
-    loadBehaviours(db, dogId, rangeStart(clock, weeks), category),
-  ]);
-  const insights = computeCategoryInsights(timeline, clock, weeks, category);
-  const logs = selectLogs(timeline, clock, insights.total.selection);
-  const lists = logs.map(({ id }) => behaviours.get(id) ?? []);
-  return { ...insights, weeks, behaviours: usualBehaviours(lists) };
-}
+) =>
+  loadTriggerPage(db, dogId, clock, weeks, (timeline) =>
+    computeCategoryInsights(timeline, clock, weeks, category),
+  );
 
 export type CategoryData = Awaited<ReturnType<typeof loadCategoryInsights>>;
 
-/** The ids behind a figure, newest first, for `readReactions` to fetch a page at a time. */
+export const loadDetailInsights = (
+  db: Database,
+  dogId: string,
+  clock: Clock,
+  weeks: number,
+  category: Category,
+  detailKey: string,
+) =>
+  loadTriggerPage(db, dogId, clock, weeks, (timeline) =>
+    computeDetailInsights(timeline, clock, weeks, category, detailKey),
+  );
+
+export type DetailData = Awaited<ReturnType<typeof loadDetailInsights>>;
+
+/** The cards of the events that `pick` keeps, newest first. Only their days are read. */
+export async function loadEventCards(
+  db: Database,
+  dogId: string,
+  clock: Clock,
+  pick = (events: DatedEvent[]) => events,
+) {
+  const picked = ({ events }: Outline) => pick([...events].reverse());
+  const timeline = await readTimeline(db, dogId, clock, (outline) =>
+    picked(outline).map((event) => eventSpan(event, clock)),
+  );
+  return picked(timeline).map((event) => eventCard(timeline, clock, event));
+}
+
+/** The list behind a figure, for `readReactions` to fetch a page at a time. */
 export async function loadDrilldown(
   db: Database,
   dogId: string,
   clock: Clock,
-  selection: Selection,
+  opened: Selection,
   behaviour?: string,
 ) {
-  const from = selectionStart(selection);
-  let logs = selectLogs(await loadTimeline(db, dogId, from), clock, selection);
+  const selection = selectionToday(opened, clock);
+  const spans = selectionSpans(selection);
+  let logs = selectLogs(await readTimeline(db, dogId, clock, () => spans), clock, selection);
   if (behaviour !== undefined) {
-    const behaviours = await loadBehaviours(db, dogId, from);
-    logs = logs.filter(({ id }) => behaviours.get(id)?.includes(behaviour));
+    const behavioursOf = await loadBehaviours(db, dogId, clock, spans);
+    logs = logs.filter(({ id }) => behavioursOf(id).includes(behaviour));
   }
-  return { figures: figuresOf(logs, selection), ids: logs.map(({ id }) => id).reverse() };
+  return drilldownOf(logs, selection);
 }
-
-export type Drilldown = Awaited<ReturnType<typeof loadDrilldown>>;

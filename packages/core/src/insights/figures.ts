@@ -18,7 +18,9 @@ export interface Figures extends Total {
   calmShare: number | null;
   /** How many scores are the untouched preset. */
   presets: number;
+  /** The calm moments, and the other logs. */
   calmTaps: number;
+  reactions: number;
   selection: Selection;
 }
 
@@ -37,7 +39,8 @@ export function figuresOf(logs: readonly Log[], selection: Selection): Figures {
   }
   const average = count === 0 ? null : sum / count;
   const calmShare = count === 0 ? null : calm / count;
-  return { count, sum, average, calm, calmShare, presets, calmTaps, selection };
+  const reactions = count - calmTaps;
+  return { count, sum, average, calm, calmShare, presets, calmTaps, reactions, selection };
 }
 
 export const totalOf = (logs: readonly Log[]): Total => ({

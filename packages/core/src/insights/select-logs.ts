@@ -1,17 +1,17 @@
 import type { Clock } from '../calendar';
+import { splitDetails } from '../details';
 import { latestRecoveries } from '../recovery/median-recovery';
 import { isCalm, scoreBand } from '../scores';
-import type { Day } from '../stamp';
 import type { Log, Timeline } from '../timeline';
 import { listComparisons } from './patterns/comparisons';
 import { situationKey } from './patterns/situation';
-import { LOOK_BACK_DAYS, precedingLogs } from './preceding';
+import { precedingLogs, withLookBack } from './preceding';
 import type { DaySelection, Selection } from './selection';
-import { within } from './span';
+import { type Span, within } from './span';
 
-/** The first day that `selectLogs` reads. The latest recoveries need none, so theirs is far off. */
-export const selectionStart = (selection: Selection): Day =>
-  selection.kind === 'latestRecoveries' ? Number.MAX_SAFE_INTEGER : selection.from - LOOK_BACK_DAYS;
+/** The days that `selectLogs` reads. */
+export const selectionSpans = (selection: Selection): Span[] =>
+  selection.kind === 'latestRecoveries' ? [] : [withLookBack(selection)];
 
 /** The logs behind a figure, oldest first. */
 export function selectLogs(timeline: Timeline, clock: Clock, selection: Selection): Log[] {
@@ -35,10 +35,16 @@ export function selectLogs(timeline: Timeline, clock: Clock, selection: Selectio
 const allows = <Value>(wanted: Value | undefined, value: Value) =>
   wanted === undefined || wanted === value;
 
+const hasDetail = (log: Log, key: string) => splitDetails(log.detailKey).includes(key);
+
 const matches = (selection: DaySelection, log: Log, before: Log | undefined): boolean =>
   allows(selection.category, log.category) &&
   allows(selection.hour, log.hour) &&
-  allows(selection.detailKey, log.detailKey) &&
+  (selection.detailKey === undefined || hasDetail(log, selection.detailKey)) &&
+  (selection.withoutDetail === undefined || !hasDetail(log, selection.withoutDetail)) &&
+  allows(selection.calmTap, log.source === 'calmTap') &&
+  allows(selection.preset, log.source === 'preset') &&
+  allows(selection.practice, log.isPractice) &&
   allows(selection.distance, log.distance) &&
   allows(selection.band, scoreBand(log.score)) &&
   allows(selection.withRecovery, log.recovery !== null) &&

@@ -1,15 +1,24 @@
+import type { Clock } from '../calendar';
 import type { Category } from '../categories';
 import type { Distance } from '../distances';
 import type { ScoreBand } from '../scores';
 import type { Situation } from './patterns/situation';
-import type { Span } from './span';
+import { type Span, spanToday } from './span';
 
 /** The logs of some days that meet every condition given. */
 export interface DaySelection extends Span {
   kind: 'days';
   category?: Category;
   hour?: number;
+  /** Logs that have this detail among theirs, or that do not. */
   detailKey?: string;
+  withoutDetail?: string;
+  /** Only practice, or only what really happened. */
+  practice?: boolean;
+  /** Only calm moments, or only the other logs. */
+  calmTap?: boolean;
+  /** Only scores that are still the untouched preset. */
+  preset?: true;
   distance?: Distance;
   band?: ScoreBand;
   withRecovery?: true;
@@ -26,5 +35,16 @@ export type Selection =
   | ({ kind: 'pattern'; situation: Situation; side: 'inside' | 'outside' } & Span)
   | { kind: 'latestRecoveries' };
 
-export const selectDays = ({ from, to }: Span, category: Category | null = null): DaySelection =>
-  category === null ? { kind: 'days', from, to } : { kind: 'days', from, to, category };
+export const selectDays = ({ from, to, period }: Span, category?: Category): DaySelection => ({
+  kind: 'days',
+  from,
+  to,
+  period,
+  category,
+});
+
+/** The same figure's selection as it stands today, for a list that was left open. */
+export const selectionToday = (selection: Selection, clock: Clock): Selection =>
+  selection.kind === 'latestRecoveries'
+    ? selection
+    : { ...selection, ...spanToday(selection, clock) };

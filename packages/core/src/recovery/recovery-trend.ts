@@ -1,6 +1,7 @@
 import type { Selection } from '../insights/selection';
 import type { Week } from '../insights/weekly-trend';
 import type { Day } from '../stamp';
+import type { Log } from '../timeline';
 import { recoveryMinutes } from './quantiles';
 
 export interface RecoveryWeek {
@@ -12,10 +13,16 @@ export interface RecoveryWeek {
   selection: Selection;
 }
 
+export function meanRecovery(logs: readonly Log[]): Pick<RecoveryWeek, 'count' | 'average'> {
+  const minutes = recoveryMinutes(logs);
+  const count = minutes.length;
+  const average = count === 0 ? null : minutes.reduce((sum, value) => sum + value) / count;
+  return { count, average };
+}
+
 export const recoveryTrend = (weeks: readonly Week[]): RecoveryWeek[] =>
-  weeks.map(({ start, logs, selection }) => {
-    const minutes = recoveryMinutes(logs);
-    const count = minutes.length;
-    const average = count === 0 ? null : minutes.reduce((sum, value) => sum + value) / count;
-    return { start, count, average, selection: { ...selection, withRecovery: true } };
-  });
+  weeks.map(({ start, logs, selection }) => ({
+    start,
+    ...meanRecovery(logs),
+    selection: { ...selection, withRecovery: true },
+  }));

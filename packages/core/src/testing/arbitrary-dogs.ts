@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { clockAt } from '../calendar';
 import { CATEGORIES } from '../categories';
 import { DISTANCES } from '../distances';
+import { within } from '../insights/span';
 import { DAY, instantOf, MINUTE, stampAt } from '../stamp';
 import { reaction, walk } from './example-logs';
 
@@ -58,6 +59,15 @@ export const anyDog = fc
       }),
     };
   });
+
+/** What a loader supplies when asked for these spans. */
+export function loadedFor(timeline, clock, spans) {
+  const read = (items) => {
+    const kept = new Set(spans.flatMap((span) => within(items, span, clock)));
+    return items.filter((item) => kept.has(item));
+  };
+  return { ...timeline, logs: read(timeline.logs), walks: read(timeline.walks) };
+}
 
 /** What a loader supplies when asked for the records from a day on. */
 export const loadedFrom = (timeline, start) => ({

@@ -1,6 +1,6 @@
 import { clockAt } from '../calendar';
-import { reactionSchema, walkSchema } from '../records';
-import { DAY, HOUR, instantOf, stampAt } from '../stamp';
+import { eventSchema, reactionSchema, walkSchema } from '../records';
+import { dateOfDay, DAY, HOUR, instantOf, stampAt } from '../stamp';
 import { timelineOf } from '../timeline';
 
 /** A Sunday evening. */
@@ -8,6 +8,7 @@ const NOW = '2026-11-29T20:00:00+01:00';
 export const clock = clockAt(NOW);
 
 const MIDNIGHT = instantOf('2026-11-29T00:00:00+01:00');
+const END_OF_TIME = clockAt('9999-01-01T00:00:00Z');
 let serial = 0;
 
 export const daysAgo = (days, hour = 9) => stampAt(MIDNIGHT - days * DAY + hour * HOUR, 60);
@@ -52,4 +53,17 @@ export function walk(when) {
 export const dailyWalks = (from, count) =>
   Array.from({ length: count }, (_, index) => walk(from + index));
 
-export const timeline = (reactions, walks = []) => timelineOf(reactions, walks);
+export const event = (ago, fields = {}) =>
+  eventSchema.parse({
+    id: `e${serial++}`,
+    dogId: 'dog',
+    date: dateOfDay(clock.today - ago),
+    kind: 'training',
+    label: 'New class',
+    updatedAt: NOW,
+    ...fields,
+  });
+
+/** Without a clock, no record is beyond the horizon. */
+export const timeline = (reactions, walks = [], events = [], at = END_OF_TIME) =>
+  timelineOf({ reactions, walks, events }, at);

@@ -12,6 +12,7 @@ import {
   PRESET_SCORE,
   type Situation,
   type Timeline,
+  timelineOfLogs,
   timeOfDay,
 } from '@rdt/core';
 
@@ -86,6 +87,7 @@ function draftPeriod(random: Random, scenario: Scenario, period: Period): Draft[
       source: random.chance(scenario.presets) ? 'preset' : 'chosen',
       recovery: null,
       onWalk: true,
+      isPractice: false,
     };
     drafts.push({ log: previous, progress, shift: period.shift });
 
@@ -149,13 +151,5 @@ export function trialDog(
     return { ...log, score };
   });
 
-  return {
-    logs,
-    walks: [],
-    recoveries: [],
-    firstDay: logs[0]?.day ?? null,
-    lastDay: logs.at(-1)?.day ?? null,
-    enoughData: true,
-    everWalked: false,
-  };
+  return timelineOfLogs(logs, [], []);
 }

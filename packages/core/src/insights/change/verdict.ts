@@ -1,63 +1,48 @@
-import type { Category } from '../../categories';
+import type { Log } from '../../timeline';
 import { chosenOnly, scoreTest } from '../evidence/score-test';
-import { type Figures, figuresOf, isHigherBy, totalOf } from '../figures';
-import { selectDays } from '../selection';
-import { type NoVerdictReason, noVerdictReason } from './no-verdict';
-import { onlyFrom } from './only-from';
-import { allowsVerdict, SMALLEST_CHANGE, type Window, type Windows } from './windows';
+import { isHigherBy, totalOf } from '../figures';
+import { type OnlyFrom, onlyFrom } from './only-from';
+import { SMALLEST_CHANGE, type Windows } from './windows';
 
 export interface ChangeVerdict {
   kind: 'improving' | 'worsening';
   strength: 'clear' | 'early';
   /**
-   * Set when an early sign comes only from calm taps (more of them if improving, fewer if
-   * worsening), or only from a different mix of categories.
+   * Set when an early sign comes only from practice or calm taps (more of them if improving, fewer
+   * if worsening), or only from a different mix of categories.
    */
-  onlyFrom: 'calmTaps' | 'mix' | null;
+  onlyFrom: OnlyFrom | null;
 }
 
-export interface NoVerdict {
-  kind: 'none';
-  reason: NoVerdictReason;
-  /** Both windows together. For a young history, that is all there is. */
-  soFar: Figures;
+/** The verdict on two windows that hold enough logs. */
+export type Judgement = ChangeVerdict | { kind: 'steady' };
+
+export const isClear = (verdict: { kind: string; strength?: string } | undefined): boolean =>
+  verdict?.strength === 'clear';
+
+/** Which way the average moved, by the 0.5 rule. */
+export function directionOf(earlier: readonly Log[], recent: readonly Log[]): Judgement['kind'] {
+  const [before, now] = [totalOf(earlier), totalOf(recent)];
+  if (isHigherBy(before, now, SMALLEST_CHANGE)) return 'improving';
+  return isHigherBy(now, before, SMALLEST_CHANGE) ? 'worsening' : 'steady';
 }
 
-export type Verdict = ChangeVerdict | { kind: 'steady' } | NoVerdict;
-
-export const isClear = (verdict: Verdict): boolean =>
-  'strength' in verdict && verdict.strength === 'clear';
-
-function changeVerdict(
-  kind: ChangeVerdict['kind'],
-  higher: Window,
-  lower: Window,
-  today: number,
+/**
+ * `risk` is the accepted chance of calling an unchanged dog's change clear. `baseline` is the part
+ * of the earlier window that can be evidence.
+ */
+export function judge(
+  { earlier, recent, clock }: Windows,
   risk: number,
-): ChangeVerdict {
-  const higherChosen = chosenOnly(higher.logs);
-  const test = scoreTest([...higherChosen, ...chosenOnly(lower.logs)], today, { progress: false });
+  baseline: readonly Log[] = earlier.logs,
+): Judgement {
+  const kind = directionOf(earlier.logs, recent.logs);
+  if (kind === 'steady') return { kind };
+  const fell = kind === 'improving';
+  const [before, now] = [chosenOnly(baseline), chosenOnly(recent.logs)];
+  const test = scoreTest(before.concat(now), clock.today, { progress: false });
   // Either direction could have been reported, so each gets half the risk.
-  return test(higherChosen, risk / 2)
-    ? { kind, strength: 'clear', onlyFrom: null }
-    : { kind, strength: 'early', onlyFrom: onlyFrom(higher.logs, lower.logs) };
-}
-
-/** `risk` is the accepted chance of calling an unchanged dog's change clear. */
-export function verdictOf(windows: Windows, category: Category | null, risk: number): Verdict {
-  const { earlier, recent, clock } = windows;
-  if (!allowsVerdict(windows)) {
-    const both = selectDays({ from: earlier.from, to: recent.to }, category);
-    const soFar = figuresOf([...earlier.logs, ...recent.logs], both);
-    return { kind: 'none', reason: noVerdictReason(windows), soFar };
-  }
-  const before = totalOf(earlier.logs);
-  const now = totalOf(recent.logs);
-  if (isHigherBy(before, now, SMALLEST_CHANGE)) {
-    return changeVerdict('improving', earlier, recent, clock.today, risk);
-  }
-  if (isHigherBy(now, before, SMALLEST_CHANGE)) {
-    return changeVerdict('worsening', recent, earlier, clock.today, risk);
-  }
-  return { kind: 'steady' };
+  if (test(fell ? before : now, risk / 2)) return { kind, strength: 'clear', onlyFrom: null };
+  const [higher, lower] = fell ? [earlier, recent] : [recent, earlier];
+  return { kind, strength: 'early', onlyFrom: onlyFrom(higher.logs, lower.logs) };
 }

@@ -1,26 +1,26 @@
 import { type Clock, lastDaysStart } from '../../calendar';
 import type { Category } from '../../categories';
 import type { Day } from '../../stamp';
-import type { Log, Timeline } from '../../timeline';
+import { CHANGE_WINDOW_DAYS, ENOUGH_REACTIONS, type Log, type Timeline } from '../../timeline';
+import { realOnly } from '../practice';
+import { type DaySelection, selectDays } from '../selection';
 import { lastDays, type Span, spanBefore, within } from '../span';
 
-export const CHANGE_WINDOW_DAYS = 28;
-/** A verdict needs this many reactions in each window. */
-export const FEWEST_FOR_VERDICT = 3;
 /** A smaller difference between the two averages is holding steady. */
 export const SMALLEST_CHANGE = 0.5;
 /** With fewer walks in a window, walks say nothing about it. */
 export const FEWEST_WALKS = 3;
 
-export interface Window extends Span {
+export interface Window {
+  /** Its days, and which of their logs it holds. */
+  scope: DaySelection;
   logs: Log[];
   walks: number;
 }
 
-/** The last 28 days and the 28 before them. */
+/** Two windows to compare. */
 export interface Windows {
   clock: Clock;
-  timeline: Pick<Timeline, 'firstDay' | 'lastDay'>;
   earlier: Window;
   recent: Window;
 }
@@ -28,12 +28,26 @@ export interface Windows {
 export const changeStart = (clock: Clock): Day => lastDaysStart(clock, 2 * CHANGE_WINDOW_DAYS);
 
 export const windowOf = (timeline: Timeline, clock: Clock, span: Span): Window => ({
-  ...span,
+  scope: selectDays(span),
   logs: within(timeline.logs, span, clock),
   walks: within(timeline.walks, span, clock).length,
 });
 
-export function changeWindows(timeline: Timeline, clock: Clock): Windows {
+/** The window without its practice. */
+export const realWindow = (window: Window): Window => ({
+  ...window,
+  scope: { ...window.scope, practice: false },
+  logs: realOnly(window.logs),
+});
+
+export const categoryWindow = (window: Window, category: Category): Window => ({
+  ...window,
+  scope: { ...window.scope, category },
+  logs: window.logs.filter((log) => log.category === category),
+});
+
+/** The last 28 days and the 28 before them. */
+export function changeWindows(timeline: Timeline, clock: Clock): Windows & { timeline: Timeline } {
   const recent = lastDays(clock, CHANGE_WINDOW_DAYS);
   return {
     clock,
@@ -43,13 +57,5 @@ export function changeWindows(timeline: Timeline, clock: Clock): Windows {
   };
 }
 
-export function narrowWindows(windows: Windows, category: Category): Windows {
-  const narrow = (window: Window) => ({
-    ...window,
-    logs: window.logs.filter((log) => log.category === category),
-  });
-  return { ...windows, earlier: narrow(windows.earlier), recent: narrow(windows.recent) };
-}
-
 export const allowsVerdict = ({ earlier, recent }: Windows): boolean =>
-  earlier.logs.length >= FEWEST_FOR_VERDICT && recent.logs.length >= FEWEST_FOR_VERDICT;
+  earlier.logs.length >= ENOUGH_REACTIONS && recent.logs.length >= ENOUGH_REACTIONS;

@@ -29,9 +29,12 @@ export type ScoreTest = (
   smallestGap?: number,
 ) => Evidence | null;
 
-/** Presets say nothing, and owners tap "Stayed calm" on some walks and not on others. */
+/**
+ * The scores that count as evidence. Presets say nothing, owners tap "Stayed calm" on some walks
+ * and not on others, and practice is set up to be easy.
+ */
 export const chosenOnly = (logs: readonly Log[]): Log[] =>
-  logs.filter((log) => log.source === 'chosen');
+  logs.filter((log) => log.source === 'chosen' && !log.isPractice);
 
 function weighedMean(estimates: Estimate[]): (valueOf: (estimate: Estimate) => number) => number {
   const best = Math.max(...estimates.map(({ fit }) => fit));

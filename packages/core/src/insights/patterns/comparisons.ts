@@ -1,5 +1,6 @@
 import type { Log } from '../../timeline';
 import { byCategory } from '../category-figures';
+import { byDetail } from '../detail-ranking';
 import { chosenOnly } from '../evidence/score-test';
 import { groupBy } from '../group';
 import { type Situation, timeOfDay, TIMES_OF_DAY } from './situation';
@@ -14,9 +15,8 @@ export interface Comparison {
 function details(logs: readonly Log[]): Comparison[] {
   const comparisons: Comparison[] = [];
   for (const [category, among] of byCategory(logs)) {
-    groupBy(among, (log) => log.detailKey).forEach((inside, detailKey) => {
-      const detail = inside[0]?.detail ?? detailKey;
-      const situation: Situation = { kind: 'detail', category, detailKey, detail };
+    byDetail(among).forEach((inside, detailKey) => {
+      const situation: Situation = { kind: 'detail', category, detailKey, detail: detailKey };
       comparisons.push({ situation, inside, among });
     });
   }

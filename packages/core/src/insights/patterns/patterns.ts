@@ -32,10 +32,11 @@ interface Finding {
 }
 
 function patternOf(situation: Situation, inside: Total, outside: Total, span: Span): Pattern {
+  const { from, to, period } = span;
   const side = (total: Total, name: 'inside' | 'outside'): PatternSide => ({
     ...total,
     average: total.sum / total.count,
-    selection: { kind: 'pattern', from: span.from, to: span.to, situation, side: name },
+    selection: { kind: 'pattern', from, to, period, situation, side: name },
   });
   return { situation, inside: side(inside, 'inside'), outside: side(outside, 'outside') };
 }
@@ -73,7 +74,7 @@ export function findPatterns(
       if (!evidence) continue;
       const named =
         situation.kind === 'detail'
-          ? { ...situation, detail: commonestSpelling(inside) }
+          ? { ...situation, detail: commonestSpelling(inside, situation.detailKey) }
           : situation;
       findings.push({ pattern: patternOf(named, total, rest, span), certainty: evidence.t });
     }

@@ -16,7 +16,7 @@ export type WorthLogging =
 
 export function worthLogging(logs: readonly Log[]): WorthLogging[] {
   const chosen = chosenOnly(logs);
-  const presets = logs.filter((log) => log.source === 'preset').length;
+  const presets = logs.filter((log) => log.source === 'preset' && !log.isPractice).length;
   const placeable = chosen.filter((log) => CATEGORY_TRAITS[log.category].distanceMatters);
   const unplaced = placeable.filter((log) => log.distance === 'unknown').length;
   const undetailed = chosen.filter((log) => log.detailKey === null).length;

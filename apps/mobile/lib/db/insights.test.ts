@@ -33,7 +33,7 @@ const figuresIn = (value) =>
 
 test('reading only the range gives what the whole history gives', async () => {
   const db = await dbOf([...reactions, aReaction({ dogId: 'other' })]);
-  const whole = timelineOf(reactions, []);
+  const whole = timelineOf({ reactions, walks: [], events: [] }, clock);
   for (const weeks of INSIGHT_RANGES) {
     expect(await loadInsights(db, 'dog', clock, weeks)).toMatchObject(
       computeInsights(whole, clock, weeks),

@@ -4,9 +4,8 @@ import {
   computeInsights,
   DAY,
   DISTANCES,
-  homeStart,
   HOUR,
-  insightsStart,
+  insightsSpans,
   SCORE_SOURCES,
   stampAt,
   summariseHome,
@@ -18,7 +17,7 @@ import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
 
 import { loadHome } from './home';
 import { addReaction, readReaction } from './reactions';
-import { loadTimeline } from './timeline';
+import { readTimeline } from './timeline';
 import { endWalk, readWalk, startWalk } from './walks';
 
 const clock = clockAt(NOW);
@@ -56,12 +55,12 @@ test('the slice read from SQLite gives what the whole history does, in any zone 
           await addReaction(db, reaction);
           reactions.push(await readReaction(db, reaction.id));
         }
-        const whole = timelineOf(reactions, walks);
+        const whole = timelineOf({ reactions, walks, events: [] }, clock);
         const home = (timeline) => summariseHome(timeline, clock, { recovering: false });
 
-        expect(home(await loadTimeline(db, 'dog', homeStart(clock)))).toEqual(home(whole));
+        expect(home(await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 12)))).toEqual(home(whole));
         expect(
-          computeInsights(await loadTimeline(db, 'dog', insightsStart(clock, 4)), clock, 4),
+          computeInsights(await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 4)), clock, 4),
         ).toEqual(computeInsights(whole, clock, 4));
       },
     ),

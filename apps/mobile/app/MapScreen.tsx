@@ -4,6 +4,7 @@ import { DogSwitcher } from '@/components/dogs/DogSwitcher';
 import { FilterInForce } from '@/components/filters/FilterInForce';
 import { FilterTitle } from '@/components/filters/FilterTitle';
 import { LocationNote } from '@/components/map/LocationNote';
+import { MapLegend } from '@/components/map/MapLegend';
 import { PinMap } from '@/components/map/PinMap';
 import { MenuButton } from '@/components/shell/BarButtons';
 import { EmptyState, Loaded, Screen, Text } from '@/components/ui';
@@ -34,6 +35,7 @@ export function MapScreen() {
         {({ pins, unlocated }) => (
           <>
             <PinMap key={JSON.stringify([dogId, filter])} pins={pins} />
+            {pins.length > 0 && <MapLegend />}
             {pins.length === 0 && !query.isFetching && empty}
             {unlocated > 0 && (
               <Text variant="detail" tone="secondary" centered>

@@ -1,13 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import MapView, { type Details, Polyline, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 
+import { describeMarker } from '@/lib/i18n/describe-marker';
 import { type Camera, clampZoom, MAX_ZOOM, TILE } from '@/lib/map/camera';
 import { usePalette, useScheme } from '@/theme';
 
 import { GoogleMarker, toLatLng } from './GoogleMarker';
-import { describeMarker, MarkerFace, markerScore, RouteEnd } from './MarkerFace';
-import { ROUTE_WIDTH, type SurfaceProps } from './surface-props';
+import { MarkerFace, RouteEnd } from './MarkerFace';
+import { NO_INSET, reachingUnder, ROUTE_WIDTH, type SurfaceProps } from './surface-props';
 
 // Android reads every one of these fields, and crashes on a missing one.
 const toNative = (camera: Camera) => ({
@@ -17,8 +17,22 @@ const toNative = (camera: Camera) => ({
   pitch: 0,
 });
 
+/**
+ * The elements with each newcomer at the end. On Android the map overwrites the child at the place
+ * where another is inserted, and can then never remove it (react-native-maps issue 5977).
+ */
+function useOrderOfArrival(elements: (ReactElement | false | undefined)[]) {
+  const byKey = new Map(
+    elements.flatMap((element) => (element ? [[element.key, element] as const] : [])),
+  );
+  const [earlier, setEarlier] = useState([...byKey.keys()]);
+  const order = [...new Set([...earlier.filter((key) => byKey.has(key)), ...byKey.keys()])];
+  if (order.join('\n') !== earlier.join('\n')) setEarlier(order);
+  return order.map((key) => byKey.get(key));
+}
+
 export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
-  const { camera, view, route, markers, selectedKey, onMove, onPress } = props;
+  const { camera, view, inset = NO_INSET, route, markers, selectedKey, onMove, onPress } = props;
   const colors = usePalette();
   const scheme = useScheme();
   const map = useRef<MapView>(null);
@@ -47,15 +61,47 @@ export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
       zoom: clampZoom(Math.round(level * 50) / 50),
     };
     reported.current = seen;
-    onMove(() => seen);
+    onMove?.(() => seen);
   }
 
   const end = route[route.length - 1];
+  const features = useOrderOfArrival([
+    route.length > 1 && (
+      <Polyline
+        key="route"
+        coordinates={route.map(toLatLng)}
+        strokeColor={colors.tint}
+        strokeWidth={ROUTE_WIDTH}
+      />
+    ),
+    end && (
+      <GoogleMarker key={scheme} position={end}>
+        <RouteEnd />
+      </GoogleMarker>
+    ),
+    ...markers.map((marker) => {
+      const selected = marker.key === selectedKey;
+      const label = describeMarker(marker);
+      return (
+        <GoogleMarker
+          key={[marker.key, label, selected, scheme].join()}
+          position={marker}
+          label={label}
+          onPress={() => onPress?.(marker)}
+        >
+          <MarkerFace marker={marker} selected={selected} />
+        </GoogleMarker>
+      );
+    }),
+  ]);
+
   return (
     <MapView
       ref={map}
       provider={PROVIDER_GOOGLE}
-      style={StyleSheet.absoluteFill}
+      style={reachingUnder(inset)}
+      // Android crashes on a padding that comes before its map.
+      mapPadding={ready ? { ...inset, left: 0, right: 0 } : undefined}
       initialCamera={initialCamera}
       maxZoomLevel={MAX_ZOOM}
       userInterfaceStyle={scheme}
@@ -69,31 +115,7 @@ export function GoogleMap(props: SurfaceProps & { onLoaded: () => void }) {
       onRegionChangeStart={noteGesture}
       onRegionChangeComplete={noteGesture}
     >
-      {route.length > 1 && (
-        <Polyline
-          coordinates={route.map(toLatLng)}
-          strokeColor={colors.tint}
-          strokeWidth={ROUTE_WIDTH}
-        />
-      )}
-      {end && (
-        <GoogleMarker key={scheme} position={end}>
-          <RouteEnd />
-        </GoogleMarker>
-      )}
-      {markers.map((marker) => {
-        const selected = marker.key === selectedKey;
-        return (
-          <GoogleMarker
-            key={[marker.key, markerScore(marker), selected, scheme].join()}
-            position={marker}
-            label={describeMarker(marker)}
-            onPress={() => onPress(marker)}
-          >
-            <MarkerFace marker={marker} selected={selected} />
-          </GoogleMarker>
-        );
-      })}
+      {features}
     </MapView>
   );
 }

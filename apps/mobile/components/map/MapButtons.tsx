@@ -5,17 +5,23 @@ import { t } from '@/lib/i18n';
 import { radius, shadow, space, usePalette } from '@/theme';
 
 interface Props {
-  onZoom: (levels: number) => void;
+  /** Left out where the map is only the backdrop. */
+  onZoom?: (levels: number) => void;
   /** Left out while the map is where it started. */
   onRecentre?: () => void;
 }
 
 export function MapButtons({ onZoom, onRecentre }: Props) {
   const { card, hairline } = usePalette();
+  if (!onZoom && !onRecentre) return null;
   return (
     <View style={[styles.column, { backgroundColor: card, borderColor: hairline }]}>
-      <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
-      <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+      {onZoom && (
+        <>
+          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+        </>
+      )}
       {onRecentre && (
         <IconButton
           icon="image-filter-center-focus"

@@ -6,6 +6,7 @@ import { Button, Hairline, IconButton, Inline, Loaded, Text } from '@/components
 import { usePinned } from '@/hooks/map/use-pins';
 import { useAnnounce } from '@/hooks/ui/use-announce';
 import { t } from '@/lib/i18n';
+import { describeCluster } from '@/lib/i18n/describe-marker';
 import type { Pin } from '@/lib/map/markers';
 import { radius, shadow, space, usePalette } from '@/theme';
 
@@ -38,7 +39,7 @@ export function PinCard({ pins, opens, atTop, onClose }: Props) {
   const { card: backgroundColor, hairline: borderColor } = usePalette();
   const [pages, setPages] = useState(1);
   const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
-  const title = pins.length > 1 ? t('map.cluster', { total: pins.length }) : t('map.single');
+  const title = pins.length > 1 ? describeCluster(pins) : t('map.single');
   useAnnounce(title);
   return (
     <View

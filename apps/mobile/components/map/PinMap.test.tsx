@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LockerContext } from '@/hooks/account/use-locker';
@@ -43,7 +44,7 @@ const regionAt = ({ lat, lng }, zoom) => {
 
 async function show(props, { key = 'a-key' } = {}) {
   Constants.expoConfig.extra.googleMapsKey = key;
-  Object.assign(nativeMap, { hasKey: Boolean(key), cameras: [] });
+  Object.assign(nativeMap, { hasKey: Boolean(key), cameras: [], ghosts: [] });
   const { db } = await openTestDb();
   await addReaction(db, reaction);
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -67,7 +68,21 @@ async function show(props, { key = 'a-key' } = {}) {
   return (changes) => screen.rerender(app(changes));
 }
 
-beforeEach(() => jest.useFakeTimers());
+const appListeners = new Set();
+const setAppState = (state) =>
+  act(() => {
+    AppState.currentState = state;
+    for (const listener of [...appListeners]) listener(state);
+  });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appListeners.add(listener);
+    return { remove: () => appListeners.delete(listener) };
+  });
+});
 afterEach(() => jest.useRealTimers());
 
 test('without a key, the grid draws the pins and route, and Google’s map is never mounted', async () => {
@@ -122,6 +137,42 @@ test('the grid takes over when the tiles do not load in time', async () => {
   expect(screen.getByLabelText('Route')).toBeOnTheScreen();
 });
 
+test('a pocketed phone does not run out of time, and tiles that come late replace the grid', async () => {
+  await show({ pins, route: ROUTE });
+  setAppState('background');
+  act(() => jest.advanceTimersByTime(10 * LOAD_LIMIT));
+  setAppState('active');
+  expect(googleMap()).not.toBeNull();
+
+  act(() => jest.advanceTimersByTime(LOAD_LIMIT));
+  const covered = () => screen.getByTestId('google-map', { includeHiddenElements: true });
+  const first = covered();
+  setAppState('background');
+  setAppState('active');
+  expect(covered() === first).toBe(false);
+
+  fireEvent(covered(), 'mapLoaded');
+  expect(googleMap()).not.toBeNull();
+  expect(screen.queryByLabelText('Route')).toBeNull();
+});
+
+test('pins that come, go and change places, and a route that starts late, leave no ghosts', async () => {
+  const [a, b, c] = pinsOf(ROUTE.map((place) => aReaction(place)));
+  const change = await show({ pins: [a, b] });
+  fireEvent(googleMap(), 'mapReady');
+  change({ pins: [c, a, b] });
+  change({ pins: [b, { ...c, score: 2 }, a], route: ROUTE.slice(0, 1) });
+  change({ pins: [b], route: ROUTE });
+  expect(nativeMap.ghosts).toEqual([]);
+  expect(screen.getAllByTestId('marker')).toHaveLength(2);
+});
+
+test('as a backdrop, it keeps its middle and Google’s logo clear of what covers it', async () => {
+  await show({ pins, inset: { top: 60, bottom: 200 } });
+  fireEvent(googleMap(), 'mapReady');
+  expect(googleMap().props.mapPadding).toMatchObject({ top: 60, bottom: 200 });
+});
+
 test('a map that has loaded stays', async () => {
   await show({ pins });
   fireEvent(googleMap(), 'mapLoaded');
@@ -164,7 +215,7 @@ test('pins part as the owner pinches in', async () => {
   await show({ pins: near });
   fireEvent(googleMap(), 'mapReady');
   fireEvent(googleMap(), 'regionChangeComplete', regionAt(ROUTE[0], 12), { isGesture: true });
-  expect(screen.getByLabelText('2 reactions here')).toBeOnTheScreen();
+  expect(screen.getByLabelText('2 logs here: 1 high, 1 calm')).toBeOnTheScreen();
   fireEvent(googleMap(), 'regionChangeComplete', regionAt(ROUTE[0], 17), { isGesture: true });
   expect(screen.getAllByLabelText(/^Score/)).toHaveLength(2);
 });

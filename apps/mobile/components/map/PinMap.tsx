@@ -1,6 +1,6 @@
 import type { Position } from '@rdt/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useMapCamera } from '@/hooks/map/use-map-camera';
 import { useMarkers } from '@/hooks/map/use-markers';
@@ -9,17 +9,20 @@ import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { projection, type Size } from '@/lib/map/camera';
 import type { Marker, Pin } from '@/lib/map/markers';
-import { radius, usePalette } from '@/theme';
 
 import { MapButtons } from './MapButtons';
+import { mapCard, MapFrame } from './MapFrame';
 import { MapSurface } from './MapSurface';
 import { PinCard } from './PinCard';
+import type { Inset } from './surface-props';
 
 interface Props {
   pins: readonly Pin[];
   route?: readonly Position[];
   /** Keeps the route's end in the middle, in place of fitting everything. */
   follows?: boolean;
+  /** Fills the parent as a backdrop, and keeps what matters clear of its covered top and foot. */
+  inset?: Inset;
   /** Off inside a form, where leaving would lose what was typed. */
   opens?: boolean;
 }
@@ -33,7 +36,14 @@ function stillThere(marker: Marker | null, pins: readonly Pin[]): Pin[] {
   return pins.filter(({ id }) => ids.has(id));
 }
 
-function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { view: Size }) {
+function MapContent({
+  pins,
+  route = NO_ROUTE,
+  follows,
+  inset,
+  opens,
+  view,
+}: Props & { view: Size }) {
   const visible = useVisible();
   const followed = follows ? route[route.length - 1] : undefined;
   const { camera, move, zoomBy, recentre, spread } = useMapCamera(
@@ -58,6 +68,7 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
         <MapSurface
           camera={camera}
           view={view}
+          inset={inset}
           route={route}
           markers={markers}
           selectedKey={selected?.key}
@@ -65,7 +76,7 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
           onPress={open}
         />
       )}
-      <MapButtons onZoom={zoomBy} onRecentre={recentre} />
+      <MapButtons onZoom={inset ? undefined : zoomBy} onRecentre={recentre} />
       {selected && opened.length > 0 && (
         <PinCard
           key={selected.key}
@@ -81,24 +92,18 @@ function MapContent({ pins, route = NO_ROUTE, follows, opens, view }: Props & { 
 
 /** The app's one map: reactions as pins and a walk as a line. With neither, it draws nothing. */
 export function PinMap(props: Props) {
-  const backgroundColor = usePalette().fill;
-  const [view, setView] = useState<Size | null>(null);
   // Enough for a pin's card.
   const minHeight = useLargeText() ? 340 : 220;
   if (props.pins.length === 0 && !props.route?.length) return null;
   return (
-    <View
+    <MapFrame
       role="group"
       aria-label={t('map.label')}
-      style={[styles.frame, { backgroundColor, minHeight }]}
-      // A hidden screen measures nothing.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setView(layout)}
+      style={
+        props.inset ? [StyleSheet.absoluteFill, props.inset] : [mapCard, { flexGrow: 1, minHeight }]
+      }
     >
-      {view && <MapContent {...props} view={view} />}
-    </View>
+      {(view) => <MapContent {...props} view={view} />}
+    </MapFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flexGrow: 1, borderRadius: radius.card, overflow: 'hidden' },
-});

@@ -13,7 +13,7 @@ export function ScaleBar({ camera }: { camera: Camera }) {
   const { distance, unit, length } = scaleBar(camera, LONGEST, useDistanceUnit());
   return (
     <View style={styles.corner}>
-      <Text variant="caption">{t(`map.scale.${unit}`, { distance })}</Text>
+      <Text variant="caption">{t(`vocabulary.length.${unit}`, { distance })}</Text>
       <View style={[styles.bar, { width: length, borderColor }]} />
     </View>
   );

@@ -38,8 +38,8 @@ export function ReactionRow({ reaction, dated, when, opens = true }: Props) {
       detail={joinFacts(
         when ?? (dated ? formatDayAndTime(occurredAt, today) : formatClockTime(occurredAt)),
         teeth && formatBehaviour(teeth),
-        reaction.scoreSource === 'calmTap' && t('history.calmMoment'),
-        reaction.isPractice && t('history.practice'),
+        reaction.scoreSource === 'calmTap' && t('reactions.calmMoment'),
+        reaction.isPractice && t('reactions.practice'),
         recoveryMinutes !== null &&
           t('reactions.recovery.saved', { recovery: formatRecovery(recoveryMinutes) }),
         isUnfinished(reaction) && t('reactions.unfinished.badge'),

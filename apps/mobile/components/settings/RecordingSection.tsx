@@ -35,7 +35,7 @@ export function RecordingSection({ user }: { user: LocalUser }) {
       <RowGroup>
         <SwitchRow
           icon="ruler"
-          title={t('map.inFeet.title')}
+          title={t('vocabulary.useFeet')}
           value={user.distanceUnit === 'feet'}
           onChange={(inFeet) => change({ distanceUnit: inFeet ? 'feet' : 'metres' })}
         />

@@ -1,13 +1,10 @@
 import {
-  behavioursFor,
-  CATEGORIES,
+  BUILT_IN_BEHAVIOURS,
   type Category,
   dateOfDay,
   type Day,
   type Distance,
-  instantOf,
   MAX_RECOVERY_MINUTES,
-  MINUTE,
   type Reaction,
   readKnownTrigger,
   readStamp,
@@ -15,14 +12,13 @@ import {
   SECOND,
   type Stamp,
   type Walk,
+  walkMinutes,
 } from '@rdt/core';
 import { format } from 'date-fns/format';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { t, type PlainKey } from '.';
 import { useDistanceUnit } from './distance-unit';
-
-const BUILT_IN_BEHAVIOURS = new Set(CATEGORIES.flatMap(behavioursFor));
 
 export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
 
@@ -91,10 +87,10 @@ export function formatDuration(totalMinutes: number): string {
   return minutes ? t('common.hoursAndMinutes', { hours, minutes }) : t('common.hours', { hours });
 }
 
-export const formatWalkLength = ({ startedAt, endedAt }: Pick<Walk, 'startedAt' | 'endedAt'>) =>
-  endedAt === null
-    ? t('common.none')
-    : formatDuration(Math.round((instantOf(endedAt) - instantOf(startedAt)) / MINUTE));
+export function formatWalkLength(walk: Pick<Walk, 'startedAt' | 'endedAt'>): string {
+  const minutes = walkMinutes(walk);
+  return minutes === null ? t('common.none') : formatDuration(minutes);
+}
 
 /** A running timer: 4:07 or 1:04:07. */
 export function formatElapsed(milliseconds: number): string {
@@ -113,7 +109,7 @@ export const formatCategory = (category: Category): string => t(`vocabulary.cate
 
 export const formatDistanceBand = (distance: Distance): string =>
   distance !== 'unknown' && useDistanceUnit.getState() === 'feet'
-    ? t(`map.inFeet.band.${distance}`)
+    ? t(`vocabulary.distanceInFeet.${distance}`)
     : t(`vocabulary.distance.${distance}`);
 
 const BAND_ENDS = {
@@ -124,7 +120,7 @@ const BAND_ENDS = {
 /** Where a band ends: "15 m" or "50 ft". */
 export function formatDistanceLimit(upTo: keyof typeof BAND_ENDS.metres): string {
   const unit = useDistanceUnit.getState();
-  return t(`map.scale.${unit}`, { distance: BAND_ENDS[unit][upTo] });
+  return t(`vocabulary.length.${unit}`, { distance: BAND_ENDS[unit][upTo] });
 }
 
 export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'triggerDetail'>) =>
@@ -132,9 +128,6 @@ export const formatTrigger = (reaction: Pick<Reaction, 'triggerCategory' | 'trig
 
 export const formatScoreMeaning = (score: number): string =>
   t(`vocabulary.score.${score as Score}`);
-
-export const formatPosition = ({ lat, lng }: Pick<Reaction, 'lat' | 'lng'>): string | null =>
-  lat === null || lng === null ? null : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 
 export function formatKnownTrigger(entry: string): string {
   const { category, detail } = readKnownTrigger(entry);

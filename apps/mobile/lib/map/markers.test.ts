@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { aReaction } from '@/testing/records';
 
 import { projection, toWorld, worldWidth } from './camera';
-import { markersIn, pinsOf } from './markers';
+import { markersIn, mixOf, pinsOf, ringOf } from './markers';
 
 const HOME = { lat: 51.5, lng: -0.12 };
 const around = (zoom, reach) => ({
@@ -47,4 +47,19 @@ test('pins far from the view get no marker', () => {
     [0, 5000],
   ]);
   expect(markersIn(pins, around(17, 500)).map((marker) => marker.pins)).toEqual([[pins[0]]]);
+});
+
+test('a cluster keeps its mix, in which one hard reaction always shows', () => {
+  const among = (calm) => mixOf([{ score: 10 }, ...Array(calm).fill({ score: 1 })]);
+  expect(among(3)).toEqual([
+    { band: 'high', count: 1 },
+    { band: 'calm', count: 3 },
+  ]);
+  const [high, calm] = ringOf(among(5000));
+  expect(high.share).toBeGreaterThan(0.05);
+  expect([high.start, calm.start, calm.start + calm.share]).toEqual([
+    0,
+    expect.closeTo(high.share),
+    expect.closeTo(1),
+  ]);
 });

@@ -1,4 +1,11 @@
-import { type Category, instantOf, type Position, type Reaction } from '@rdt/core';
+import {
+  type Category,
+  instantOf,
+  type Position,
+  type Reaction,
+  SCORE_BANDS,
+  scoreBand,
+} from '@rdt/core';
 import Supercluster from 'supercluster';
 
 import { offsetFrom, type Point, worldWidth } from './camera';
@@ -27,6 +34,29 @@ export const pinsOf = (reactions: readonly Reaction[]): Pin[] =>
       ? []
       : { id, at: instantOf(occurredAt), category, score, lat, lng },
   );
+
+/** How many of the pins have each colour, hardest first. Colours that none has are left out. */
+export function mixOf(pins: readonly Pin[]) {
+  const counts = { calm: 0, moderate: 0, high: 0 };
+  for (const { score } of pins) counts[scoreBand(score)]++;
+  const mix = SCORE_BANDS.map((band) => ({ band, count: counts[band] }));
+  return mix.filter(({ count }) => count > 0).reverse();
+}
+
+/** So that one hard reaction among hundreds of calm ones still shows. */
+const LEAST_SHARE = 0.06;
+
+/** Each colour's part of a ring, as shares of the whole way round. */
+export function ringOf(mix: ReturnType<typeof mixOf>) {
+  const total = mix.reduce((sum, { count }) => sum + count, 0);
+  const free = 1 - LEAST_SHARE * mix.length;
+  let end = 0;
+  return mix.map(({ band, count }) => {
+    const share = LEAST_SHARE + (free * count) / total;
+    end += share;
+    return { band, start: end - share, share };
+  });
+}
 
 /** The part of the world, at one zoom, within `reach` points of a point. */
 export interface Area extends Point {

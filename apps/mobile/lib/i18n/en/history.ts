@@ -5,8 +5,6 @@ export const history = {
   running: 'In progress',
   addWalk: 'Add a past walk',
   event: 'Event',
-  calmMoment: 'Calm moment',
-  practice: 'Practice',
   hasNote: 'Has a note',
   future: {
     title: 'Dated in the future',

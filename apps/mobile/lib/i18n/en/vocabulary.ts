@@ -73,6 +73,14 @@ export const vocabulary = {
     gt30: '>30 m',
     unknown: 'Unknown',
   },
+  distanceInFeet: { lt5: '<15 ft', '5to15': '15–50 ft', '15to30': '50–100 ft', gt30: '>100 ft' },
+  length: {
+    metres: '{{distance}} m',
+    kilometres: '{{distance}} km',
+    feet: '{{distance}} ft',
+    miles: '{{distance}} mi',
+  },
+  useFeet: 'Distances in feet',
   /** What can be seen at each score, in a dog that lunges and in one that shuts down. */
   score: {
     1: 'Noticed the trigger but stayed calm',

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus, BackHandler } from 'react-native';
 
 import { closeLocker } from '../lib/auth/locker';
+import { useSessionStore } from '../stores/session-store';
 import { RIGHT_CODE } from './fake-auth-api';
 import { OWNER } from './records';
 
@@ -93,4 +94,8 @@ export async function pocketUntil(time: string) {
 
 // So that the query cache's and the position search's timers end with the test.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => closeLocker(OWNER.email));
+afterEach(async () => {
+  cleanup();
+  await closeLocker(OWNER.email);
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
+});

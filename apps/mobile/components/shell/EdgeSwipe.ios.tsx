@@ -13,7 +13,6 @@ const MOMENTUM = 0.2;
 /** An iPhone has no Back button, and goes back on a swipe from the left edge. */
 export function EdgeSwipe({ onSwipe, children }: ComponentProps<typeof Elsewhere>) {
   const swipe = Gesture.Pan()
-    .withTestId('edgeSwipe')
     .enabled(onSwipe !== undefined)
     .runOnJS(true)
     .hitSlop({ left: 0, width: space.lg })

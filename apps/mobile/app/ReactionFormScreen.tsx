@@ -2,13 +2,13 @@ import { finished, type Reaction } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { PracticeChip } from '@/components/reactions/PracticeChip';
+import { PracticeToggle } from '@/components/reactions/PracticeToggle';
 import { ReactionFields } from '@/components/reactions/ReactionFields';
 import { WhenField } from '@/components/reactions/WhenField';
 import { WhoseField } from '@/components/reactions/WhoseField';
 import { FormScreen } from '@/components/shell/FormScreen';
 import { RecordScreen } from '@/components/shell/RecordScreen';
-import { Button, Card, Inline, Text } from '@/components/ui';
+import { Button, Card, Stack, Text } from '@/components/ui';
 import { useDogs } from '@/hooks/dogs/use-dogs';
 import { editSlot, useEditor } from '@/hooks/forms/use-editor';
 import { useReaction } from '@/hooks/reactions/use-reaction';
@@ -47,18 +47,21 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
         </Text>
       )}
       {dogs.length > 1 && <WhoseField value={values.dogId} onChange={(dogId) => set({ dogId })} />}
-      <Inline wrap>
-        <PracticeChip form={form} />
-        {isPlaced && !losesPosition && (
-          <Button
-            variant="plain"
-            small
-            accent="high"
-            label={t('reactions.removeLocation')}
-            onPress={() => set(NOWHERE)}
-          />
-        )}
-      </Inline>
+      <Stack gap="none">
+        <PracticeToggle form={form} />
+        <Text variant="footnote" tone="secondary">
+          {t('reactions.practiceMeaning')}
+        </Text>
+      </Stack>
+      {isPlaced && !losesPosition && (
+        <Button
+          variant="soft"
+          small
+          accent="high"
+          label={t('reactions.removeLocation')}
+          onPress={() => set(NOWHERE)}
+        />
+      )}
     </Card>
   );
 

@@ -12,7 +12,7 @@ import { ReactionFields } from './ReactionFields';
 import { SheetHeader } from './SheetHeader';
 
 /** Enough for the trigger, score, distance and details, and no more: a thumb must reach them all. */
-const HEIGHT = 720;
+const HEIGHT = 740;
 const SHORTEST_ROOMY_WINDOW = 500;
 
 export function QuickReactionSheet(opening: SheetOpening) {

@@ -13,6 +13,7 @@ export function RecoveryPresets(props: {
 }) {
   return (
     <Choice
+      grow
       label={t('reactions.recovery.presets')}
       options={PRESETS}
       labelOf={formatRecovery}

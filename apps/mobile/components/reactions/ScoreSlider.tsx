@@ -73,30 +73,30 @@ export function ScoreSlider({ score, suggested, onChange }: Props) {
   const tracks = useLargeText() ? TWO_TRACKS : ONE_TRACK;
   const band = scoreBand(score);
 
+  const thumb = suggested
+    ? [styles.suggestion, { backgroundColor: colors.card, borderColor: colors.secondary }]
+    : { backgroundColor: colors[band] };
+
   function stop(each: Score) {
     const isThumb = each === score;
-    const isPassed = !suggested && each < score;
-    const thumb = suggested
-      ? [styles.suggestion, { backgroundColor: colors.card, borderColor: colors.secondary }]
-      : [styles.thumb, { backgroundColor: colors[band] }];
+    const isReached = !suggested && each <= score;
+    const reachedTone = isThumb ? 'onSolid' : band;
     return (
       <Tappable
         key={each}
         label={spokenScore(each)}
-        selected={isThumb && !suggested}
+        selected={isThumb && isReached}
         onPress={() => onChange(each)}
         // A second tap does no harm here, and the next number is too close to be shielded.
         repeats
         style={[
           styles.stop,
-          isPassed && { backgroundColor: colors[groundOf(band)] },
-          isThumb && thumb,
+          isReached && { backgroundColor: colors[groundOf(band)] },
+          isThumb && styles.end,
         ]}
       >
-        <Text
-          variant="bodyStrong"
-          tone={isPassed ? band : isThumb && !suggested ? 'onSolid' : 'text'}
-        >
+        {isThumb && <View style={[StyleSheet.absoluteFill, styles.thumb, thumb]} />}
+        <Text variant="bodyStrong" tone={isReached ? reachedTone : 'text'}>
           {each}
         </Text>
       </Tappable>
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  thumb: { borderTopRightRadius: radius.field, borderBottomRightRadius: radius.field },
-  suggestion: { borderRadius: radius.field, borderWidth: 1.5, borderStyle: 'dashed' },
+  thumb: { borderRadius: radius.field },
+  end: { borderTopRightRadius: radius.field, borderBottomRightRadius: radius.field },
+  suggestion: { borderWidth: 1.5, borderStyle: 'dashed' },
 });

@@ -10,7 +10,7 @@ import { t } from '@/lib/i18n';
 import { formatClockTime, formatDayAndTime } from '@/lib/i18n/format';
 import { size, space } from '@/theme';
 
-import { PracticeChip } from './PracticeChip';
+import { PracticeToggle } from './PracticeToggle';
 import { WhenField } from './WhenField';
 import { WhoseField } from './WhoseField';
 
@@ -79,7 +79,7 @@ export function SheetHeader({ form, pressedAt, onClose }: Props) {
             </Text>
             <Icon name={panel === 'when' ? 'chevron-up' : 'chevron-down'} size={size.smallIcon} />
           </Tappable>
-          <PracticeChip form={form} />
+          <PracticeToggle form={form} />
         </Inline>
         <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
       </Inline>
@@ -105,7 +105,7 @@ export function SheetHeader({ form, pressedAt, onClose }: Props) {
 const styles = StyleSheet.create({
   bar: { marginRight: -space.md, alignItems: 'flex-start' },
   facts: { columnGap: space.roomy },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.hair },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   time: { marginRight: 'auto' },
   shrinks: { flexShrink: 1, minWidth: 0 },
   panel: { marginBottom: space.md },

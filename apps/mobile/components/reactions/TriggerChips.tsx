@@ -2,6 +2,7 @@ import { CATEGORIES, type Category } from '@rdt/core';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, Inline } from '@/components/ui';
+import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format';
 import { categoryIcons, space } from '@/theme';
@@ -12,9 +13,10 @@ const ROOM_FOR_ICONS = 360;
 /** Always in the same places, so that a thumb can learn them. */
 export function TriggerChips(props: { value: Category; onChange: (category: Category) => void }) {
   const showIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
+  const rows = useLargeText() ? [CATEGORIES] : ROWS;
   return (
     <View role="group" aria-label={t('reactions.trigger')} style={styles.gap}>
-      {ROWS.map((row) => (
+      {rows.map((row) => (
         <Inline key={row[0]} wrap style={styles.gap}>
           {row.map((category) => (
             <Chip

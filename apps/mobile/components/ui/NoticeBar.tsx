@@ -65,7 +65,7 @@ export function NoticeBar({ style }: { style?: StyleProp<ViewStyle> }) {
           <Text
             variant="detailStrong"
             tone={notice.isError ? 'high' : 'text'}
-            style={[styles.text, largeText && styles.wholeLine]}
+            style={[styles.text, largeText && notice.action && styles.wholeLine]}
           >
             {notice.message}
           </Text>

@@ -7,11 +7,10 @@ import { useAction } from '@/hooks/ui/use-action';
 import { isPractising } from '@/lib/db/reactions';
 import { t } from '@/lib/i18n';
 import { describeError } from '@/lib/i18n/describe-error';
-import { showNotice } from '@/stores/notice-store';
 import { closeSheet, type SheetOpening } from '@/stores/sheet-store';
 
 import { NOWHERE, useReactionForm } from './use-reaction-form';
-import { resumeAction, useReactionWrites } from './use-reaction-writes';
+import { useOfferBack, useReactionWrites } from './use-reaction-writes';
 
 /** The sheet's form. Until the owner sets Practice, it follows the walk of the chosen dog and time. */
 function useSheetForm({ reaction, locating, isBlank }: SheetOpening) {
@@ -47,6 +46,7 @@ function useSheetForm({ reaction, locating, isBlank }: SheetOpening) {
 /** One opening of the sheet. What is entered goes to disk as a draft at once, until it is saved. */
 export function useQuickReaction(opening: SheetOpening) {
   const { add } = useReactionWrites();
+  const offerBack = useOfferBack();
   const form = useSheetForm(opening);
   const { values } = form;
   const draft = useDraft(form, {
@@ -69,13 +69,12 @@ export function useQuickReaction(opening: SheetOpening) {
 
   const close = useAction(async () => {
     closeSheet();
-    const action = resumeAction(values);
     try {
       await draft.kept();
-      if (draft.hasInput) showNotice({ message: t('reactions.draft.kept'), action });
+      if (draft.hasInput) offerBack(values, { message: t('reactions.draft.kept') });
     } catch (error) {
       const message = t('reactions.draft.notKept', { reason: describeError(error) });
-      showNotice({ message, isError: true, action });
+      offerBack(values, { message, isError: true });
     }
   });
 

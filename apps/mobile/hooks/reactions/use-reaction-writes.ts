@@ -9,8 +9,10 @@ import {
   scoreBand,
   snapOrBite,
 } from '@rdt/core';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useLocker } from '@/hooks/account/use-locker';
+import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbRefresh, useDbWrite } from '@/hooks/data/use-db';
 import { useUndoable } from '@/hooks/data/use-undoable';
 import { useDogs } from '@/hooks/dogs/use-dogs';
@@ -28,7 +30,7 @@ import { feelSaved } from '@/lib/display/haptics';
 import { t } from '@/lib/i18n';
 import { formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import { type FollowUp, showNotice } from '@/stores/notice-store';
+import { type FollowUp, type Notice, showNotice } from '@/stores/notice-store';
 import { openSheet } from '@/stores/sheet-store';
 
 const pick = (reaction: StoredReaction, fields: string[]): ReactionChanges =>
@@ -53,11 +55,15 @@ function followUpOf(after: StoredReaction, before?: StoredReaction): FollowUp | 
   return kind ? { reactionId: after.id, kind } : undefined;
 }
 
-/** A notice's button that opens the sheet again on what the owner had entered. */
-export const resumeAction = (reaction: Reaction) => ({
-  label: t('drafts.resume'),
-  run: () => openSheet({ reaction, locating: null }),
-});
+/** Returns a function that offers the sheet's input back, unless Home's list of drafts is doing so. */
+export function useOfferBack() {
+  const queries = useQueryClient().getQueryCache();
+  return (reaction: Reaction, notice: Notice) => {
+    const isListed = !notice.isError && queries.find({ queryKey: queryKeys.drafts })?.isActive();
+    const run = () => openSheet({ reaction, locating: null });
+    if (!isListed) showNotice({ ...notice, action: { label: t('drafts.resume'), run } });
+  };
+}
 
 /** Returns a function that puts the dog's name before a notice, where there are several dogs. */
 export function useWhose() {
@@ -73,10 +79,11 @@ export function useReactionWrites() {
   const refresh = useDbRefresh();
   const confirm = useUndoable();
   const whose = useWhose();
+  const offerBack = useOfferBack();
 
   async function takeBack(entered: Reaction) {
     await write((db) => takeBackReaction(db, entered));
-    showNotice({ message: t('reactions.draft.takenBack'), action: resumeAction(entered) });
+    offerBack(entered, { message: t('reactions.draft.takenBack') });
   }
 
   /**

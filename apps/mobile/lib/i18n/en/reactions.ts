@@ -21,6 +21,7 @@ export const reactions = {
     add: 'Add',
   },
   practice: 'Practice',
+  practiceMeaning: 'A planned set-up, not something that just happened.',
   note: 'Note',
   dog: 'Whose reaction',
   location: 'Location',
@@ -49,7 +50,7 @@ export const reactions = {
   timer: {
     recovering: 'Recovering',
     still: 'Still recovering',
-    started: 'Timer started. Tap Settled when it has passed',
+    started: 'Timer started',
     settled: 'Settled',
     dismiss: 'Dismiss timer',
     dismissed: 'Recovery time left empty',

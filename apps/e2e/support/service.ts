@@ -1,26 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { expect } from '@playwright/test';
+import getPort from 'get-port';
 
 const BUILT_SERVICE = path.join(__dirname, '../../../dist/api/main.mjs');
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 /** Starts the built service, with the built web app, on a database of its own. */
 export async function startService() {
-  const port = await freePort();
+  const port = await getPort({ host: '127.0.0.1' });
   const dataDir = mkdtempSync(path.join(tmpdir(), 'tracker-e2e-'));
   const child = spawn(process.execPath, [BUILT_SERVICE], {
     stdio: ['ignore', 'pipe', 'inherit'],

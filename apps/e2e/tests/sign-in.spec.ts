@@ -101,3 +101,113 @@ test('a second tab is told so, and never shows an empty log', async ({
   await second.getByRole('button', { name: 'Try again' }).click();
   await expect(second.getByRole('button', { name: 'Biscuit, switch dog' })).toBeVisible();
 });
+
+async function askForCode(owner, service, email = owner.email) {
+  await owner.page.goto(service.url);
+  await owner.tap('Get started');
+  await owner.field('E-mail').fill(email);
+  await owner.tap('Send code');
+  await expect(owner.field('6-digit code')).toBeVisible();
+  const code = await service.takeCode(email);
+  return { code, wrong: code === '000000' ? '111111' : '000000' };
+}
+
+test('a restart keeps the code step, for as long as the code works', async ({
+  owner,
+  page,
+  service,
+}) => {
+  const email = `r&d-${Date.now()}@bücher.example`;
+  await page.clock.install();
+  await askForCode(owner, service, email);
+  await page.clock.fastForward('10:00');
+  await page.reload();
+  await expect(owner.field('E-mail')).toHaveValue(email);
+
+  await owner.tap('Send code');
+  await expect(owner.field('6-digit code')).toBeVisible();
+  await page.reload();
+  await owner.field('6-digit code').fill(await service.takeCode(email));
+  await owner.tap('Sign in');
+  await expect(owner.text('Meet your dog')).toBeVisible();
+});
+
+test('after a wrong code the owner just types, and after five a new one is needed', async ({
+  owner,
+  page,
+  service,
+}) => {
+  const { wrong } = await askForCode(owner, service);
+  for (let tries = 0; tries < 5; tries++) {
+    await expect(owner.field('6-digit code')).toHaveValue('');
+    await expect(owner.field('6-digit code')).toBeFocused();
+    await page.keyboard.type(wrong);
+    await owner.tap('Sign in');
+  }
+  await expect(page.getByRole('alert')).toHaveText(/You need a new one/);
+  await page.reload();
+  await expect(page.getByRole('alert')).toHaveText(/You need a new one/);
+  await expectAccessible(page);
+
+  await owner.tap('Resend code');
+  await owner.field('6-digit code').fill(await service.takeCode(owner.email));
+  await owner.tap('Sign in');
+  await expect(owner.text('Meet your dog')).toBeVisible();
+});
+
+test('"Use another address" during a slow request does not sign in as the first', async ({
+  owner,
+  page,
+  service,
+}) => {
+  const { code } = await askForCode(owner, service);
+  const held = new Promise((resolve) => void page.route('**/auth/verify', resolve, { times: 1 }));
+  await owner.field('6-digit code').fill(code);
+  await owner.tap('Sign in', 'Use another address');
+  const answered = page.waitForEvent('requestfinished');
+  await (await held).continue();
+  await answered;
+
+  const second = `second-${owner.email}`;
+  await owner.field('E-mail').fill(second);
+  await owner.tap('Send code');
+  await owner.field('6-digit code').fill(await service.takeCode(second));
+  await owner.tap('Sign in');
+  await expect(owner.text(`Signed in as ${second}`)).toBeVisible();
+});
+
+test('a deletion says what is known of the server, on every step', async ({
+  owner,
+  page,
+  service,
+}) => {
+  async function eraseAccount() {
+    await owner.tap('Delete all data and account');
+    await page.getByRole('dialog').getByRole('textbox').fill('delete');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Delete/ })
+      .click();
+  }
+  await page.goto(service.url);
+  await owner.signIn();
+  const held = new Promise((resolve) => void page.route('**/account', resolve, { times: 1 }));
+  await eraseAccount();
+  await expect(owner.text('Asking the server')).toBeVisible();
+  await owner.tap('Get started');
+  await (await held).fulfill({ contentType: 'text/html', body: 'Accept the Wi-Fi terms' });
+  await expect(owner.text('The server could not be reached')).toBeVisible();
+  await expectAccessible(page);
+  await owner.tap('Try again');
+  await expect(owner.text('Your log and your account are deleted.')).toBeVisible();
+
+  await page.reload();
+  await owner.signIn();
+  await expect(owner.text('Meet your dog')).toBeVisible();
+  const { token } = JSON.parse(await page.evaluate(() => localStorage.session));
+  await page.request.delete(`${service.url}/account`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  await eraseAccount();
+  await expect(owner.text('The server no longer knew this phone’s sign-in')).toBeVisible();
+});

@@ -19,7 +19,10 @@ export function fakeAuthApi() {
       const serial = ++server.signIns;
       return { token: `token-${serial}`, user: { id: `user-${serial}`, email, createdAt: NOW } };
     },
-    deleteAccount: async (token) => reach(`delete ${token}`),
+    async deleteAccount(token) {
+      reach(`delete ${token}`);
+      return 'deleted';
+    },
   };
   return { api, server };
 }

@@ -1,23 +1,23 @@
 import { emailSchema } from '@rdt/core';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, Card, Field, IconButton, Screen } from '@/components/ui';
 import { useBackButton } from '@/hooks/navigation/use-back-button';
 import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
-import { requestCode } from '@/stores/session-store';
 
 import { centredEnd, Masthead } from './Masthead';
 import { StepLabel } from './StepLabel';
 
 interface Props {
+  note: ReactNode;
   initial: string;
-  onSent: (email: string) => void;
+  onSend: (email: string) => Promise<void>;
   onBack: () => void;
 }
 
-export function EmailStep({ initial, onSent, onBack }: Props) {
+export function EmailStep({ note, initial, onSend, onBack }: Props) {
   const [typed, setTyped] = useState(initial);
   const [malformed, setMalformed] = useState(false);
   const send = useAction(
@@ -27,8 +27,7 @@ export function EmailStep({ initial, onSent, onBack }: Props) {
       if (!email) return;
       // The next step learns of the keyboard only if it opens anew.
       Keyboard.dismiss();
-      await requestCode(email);
-      onSent(email);
+      await onSend(email);
     },
     { inline: true },
   );
@@ -40,6 +39,7 @@ export function EmailStep({ initial, onSent, onBack }: Props) {
       trailing={<StepLabel step={2} />}
       footer={<Button label={t('auth.sendCode')} busy={send.busy} onPress={send.run} />}
     >
+      {note}
       <Masthead title={t('auth.emailTitle')} intro={t('auth.emailIntro')} />
       <Card style={centredEnd}>
         <Field

@@ -1,4 +1,6 @@
-import { Button, Card, Row, RowGroup, Screen, Text } from '@/components/ui';
+import type { ReactNode } from 'react';
+
+import { Button, Row, RowGroup, Screen } from '@/components/ui';
 import { t } from '@/lib/i18n';
 
 import { centredEnd, Masthead } from './Masthead';
@@ -10,19 +12,13 @@ const PROMISES = [
   { key: 'private', icon: 'lock' },
 ] as const;
 
-export function Welcome({ deletionOwed, onStart }: { deletionOwed: boolean; onStart: () => void }) {
+export function Welcome({ note, onStart }: { note: ReactNode; onStart: () => void }) {
   return (
     <Screen
       trailing={<StepLabel step={1} />}
       footer={<Button label={t('auth.welcome.start')} onPress={onStart} />}
     >
-      {deletionOwed && (
-        <Card>
-          <Text role="status" variant="detail">
-            {t('auth.deletionOwed')}
-          </Text>
-        </Card>
-      )}
+      {note}
       <Masthead title={t('auth.welcome.title')} />
       <RowGroup style={centredEnd}>
         {PROMISES.map(({ key, icon }) => (

@@ -65,7 +65,8 @@ test('a right code gives the token', async () => {
 });
 
 test.each([
-  [401, '', { code: 'invalidCode' }],
+  [401, '{"error":"invalid_code"}', { code: 'invalidCode' }],
+  [401, '<html>Staff only</html>', { code: 'serviceUnavailable' }],
   [429, '', { code: 'rateLimited', figures: { count: 3 } }],
   [503, '', { code: 'serviceUnavailable' }],
   [200, '<html>Accept the Wi-Fi terms</html>', { code: 'offline' }],
@@ -74,9 +75,29 @@ test.each([
   await expect(authApi.verify('a@example.com', '123456')).rejects.toMatchObject(failure);
 });
 
-test('an account that is gone already counts as deleted', async () => {
-  replyWith(401);
-  await expect(authApi.deleteAccount('old')).resolves.toBeUndefined();
+test('an address that takes no mail is not blamed on the service', async () => {
+  replyWith(422, '{"error":"undeliverable"}');
+  await expect(authApi.requestCode('a@example.com')).rejects.toMatchObject({
+    code: 'undeliverable',
+  });
+});
+
+test('a deletion is told apart from a token that the server does not know', async () => {
+  replyWith(204);
+  expect(await authApi.deleteAccount('token')).toBe('deleted');
+  replyWith(401, '{"error":"invalid_token"}');
+  expect(await authApi.deleteAccount('token')).toBe('unknownToken');
+});
+
+test.each([
+  [200, '<html>Accept the Wi-Fi terms</html>', 'offline'],
+  [200, '', 'offline'],
+  [511, '<html>Accept the Wi-Fi terms</html>', 'offline'],
+  [401, '<html>Staff only</html>', 'serviceUnavailable'],
+])('a stranger’s %i %j is no sent code and no deletion', async (status, body, code) => {
+  replyWith(status, body);
+  await expect(authApi.requestCode('a@example.com')).rejects.toMatchObject({ code });
+  await expect(authApi.deleteAccount('token')).rejects.toMatchObject({ code });
 });
 
 test('a silent server counts as offline after 10 seconds', async () => {

@@ -3,36 +3,58 @@ import { SECOND, type VerifyReply, verifyReplySchema } from '@rdt/core';
 import { Failure } from '../errors';
 import { serviceAddress } from './service-address';
 
+/**
+ * An unknown token's account was deleted at some time, but its address may have signed in again
+ * since, on another phone.
+ */
+export type DeletionReply = 'deleted' | 'unknownToken';
+
 /** The only three requests that the app ever makes. Each rejects with a `Failure`. */
 export interface AuthApi {
   requestCode(email: string): Promise<void>;
   verify(email: string, code: string): Promise<VerifyReply>;
-  /** Resolves too when the account is gone already. */
-  deleteAccount(token: string): Promise<void>;
+  deleteAccount(token: string): Promise<DeletionReply>;
 }
 
 const TIMEOUT = 10 * SECOND;
 
-/** Resolves with the reply's text on success, and with null on a 401. */
-async function send(path: string, init: RequestInit): Promise<string | null> {
+/** The body's JSON, if that is what it is. */
+function jsonIn(body: string): { error?: unknown } | null {
+  try {
+    return JSON.parse(body) as object | null;
+  } catch {
+    return null;
+  }
+}
+
+async function send(path: string, init: RequestInit) {
   const url = serviceAddress() + path;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT);
-  let response: Response;
-  let body: string;
   try {
-    response = await fetch(url, { ...init, signal: controller.signal });
-    body = await response.text();
+    const response = await fetch(url, { ...init, signal: controller.signal });
+    return {
+      status: response.status,
+      headers: response.headers,
+      json: jsonIn(await response.text()),
+    };
   } catch {
     throw new Failure('offline');
   } finally {
     clearTimeout(timer);
   }
-  if (response.ok) return body;
-  if (response.status === 401) return null;
-  if (response.status !== 429) throw new Failure('serviceUnavailable');
-  const seconds = Number(response.headers.get('Retry-After')) || 60;
-  throw new Failure('rateLimited', { count: Math.ceil(seconds / 60) });
+}
+
+/** For any reply but the ones that its request is documented to get. */
+function failureOf({ status, headers, json }: Awaited<ReturnType<typeof send>>): Failure {
+  if (status === 429) {
+    const seconds = Number(headers.get('Retry-After')) || 60;
+    return new Failure('rateLimited', { count: Math.ceil(seconds / 60) });
+  }
+  // A Wi-Fi sign-in page, say, answering in the service's place.
+  const isStranger = status < 400 || status === 511;
+  if (isStranger) return new Failure('offline');
+  return new Failure(json?.error === 'undeliverable' ? 'undeliverable' : 'serviceUnavailable');
 }
 
 const post = (path: string, body: object) =>
@@ -44,19 +66,20 @@ const post = (path: string, body: object) =>
 
 export const authApi: AuthApi = {
   async requestCode(email) {
-    if ((await post('/auth/code', { email })) === null) throw new Failure('serviceUnavailable');
+    const reply = await post('/auth/code', { email });
+    if (reply.status !== 204) throw failureOf(reply);
   },
   async verify(email, code) {
-    const body = await post('/auth/verify', { email, code });
-    if (body === null) throw new Failure('invalidCode');
-    try {
-      return verifyReplySchema.parse(JSON.parse(body));
-    } catch {
-      // A Wi-Fi sign-in page, say, answering in the service's place.
-      throw new Failure('offline');
-    }
+    const reply = await post('/auth/verify', { email, code });
+    const { data: session } = verifyReplySchema.safeParse(reply.json);
+    if (session) return session;
+    throw reply.json?.error === 'invalid_code' ? new Failure('invalidCode') : failureOf(reply);
   },
   async deleteAccount(token) {
-    await send('/account', { method: 'DELETE', headers: { Authorization: `Bearer ${token}` } });
+    const headers = { Authorization: `Bearer ${token}` };
+    const reply = await send('/account', { method: 'DELETE', headers });
+    if (reply.status === 204) return 'deleted';
+    if (reply.json?.error === 'invalid_token') return 'unknownToken';
+    throw failureOf(reply);
   },
 };

@@ -1,7 +1,7 @@
 import { ensureUser, readUser } from '../db/users';
-import type { AuthApi } from './auth-api';
+import type { AuthApi, DeletionReply } from './auth-api';
 import { closeLocker, eraseLocker, type Locker, openLocker } from './locker';
-import { owedDeletion, storedSession } from './stored-tokens';
+import { awaitedCode, owedDeletion, storedSession } from './stored-tokens';
 
 /** The signed-in account's log, or null. It never touches the network. */
 export async function resumeSession(): Promise<Locker | null> {
@@ -20,11 +20,12 @@ export async function resumeSession(): Promise<Locker | null> {
 }
 
 /** Finishes an account deletion that the server has not heard of yet. */
-export async function settleOwedDeletion(api: AuthApi): Promise<void> {
+export async function settleOwedDeletion(api: AuthApi): Promise<DeletionReply | null> {
   const token = await owedDeletion.read();
-  if (token === null) return;
-  await api.deleteAccount(token);
+  if (token === null) return null;
+  const reply = await api.deleteAccount(token);
   await owedDeletion.write(null);
+  return reply;
 }
 
 export async function requestCode(api: AuthApi, email: string): Promise<void> {
@@ -33,11 +34,20 @@ export async function requestCode(api: AuthApi, email: string): Promise<void> {
   await api.requestCode(email);
 }
 
-export async function unlockWithCode(api: AuthApi, email: string, code: string): Promise<Locker> {
+/** Signs nobody in if `signal` is aborted by the time that the server answers. */
+export async function unlockWithCode(
+  api: AuthApi,
+  email: string,
+  code: string,
+  signal?: AbortSignal,
+): Promise<Locker> {
   const { token, user } = await api.verify(email, code);
+  if (signal?.aborted) throw new Error('The sign-in was given up');
+  // First, so that a log which cannot be opened is rescued as a signed-in owner's.
+  await storedSession.write({ email, token });
+  await awaitedCode.write(null);
   const locker = await openLocker(email);
   await ensureUser(locker.db, { ...user, email });
-  await storedSession.write({ email, token });
   return locker;
 }
 

@@ -10,7 +10,7 @@ function storedValue<Schema extends z.ZodType>(key: string, schema: Schema) {
       return text === null ? null : schema.parse(JSON.parse(text));
     },
     write: (value: z.output<Schema> | null) =>
-      writeSecret(key, value === null ? null : JSON.stringify(value)),
+      writeSecret(key, value === null ? null : JSON.stringify(schema.parse(value))),
   };
 }
 
@@ -21,3 +21,9 @@ export const storedSession = storedValue(
 
 /** The token of an account that is erased on the phone but not yet on the server. */
 export const owedDeletion = storedValue('owed-deletion', z.string());
+
+/** The code that was last sent, until it is used or given up. */
+export const awaitedCode = storedValue(
+  'awaited-code',
+  z.object({ email: z.string(), sentAt: z.number(), tries: z.number() }),
+);

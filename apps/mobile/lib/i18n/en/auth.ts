@@ -11,7 +11,7 @@ export const auth = {
     start: 'Get started',
   },
   emailTitle: 'Sign in with e-mail',
-  emailIntro: 'We send you a code. Your address is all that we store.',
+  emailIntro: 'We send you a code, and keep only a scrambled form of your address.',
   email: 'E-mail',
   emailPlaceholder: 'you@example.com',
   emailInvalid: 'Enter an address such as you@example.com.',
@@ -20,10 +20,17 @@ export const auth = {
   codeIntro: 'We sent a code to {{email}}. It works for 10 minutes.',
   code: '6-digit code',
   codeInvalid: 'Enter all six digits.',
+  codeSpent: 'That was the last try for this code. You need a new one.',
   signIn: 'Sign in',
   resend: 'Resend code',
   resent: 'A new code is on its way.',
   changeEmail: 'Use another address',
-  deletionOwed:
-    'Your log is erased from this phone. The server could not be reached, so your account will be removed there before the next sign-in.',
+  deletion: {
+    asking: 'Your log is erased from this phone. Asking the server to delete your account…',
+    deleted: 'Your log and your account are deleted.',
+    unreached:
+      'Your log is erased from this phone. The server could not be reached, so your account may still be there. The app tries again each time you open it.',
+    unknownToken:
+      'Your log is erased from this phone. The server no longer knew this phone’s sign-in. If you have signed in on another phone since, delete the account there too.',
+  },
 } as const;

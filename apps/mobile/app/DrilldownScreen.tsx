@@ -1,49 +1,39 @@
-import { StyleSheet } from 'react-native';
+import type { Day } from '@rdt/core';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
-import { DrilldownHeader } from '@/components/insights/drilldown/DrilldownHeader';
-import { DrilldownRow } from '@/components/insights/drilldown/DrilldownRow';
+import { DrilldownHeader } from '@/components/insights/page/DrilldownHeader';
+import { ReactionRow } from '@/components/reactions/ReactionRow';
 import { BackButton } from '@/components/shell/BarButtons';
-import { EmptyState, List, Loaded, pageContent, Screen } from '@/components/ui';
+import { EmptyState, Screen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useDrilldown } from '@/hooks/insights/use-drilldown';
+import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 
-import type { ScreenProps } from './screens';
+import type { ScreenParams, ScreenProps } from './screens';
 
-export function DrilldownScreen({ route }: ScreenProps<'Drilldown'>) {
-  const { title, selection, behaviour } = route.params;
-  const dog = useActiveDog();
-  const query = useDrilldown(dog.id, selection, behaviour);
+type Props = ScreenParams['Drilldown'] & { dogId: string; today: Day };
+
+function Logs({ dogId, today, title, selection, behaviour }: Props) {
+  const { totals, pages } = useDrilldown(dogId, today, selection, behaviour);
   return (
-    <Screen scrolls={false} leading={<BackButton />} trailing={<DogSwitcher />}>
-      <Loaded query={query}>
-        {({ figures, reactions }) => (
-          <List
-            key={dog.id}
-            tabIndex={0}
-            data={reactions}
-            renderItem={({ item, index }) => (
-              <DrilldownRow
-                reaction={item}
-                first={index === 0}
-                last={index === reactions.length - 1}
-              />
-            )}
-            ListHeaderComponent={<DrilldownHeader {...{ title, selection, figures }} />}
-            ListEmptyComponent={
-              query.isFetching ? null : (
-                <EmptyState icon="magnify" message={t('insights.drilldown.empty')} />
-              )
-            }
-            // A read that is catching up with a write must not be cut short.
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-            contentContainerStyle={[pageContent, styles.list]}
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <PagedList
+      pages={pages}
+      keyOf={({ id }) => id}
+      renderEntry={(reaction) => <ReactionRow reaction={reaction} dated />}
+      header={<DrilldownHeader title={title} totals={totals} />}
+      empty={<EmptyState icon="magnify" message={t('insights.drilldown.empty')} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 0 } });
+export function DrilldownScreen({ route }: ScreenProps<'Drilldown'>) {
+  const dogId = useActiveDog().id;
+  const today = useToday();
+  return (
+    <Screen scrolls={false} leading={<BackButton />} trailing={<DogSwitcher />}>
+      <Logs key={`${dogId} ${today}`} {...{ dogId, today }} {...route.params} />
+    </Screen>
+  );
+}

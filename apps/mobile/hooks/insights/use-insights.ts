@@ -1,36 +1,70 @@
-import type { Category, Overview } from '@rdt/core';
-import type { QueryKey } from '@tanstack/react-query';
+import { type Category, type DatedEvent, detailKey } from '@rdt/core';
 
-import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { useToday } from '@/hooks/time/use-clock';
 import type { Database } from '@/lib/db/database';
-import { loadCategoryInsights, loadInsights } from '@/lib/db/insights';
+import {
+  loadCategoryInsights,
+  loadDetailInsights,
+  loadEventCards,
+  loadInsights,
+  loadProgress,
+} from '@/lib/db/insights';
 import { phoneClock } from '@/lib/time/phone-clock';
 
-/** The page stays up while another range or day is read, but never under another dog's name. */
-const useRangeQuery = <Data extends object>(
-  key: QueryKey,
+export type { CategoryData, DetailData, InsightsData } from '@/lib/db/insights';
+
+/** A page stays up while another range or day is read, but never under another dog's name. */
+function usePageQuery<Data extends object>(
   dogId: string,
+  key: (string | number | null | undefined)[],
   read: (db: Database) => Promise<Data>,
-) =>
-  useDbQuery(key, read, {
+) {
+  // As text, because keys are compared as JSON, where the endless range is null.
+  return useDbQuery(['insights', dogId, useToday(), ...key.map(String)], read, {
     placeholderData: (data, query) => (query?.queryKey.includes(dogId) ? data : undefined),
   });
+}
 
-export const useInsights = (dogId: string, weeks: number) =>
-  useRangeQuery(queryKeys.insights(dogId, useToday(), weeks), dogId, (db) =>
-    loadInsights(db, dogId, phoneClock(), weeks),
-  );
+/** The verdicts, which no range affects. They are read first, and fill the first screenful. */
+export const useProgress = (dogId: string) =>
+  usePageQuery(dogId, ['progress'], (db) => loadProgress(db, dogId, phoneClock()));
+
+/** With `weeks` null, the range suits the age of the log. */
+export const useInsights = (dogId: string, weeks: number | null) =>
+  usePageQuery(dogId, ['range', weeks], (db) => loadInsights(db, dogId, phoneClock(), weeks));
 
 export const useCategoryInsights = (dogId: string, category: Category, weeks: number) =>
-  useRangeQuery(queryKeys.category(dogId, category, useToday(), weeks), dogId, (db) =>
+  usePageQuery(dogId, ['category', category, weeks], (db) =>
     loadCategoryInsights(db, dogId, phoneClock(), weeks, category),
   );
+
+export const useDetailInsights = (
+  dogId: string,
+  category: Category,
+  detail: string,
+  weeks: number,
+) =>
+  usePageQuery(dogId, ['detail', category, detail, weeks], (db) =>
+    loadDetailInsights(db, dogId, phoneClock(), weeks, category, detailKey(detail)),
+  );
+
+export const useLatestEventCards = (dogId: string, count: number) =>
+  usePageQuery(dogId, ['latestEvents', count], (db) =>
+    loadEventCards(db, dogId, phoneClock(), (events) => events.slice(0, count)),
+  );
+
+/** The card of that event or, if the dog has no such event, of all. */
+export function useEventCards(dogId: string, eventId?: string) {
+  function pick(events: DatedEvent[]) {
+    const event = events.find(({ id }) => id === eventId);
+    return event ? [event] : events;
+  }
+  return usePageQuery(dogId, ['events', eventId], (db) =>
+    loadEventCards(db, dogId, phoneClock(), pick),
+  );
+}
 
 /** Whether the data may be from before a write, and so is no ground for saying "too few". */
 export const isCatchingUp = (query: { isFetching: boolean; isPlaceholderData: boolean }) =>
   query.isFetching && !query.isPlaceholderData;
-
-/** With fewer than 3 reactions ever, no range or comparison has anything to show. */
-export const hasEnoughLogs = ({ state }: Overview) => state.kind !== 'tooFew';

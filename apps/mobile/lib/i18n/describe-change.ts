@@ -1,10 +1,41 @@
-import type { Change, ChangeVerdict, NoVerdict } from '@rdt/core';
+import type {
+  CategoryChange,
+  Change,
+  ChangeVerdict,
+  Comparison,
+  Judgement,
+  LongView,
+  NoVerdict,
+} from '@rdt/core';
+
+import type { Accent, IconName } from '@/theme';
 
 import { t } from '.';
-import { formatAverage, formatDate } from './format';
+import { formatAverage, formatDate, formatRate, joinFacts } from './format';
 import { formatLogs, joinSentences } from './format-insights';
 
-// Home and Insights both take these sentences, so that neither claims more than the other.
+// Home, Insights and the summary all take these sentences, so that none claims more than another.
+
+export interface VerdictText {
+  icon: IconName;
+  accent: Accent;
+  answer: string;
+  /** "Clear change" or "Early sign". */
+  strength?: string;
+  /** What to bear in mind, in whole sentences. It can be empty. */
+  note: string;
+}
+
+export const VERDICT_LOOKS = {
+  improving: { icon: 'trending-down', accent: 'calm' },
+  worsening: { icon: 'trending-up', accent: 'moderate' },
+  steady: { icon: 'trending-neutral', accent: 'tint' },
+} as const;
+
+/** Reactions per walk are worth a sentence once they move by more than this factor. */
+const NOTABLE_RATIO = 1.5;
+/** So is what practice hides, once the real average moves by this much. */
+const NOTABLE_POINTS = 0.5;
 
 function whyNoVerdict({ reason }: NoVerdict, { recent }: Change): string {
   if (reason.kind !== 'fewLately') {
@@ -33,20 +64,106 @@ export function describeNoVerdict(verdict: NoVerdict, change: Change): string {
   return joinSentences(reason.kind !== 'fewLately' && known, explainNoVerdict(verdict, change));
 }
 
-export const isStillCalm = ({ recent }: Change): boolean => recent.calm === recent.count;
+export const isStillCalm = ({ stillCalm }: Comparison): boolean => stillCalm;
 
 /** What accounts for a change other than the dog, if anything does. */
-export const describeOnlyFrom = ({ kind, onlyFrom }: ChangeVerdict): string | null =>
+const describeOnlyFrom = ({ kind, onlyFrom }: ChangeVerdict): string | null =>
   onlyFrom && t(`change.onlyFrom.${kind}.${onlyFrom}`);
 
 /** That, or else a kind word about a worse month. */
-export function describeCaveat(verdict: ChangeVerdict, change: Change): string | null {
-  if (verdict.onlyFrom || verdict.kind === 'improving') return describeOnlyFrom(verdict);
-  return t(isStillCalm(change) ? 'change.stillCalm' : 'change.setbacks');
+export function describeCaveat(verdict: ChangeVerdict, { stillCalm }: Comparison): string | null {
+  if (verdict.kind === 'improving') return describeOnlyFrom(verdict);
+  return stillCalm ? t('change.stillCalm') : (describeOnlyFrom(verdict) ?? t('change.setbacks'));
 }
 
-export const VERDICT_LOOKS = {
-  improving: { icon: 'trending-down', accent: 'calm' },
-  worsening: { icon: 'trending-up', accent: 'moderate' },
-  steady: { icon: 'trending-neutral', accent: 'tint' },
-} as const;
+/** Steady scores can hide that reactions became much rarer, or more frequent. */
+function describeRateShift({ perWalk }: Comparison): string | null {
+  if (!perWalk) return null;
+  const [earlier, recent] = [perWalk.earlier.rate, perWalk.recent.rate];
+  if (Math.max(earlier, recent) <= NOTABLE_RATIO * Math.min(earlier, recent)) return null;
+  const rates = { earlier: formatRate(earlier), recent: formatRate(recent) };
+  return t(recent < earlier ? 'change.rarer' : 'change.commoner', rates);
+}
+
+/** The real encounters' averages, where practice makes or hides a change. */
+function describeRealShift(verdict: Judgement, { withoutPractice }: Comparison): string | null {
+  const [earlier, recent] = [withoutPractice?.earlier.average, withoutPractice?.recent.average];
+  if (!earlier || !recent) return null;
+  const matters =
+    verdict.kind === 'steady'
+      ? Math.abs(earlier - recent) >= NOTABLE_POINTS
+      : verdict.onlyFrom === 'practice';
+  const averages = { earlier: formatAverage(earlier), recent: formatAverage(recent) };
+  return matters ? t('change.withoutPractice', averages) : null;
+}
+
+/** Everything but the answer, which each kind of comparison words for itself. */
+export function describeJudgement(
+  verdict: Judgement,
+  comparison: Comparison,
+): Omit<VerdictText, 'answer'> {
+  const real = describeRealShift(verdict, comparison);
+  if (verdict.kind === 'steady') {
+    const rounding = comparison.justUnderHalf && t('change.justUnderHalf');
+    const note = joinSentences(rounding, describeRateShift(comparison), real);
+    return { ...VERDICT_LOOKS.steady, note };
+  }
+  const { icon, accent } = VERDICT_LOOKS[verdict.kind];
+  return {
+    icon,
+    accent: verdict.kind === 'worsening' && comparison.stillCalm ? 'tint' : accent,
+    strength: t(`change.strength.${verdict.strength}`),
+    note: joinSentences(
+      verdict.strength === 'early' && t('change.mayBeChance'),
+      describeCaveat(verdict, comparison),
+      real,
+    ),
+  };
+}
+
+/** The last four weeks against the four before, for the dog or for one trigger. */
+export function describeChange(change: Change | CategoryChange): VerdictText {
+  const { verdict } = change;
+  if (verdict.kind !== 'none') {
+    return { ...describeJudgement(verdict, change), answer: t(`change.answer.${verdict.kind}`) };
+  }
+  const waiting = { icon: 'paw', accent: 'tint' } as const;
+  if ('category' in change) {
+    return {
+      ...waiting,
+      answer: t('change.tooFewOfTrigger'),
+      note: t('change.tooFewOfTriggerWhy'),
+    };
+  }
+  const { reason } = verdict;
+  const note = describeNoVerdict(verdict, change);
+  return reason.kind === 'fewLately' && reason.goodNews
+    ? { icon: 'check', accent: 'calm', answer: t('change.answer.goodNews'), note }
+    : { ...waiting, answer: t(`change.answer.${reason.kind}`), note };
+}
+
+/** The first four weeks against the last four. */
+export const describeLongView = (longView: LongView): VerdictText => ({
+  ...describeJudgement(longView.verdict, longView),
+  answer: t(`change.longView.${longView.verdict.kind}`),
+});
+
+function describeLately({ verdict, stillCalm }: CategoryChange): string | null {
+  if (verdict.kind === 'none') return null;
+  if (verdict.kind === 'steady') return t('change.trigger.steady');
+  const { kind, strength, onlyFrom } = verdict;
+  if (kind === 'worsening' && stillCalm) return t('change.trigger.allCalm');
+  return joinFacts(
+    kind === 'worsening' && t('change.trigger.worsening'),
+    t(`change.strength.${strength}`),
+    onlyFrom !== 'mix' && onlyFrom && t(`change.onlyFromShort.${onlyFrom}`),
+  );
+}
+
+/** A trigger's line in a list. One that has come far always says so. */
+export function describeTriggerChange(change: CategoryChange): string {
+  const { comeFar, longView } = change;
+  const start = formatAverage(longView?.earlier.average ?? null);
+  const progress = comeFar && t('change.trigger.downFrom', { average: start });
+  return [describeLately(change), progress].filter(Boolean).join('\n');
+}

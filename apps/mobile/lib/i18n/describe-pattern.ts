@@ -1,8 +1,10 @@
-import type { Situation } from '@rdt/core';
+import type { Category, Pattern, Situation } from '@rdt/core';
 
 import { categoryIcons, type IconName } from '@/theme';
 
 import { t } from '.';
+import { formatAverage, formatDistanceLimit } from './format';
+import { formatTriggers } from './format-insights';
 
 interface PatternText {
   icon: IconName;
@@ -12,25 +14,25 @@ interface PatternText {
   outside: string;
 }
 
+/** What a detail is compared with: "Other dogs". */
+export const nameTheRest = (category: Category): string =>
+  t(`insights.patterns.detail.${category === 'other' ? 'outsideOther' : 'outside'}`, {
+    triggers: formatTriggers(category),
+  });
+
 export function describePattern(situation: Situation): PatternText {
   switch (situation.kind) {
     case 'detail': {
       const { category, detail } = situation;
-      const triggers = t(`vocabulary.categoryPlural.${category}`);
       return {
         icon: categoryIcons[category],
-        sentence: t('insights.patterns.detail.sentence', { triggers, detail }),
+        sentence: t('insights.patterns.detail.sentence', { detail }),
         inside: detail,
-        outside: t(
-          `insights.patterns.detail.${category === 'other' ? 'outsideOther' : 'outside'}`,
-          {
-            triggers,
-          },
-        ),
+        outside: nameTheRest(category),
       };
     }
     case 'distance': {
-      const limit = t(`insights.patterns.distance.limit.${situation.upTo}`);
+      const limit = formatDistanceLimit(situation.upTo);
       return {
         icon: 'arrow-expand-horizontal',
         sentence: t('insights.patterns.distance.sentence', { limit }),
@@ -56,3 +58,11 @@ export function describePattern(situation: Situation): PatternText {
       };
   }
 }
+
+/** "Average 8.2, other noises 5.3". */
+export const describeGap = ({ situation, inside, outside }: Pattern): string =>
+  t('insights.patterns.against', {
+    inside: formatAverage(inside.average),
+    outside: formatAverage(outside.average),
+    rest: describePattern(situation).outside.toLowerCase(),
+  });

@@ -1,4 +1,11 @@
-import { type Change, dateOfDay, type Day, type Figures, type KnownDistance } from '@rdt/core';
+import {
+  type Category,
+  type Comparison,
+  dateOfDay,
+  type Day,
+  type Figures,
+  type KnownDistance,
+} from '@rdt/core';
 
 import { t } from '.';
 import { formatAverage, formatClockTime, formatDate, formatDistanceBand } from './format';
@@ -15,7 +22,7 @@ export function formatWhere(band: KnownDistance): string {
 
 type Counted = Pick<Figures, 'count' | 'calmTaps'>;
 
-export const formatReactions = (count: number): string => t('reactions.count', { count });
+const formatReactions = (count: number): string => t('reactions.count', { count });
 
 /** "12 reactions, 3 calm moments": a calm tap is never called a reaction. */
 export function formatCount({ count, calmTaps }: Counted): string {
@@ -33,9 +40,15 @@ export const formatLogs = (logs: Counted): string =>
 export const formatShare = (share: number | null): string =>
   share === null ? t('common.none') : t('insights.percent', { percent: Math.round(share * 100) });
 
-/** "6.1 → 4.3": the earlier four weeks' average, then the recent one. */
-export const formatAverages = ({ earlier, recent }: Change): string =>
-  t('insights.fromTo', { from: formatAverage(earlier.average), to: formatAverage(recent.average) });
+/** "6.1 → 4.3". A steady pair is its later average alone, as an arrow would say that it moved. */
+export function formatShift({ earlier, recent }: Comparison, { kind }: { kind: string }): string {
+  const [from, to] = [formatAverage(earlier.average), formatAverage(recent.average)];
+  return kind === 'steady' ? to : t('insights.fromTo', { from, to });
+}
+
+/** For the middle of a sentence: "dogs". */
+export const formatTriggers = (category: Category): string =>
+  t(`vocabulary.categoryPlural.${category}`);
 
 /** "17:00" or "5 pm". */
 export const formatHour = (hour: number): string =>
@@ -44,16 +57,21 @@ export const formatHour = (hour: number): string =>
 export const formatHourSlot = (hour: number): string =>
   t('insights.hours.span', { from: formatHour(hour), to: formatHour(hour + 1) });
 
-export const formatWeek = (start: Day): string =>
-  t('insights.week', { date: formatDate(start, 'd MMM') });
+const isSameYear = (a: Day, b: Day) => dateOfDay(a).slice(0, 4) === dateOfDay(b).slice(0, 4);
+
+/** "3 Oct", with the year if that is not this one. */
+export const formatPastDay = (day: Day, today: Day): string =>
+  formatDate(day, isSameYear(day, today) ? 'd MMM' : undefined);
 
 export function formatSpan({ from, to }: { from: Day; to: Day }): string {
   if (from === to) return formatDate(to);
-  const sameYear = dateOfDay(from).slice(0, 4) === dateOfDay(to).slice(0, 4);
-  const first = formatDate(from, sameYear ? 'd MMM' : undefined);
-  return t('insights.span', { from: first, to: formatDate(to) });
+  return t('insights.span', { from: formatPastDay(from, to), to: formatDate(to) });
 }
 
 /** Missing ones are left out. */
 export const joinSentences = (...sentences: (string | null | false)[]): string =>
   sentences.filter(Boolean).join(' ');
+
+/** "Week of 9 Nov: 7.0". */
+export const formatNamed = (name: string, value: string): string =>
+  t('insights.named', { name, value });

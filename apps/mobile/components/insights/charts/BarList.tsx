@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { Tappable } from '@/components/ui';
-import { type Accent, space, usePalette } from '@/theme';
+import { type Accent, markOf, space, usePalette } from '@/theme';
 
 import { BarLabel } from './BarLabel';
+import { BarChart } from './chart-kit';
 import { CHART_MARGIN, useChartFrame } from './use-chart-frame';
 
-const THICKNESS = 8;
-const ROW_PADDING = space.sm;
-const ROW_HEIGHT = 52;
+const THICKNESS = 6;
+const ROW_PADDING = space.snug;
+const ROW_HEIGHT = 45;
 /** The library pads each end of its band scale by this much of a row. */
 const BAND_PADDING = 0.02;
 
@@ -29,11 +29,13 @@ export interface Bar {
   onPress: () => void;
 }
 
+const nameOf = ({ title, detail, shown, spoken = shown }: Bar) => `${title}, ${detail}, ${spoken}`;
+
 /**
  * A horizontal bar chart whose labels are real rows: they wrap, grow with the text size, can be
  * tapped and are its text equivalent. The rows are equally high, so that the bars land on them.
  */
-export function BarList({ bars }: { bars: Bar[] }) {
+function Bars({ bars }: { bars: Bar[] }) {
   const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   const [heights, setHeights] = useState<Record<string, number>>({});
@@ -47,20 +49,21 @@ export function BarList({ bars }: { bars: Bar[] }) {
       setHeights((known) => ({ ...known, [title]: height }));
     }
   };
+  const fillOf = (accent?: Accent) => colors[accent ? markOf(accent) : 'secondary'];
   const firstBarCentre = CHART_MARGIN.top + rowHeight * (0.5 + BAND_PADDING);
   const firstTrackCentre = rowHeight - ROW_PADDING - THICKNESS / 2;
 
   return (
     <View onLayout={onLayout} style={styles.list}>
-      {bars.map(({ title, detail, shown, spoken = shown, accent, onPress }) => (
+      {bars.map((bar) => (
         <Tappable
-          key={title}
-          label={`${title}, ${detail}, ${spoken}`}
-          onPress={onPress}
+          key={bar.title}
+          label={nameOf(bar)}
+          onPress={bar.onPress}
           style={[styles.row, { height: rowHeight }]}
         >
-          <View onLayout={({ nativeEvent }) => measure(title, nativeEvent.layout.height)}>
-            <BarLabel {...{ title, detail, shown, accent }} />
+          <View onLayout={({ nativeEvent }) => measure(bar.title, nativeEvent.layout.height)}>
+            <BarLabel {...bar} />
           </View>
           <View style={[styles.track, { backgroundColor: colors.fill }]} />
         </Tappable>
@@ -85,7 +88,7 @@ export function BarList({ bars }: { bars: Bar[] }) {
                 width={bar.width}
                 height={THICKNESS}
                 rx={THICKNESS / 2}
-                fill={colors[bars[bar.dataIndex]?.accent ?? 'secondary']}
+                fill={fillOf(bars[bar.dataIndex]?.accent)}
               />
             )}
             theme={theme}
@@ -100,9 +103,22 @@ export function BarList({ bars }: { bars: Bar[] }) {
   );
 }
 
+/** One bar compares nothing, so a lone figure is only its row. */
+export function BarList({ bars }: { bars: Bar[] }) {
+  const [first] = bars;
+  if (!first) return null;
+  if (bars.length > 1) return <Bars bars={bars} />;
+  return (
+    <Tappable label={nameOf(first)} onPress={first.onPress} style={[styles.list, styles.lone]}>
+      <BarLabel {...first} />
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
   list: { marginVertical: -space.xs },
   row: { justifyContent: 'flex-end', gap: space.xs, paddingVertical: ROW_PADDING },
+  lone: { justifyContent: 'center' },
   track: { height: THICKNESS, borderRadius: THICKNESS / 2 },
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { formatHour } from '@/lib/i18n/format-insights';
 import { usePalette } from '@/theme';
 
+import { BarChart } from './chart-kit';
 import { chartOverhang, useChartFrame } from './use-chart-frame';
 
-const HEIGHT = 150;
+const HEIGHT = 116;
 const LABEL_EVERY_HOURS = 6;
 
 interface Props {
@@ -28,7 +28,7 @@ export function HourChart({ counts, selected, onSelect, spoken }: Props) {
     <View onLayout={onLayout}>
       <View style={chartOverhang}>
         <BarChart
-          // The `room` above each bar is its track, and makes its whole column answer to a tap.
+          // The `room` above each bar is not drawn. It makes the whole column answer to a tap.
           data={counts.map((count, hour) => ({ hour, count, room: top - count }))}
           xKey="hour"
           yKeys={['count', 'room']}
@@ -39,16 +39,21 @@ export function HourChart({ counts, selected, onSelect, spoken }: Props) {
           barWidthRatio={0.85}
           labelStrategy="show"
           formatXLabel={(_, hour) => (hour % LABEL_EVERY_HOURS === 0 ? formatHour(hour) : '')}
-          renderBar={({ bar: { x, y, width, height, dataIndex, seriesKey } }) => (
-            <Rect
-              {...{ x, y, width, height }}
-              rx={2}
-              fill={seriesKey === 'count' ? colors.tint : colors.fill}
-              opacity={dataIndex === selected ? 1 : 0.65}
-            />
-          )}
+          // Given null, and not false, the library would draw a bar of its own.
+          renderBar={({ bar: { x, y, width, height, dataIndex, seriesKey } }) =>
+            seriesKey === 'count' &&
+            height > 0 && (
+              <Rect
+                testID="hour-bar"
+                {...{ x, y, width, height }}
+                rx={2}
+                fill={colors.tint}
+                opacity={dataIndex === selected ? 1 : 0.65}
+              />
+            )
+          }
           selectionAnimation={false}
-          showHorizontalGridLines={false}
+          showHorizontalGridLines
           interaction={{ onSelect: ({ dataIndex }) => onSelect(dataIndex) }}
           accessibilityLabel={spoken}
           {...{ theme, width, height: HEIGHT }}

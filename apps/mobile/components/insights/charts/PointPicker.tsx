@@ -3,21 +3,23 @@ import { StyleSheet } from 'react-native';
 import { Icon, Inline, Stack, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
-import { radius, size, space, usePalette } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 interface Props {
   unit: 'week' | 'hour';
-  /** How many reactions each point has. The arrows skip those with none. */
+  /** How many logs each point has. The arrows skip those with none. */
   counts: number[];
   selected: number;
   onSelect: (index: number) => void;
   /** The selected point's figures. */
   summary: string;
+  /** Its count, in words. */
+  logs: string;
   onOpen: () => void;
 }
 
 /** Under a chart: the selected point, the way to its logs, and arrows for points too small to hit. */
-export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen }: Props) {
+export function PointPicker({ unit, counts, selected, onSelect, summary, logs, onOpen }: Props) {
   const colors = usePalette();
   const largeText = useLargeText();
   const filled = counts.flatMap((count, index) => (count > 0 ? [index] : []));
@@ -27,13 +29,13 @@ export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen 
     <Tappable
       label={t(`insights.picker.${unit}.${way}`)}
       disabled={target === undefined}
+      repeats
       onPress={() => onSelect(target ?? selected)}
       style={styles.arrow}
     >
       <Icon
         name={way === 'next' ? 'chevron-right' : 'chevron-left'}
         tone={target === undefined ? 'secondary' : 'tint'}
-        size={size.icon + space.xs}
       />
     </Tappable>
   );
@@ -45,7 +47,7 @@ export function PointPicker({ unit, counts, selected, onSelect, summary, onOpen 
         {summary}
       </Text>
       <Text variant="footnote" tone="tint" centered>
-        {t('insights.picker.see', { count: counts[selected] ?? 0 })}
+        {t('insights.picker.see', { logs })}
       </Text>
     </Tappable>
   );

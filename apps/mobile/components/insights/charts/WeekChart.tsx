@@ -1,38 +1,45 @@
 import { View } from 'react-native';
-import { LineChart, type LineChartDotRenderProps } from 'react-native-chart-kit/v2';
-import { Circle } from 'react-native-svg';
+import type { LineChartDotRenderProps } from 'react-native-chart-kit/v2';
+import { Circle, Path } from 'react-native-svg';
 
-import { type Accent, usePalette } from '@/theme';
+import { type Accent, markOf, usePalette } from '@/theme';
 
-import { chartOverhang, useChartFrame } from './use-chart-frame';
+import { LineChart } from './chart-kit';
+import { CHART_MARGIN, chartOverhang, useChartFrame } from './use-chart-frame';
 
-const HEIGHT = 180;
 const LAST_LABEL_OVERHANG = 6;
 /** The library picks its own ticks. Plotted from 0 to 3, a score axis reads 1, 4, 7 and 10. */
 const STEPS = 3;
+/** With less width than this for each week, dots shrink, and then give way to the line. */
+const ROOM = { largeDots: 12, dots: 5 };
+const FLAG = { width: 10, height: 9 };
 
 export interface WeekPoint {
-  /** Unique. */
   label: string;
   /** Null is a gap. */
   value: number | null;
   accent?: Accent;
+  /** Whether an event falls in the week. */
+  flagged?: boolean;
 }
 
 interface Props {
   points: WeekPoint[];
   axis: readonly [low: number, high: number];
-  selected: number;
+  height: number;
+  selected?: number;
   onSelect: (index: number) => void;
   /** The chart in words, for screen readers. */
   spoken: string;
 }
 
-export function WeekChart({ points, axis: [low, high], selected, onSelect, spoken }: Props) {
+export function WeekChart({ points, axis: [low, high], height, ...rest }: Props) {
+  const { selected, onSelect, spoken } = rest;
   const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   const step = (high - low) / STEPS;
-  const crowded = width / points.length < 12;
+  const room = width / points.length;
+  const isGap = (index: number) => (points[index]?.value ?? null) === null;
 
   const dot = ({ x, y, dataIndex }: LineChartDotRenderProps, radius: number) => (
     <Circle
@@ -40,29 +47,50 @@ export function WeekChart({ points, axis: [low, high], selected, onSelect, spoke
       cx={x}
       cy={y}
       r={radius}
-      fill={colors[points[dataIndex]?.accent ?? 'tint']}
+      fill={colors[markOf(points[dataIndex]?.accent ?? 'tint')]}
       stroke={colors.card}
       strokeWidth={radius / 3}
     />
   );
+  const flag = ({ x, y }: LineChartDotRenderProps) => (
+    <Path
+      testID="event-flag"
+      d={`M${x} ${height - CHART_MARGIN.bottom}V${y - FLAG.height}l${FLAG.width} ${FLAG.height / 2}L${x} ${y}`}
+      fill={colors.secondary}
+      stroke={colors.secondary}
+      strokeLinejoin="round"
+    />
+  );
+  function mark(point: LineChartDotRenderProps) {
+    if (point.seriesKey === 'flag') return flag(point);
+    const standsAlone = isGap(point.dataIndex - 1) && isGap(point.dataIndex + 1);
+    if (room < ROOM.dots && !standsAlone) return null;
+    return dot(point, room < ROOM.largeDots ? 2.75 : 5);
+  }
 
   return (
     <View onLayout={onLayout}>
       <View style={chartOverhang}>
         <LineChart
-          data={points.map(({ label, value }) => ({
-            label,
+          data={points.map(({ value, flagged }, index) => ({
+            // Labels repeat over the years, and the library would join weeks that share a key.
+            week: String(index),
             level: value === null ? null : (value - low) / step,
+            flag: flagged ? STEPS : null,
           }))}
-          xKey="label"
-          series={[{ yKey: 'level', strokeWidth: crowded ? 1.5 : 2.5 }]}
+          xKey="week"
+          series={[
+            { yKey: 'flag', color: 'transparent' },
+            { yKey: 'level', color: colors.tint, strokeWidth: room < ROOM.largeDots ? 1.5 : 2.5 },
+          ]}
+          legend={false}
           yDomain={[0, STEPS]}
+          formatXLabel={(week) => points[Number(week)]?.label ?? ''}
           formatYLabel={(level) => String(Math.round(low + level * step))}
           labelMinGap={10}
           showHorizontalGridLines
-          renderDot={(props) => dot(props, crowded ? 2.75 : 5)}
-          renderActiveDot={(props) => dot(props, 7.5)}
-          crosshair={{ color: colors.secondary, opacity: 0.5, strokeDasharray: [2, 3] }}
+          renderDot={mark}
+          renderActiveDot={(point) => point.seriesKey === 'level' && dot(point, 7.5)}
           selectedIndex={selected}
           interaction={{
             deselectOnOutsidePress: false,
@@ -71,7 +99,7 @@ export function WeekChart({ points, axis: [low, high], selected, onSelect, spoke
           accessibilityLabel={spoken}
           theme={theme}
           width={width - LAST_LABEL_OVERHANG}
-          height={HEIGHT}
+          height={height}
         />
       </View>
     </View>

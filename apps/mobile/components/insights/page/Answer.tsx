@@ -3,14 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Icon, IconTile, Inline, Section, Stack, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/ui/use-large-text';
-import type { Accent, IconName } from '@/theme';
+import { type IconName, space } from '@/theme';
 
 interface Props {
   answer: string;
   /** Small print, a line each. */
   notes?: (string | null | false)[];
   icon?: IconName;
-  accent?: Accent;
   /** For a sentence too long to be a headline. */
   small?: boolean;
   onPress?: () => void;
@@ -19,11 +18,11 @@ interface Props {
 }
 
 /** The top of a card: what it found, in a few words. */
-export function Answer({ answer, notes = [], icon, accent, small, onPress, ...rest }: Props) {
+export function Answer({ answer, notes = [], icon, small, onPress, ...rest }: Props) {
   const largeText = useLargeText();
   const content = (
     <Inline gap="md">
-      {icon && !largeText && <IconTile name={icon} accent={accent} />}
+      {icon && !largeText && <IconTile name={icon} />}
       <Stack gap="none" fill>
         <Text variant={small || largeText ? 'bodyStrong' : 'heading'}>{answer}</Text>
         {notes.filter(Boolean).map((note) => (
@@ -53,18 +52,45 @@ export function AnswerCard({
   footnote,
   children,
   ...answer
-}: Props & { question: string; footnote?: string; children?: ReactNode }) {
+}: Props & { question?: string; footnote?: string; children?: ReactNode }) {
   return (
-    <Section title={question} footnote={footnote}>
+    <Question question={question} footnote={footnote}>
       <Card>
         <Answer {...answer} />
         {children}
       </Card>
+    </Question>
+  );
+}
+
+/** Captions its cards, except on a page whose title is the question. */
+export function Question({
+  question,
+  footnote,
+  children,
+}: {
+  question?: string;
+  footnote?: string;
+  children: ReactNode;
+}) {
+  return question ? (
+    <Section title={question} footnote={footnote}>
+      {children}
     </Section>
+  ) : (
+    <Stack>
+      {children}
+      {footnote && (
+        <Text variant="footnote" tone="secondary" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  chevron: { marginHorizontal: -6 },
+  footnote: { paddingHorizontal: space.xs },
+  chevron: { marginHorizontal: -space.snug },
 });

@@ -1,25 +1,31 @@
-import { INSIGHT_RANGES } from '@rdt/core';
-import type { ReactNode } from 'react';
+import { ALL_WEEKS, INSIGHT_RANGES } from '@rdt/core';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Choice, pageContent, Stack, Text } from '@/components/ui';
+import { Choice, pageContent, Stack } from '@/components/ui';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { space, usePalette } from '@/theme';
 
+/** Draws its cards just after the first screenful, in a pass that a touch can interrupt. */
+export function BelowTheFold({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) ? children : null;
+}
+
+const nameRange = (weeks: number) =>
+  weeks === ALL_WEEKS ? t('insights.allWeeks') : t('insights.weeks', { weeks });
+
 interface Props {
   /** What does not depend on the range. */
   above: ReactNode;
-  weeks: number;
   /** Left out when no range has anything to show, which hides the control. */
-  onWeeks?: (weeks: number) => void;
-  /** Sets the range's part off from a long part above it. */
-  heading?: string;
+  weeks?: number;
+  onWeeks: (weeks: number) => void;
   children: ReactNode;
 }
 
 /** A page whose range control heads the part that it governs, and stays in view over that part. */
-export function RangePage({ above, weeks, onWeeks, heading, children }: Props) {
+export function RangePage({ above, weeks, onWeeks, children }: Props) {
   const backgroundColor = usePalette().page;
   const largeText = useLargeText();
   return (
@@ -28,33 +34,25 @@ export function RangePage({ above, weeks, onWeeks, heading, children }: Props) {
       stickyHeaderIndices={largeText ? undefined : [1]}
       contentContainerStyle={[pageContent, styles.page]}
     >
-      <Stack gap="lg">
-        {above}
-        {onWeeks && heading && (
-          <Text variant="heading" heading={2} style={styles.heading}>
-            {heading}
-          </Text>
-        )}
-      </Stack>
-      <View style={onWeeks && [styles.control, { backgroundColor }]}>
-        {onWeeks && (
-          <Choice<number>
+      <Stack gap="lg">{above}</Stack>
+      <View style={weeks !== undefined && [styles.control, { backgroundColor }]}>
+        {weeks !== undefined && (
+          <Choice
             grow
             label={t('insights.range')}
             options={INSIGHT_RANGES}
             value={weeks}
-            labelOf={(option) => t('insights.weeks', { weeks: option })}
+            labelOf={nameRange}
             onChange={onWeeks}
           />
         )}
       </View>
-      <Stack gap="xl">{children}</Stack>
+      <Stack gap="lg">{children}</Stack>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { gap: space.sm },
-  heading: { marginTop: space.lg, marginBottom: -space.xs },
   control: { marginHorizontal: -space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

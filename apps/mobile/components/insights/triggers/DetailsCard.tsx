@@ -1,16 +1,24 @@
-import { CATEGORY_TRAITS, type CategoryInsights } from '@rdt/core';
+import { CATEGORY_TRAITS } from '@rdt/core';
+import { useNavigation } from '@react-navigation/native';
 
+import type { CategoryData } from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
 
 import { AnswerCard } from '../page/Answer';
-import { RankingCard } from '../RankingCard';
+import { RankingCard } from './RankingCard';
 
-export function DetailsCard({ category, details }: Pick<CategoryInsights, 'category' | 'details'>) {
+export function DetailsCard({ category, details, weeks }: CategoryData) {
+  const navigation = useNavigation();
   const { leadsWith, details: suggested } = CATEGORY_TRAITS[category];
   const bySound = leadsWith === 'detailAndHour';
   const question = t(`insights.details.${bySound ? 'noiseQuestion' : 'question'}`);
   if (details.length > 0) {
-    const bars = details.map((figures) => ({ ...figures, title: figures.detail }));
+    const bars = details.map((figures) => ({
+      ...figures,
+      title: figures.detail,
+      onPress: () =>
+        navigation.navigate('TriggerDetail', { category, detail: figures.detail, weeks }),
+    }));
     return <RankingCard question={question} bars={bars} />;
   }
   if (!bySound && leadsWith !== 'detail') return null;

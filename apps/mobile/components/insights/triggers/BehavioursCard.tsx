@@ -3,7 +3,7 @@ import type { Selection, UsualBehaviour } from '@rdt/core';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatBehaviour } from '@/lib/i18n/format';
-import { formatReactions, formatShare } from '@/lib/i18n/format-insights';
+import { formatShare } from '@/lib/i18n/format-insights';
 
 import { BarList } from '../charts/BarList';
 import { AnswerCard } from '../page/Answer';
@@ -30,7 +30,7 @@ export function BehavioursCard({ behaviours, among }: Props) {
           <BarList
             bars={shown.map(({ behaviour, count, share }) => ({
               title: formatBehaviour(behaviour),
-              detail: formatReactions(count),
+              detail: t('reactions.count', { count }),
               shown: formatShare(share),
               length: share,
               accent: 'tint',

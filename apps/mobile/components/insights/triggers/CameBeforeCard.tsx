@@ -1,10 +1,11 @@
 import type { WhatCameBefore } from '@rdt/core';
 
 import { t } from '@/lib/i18n';
+import { formatTriggers } from '@/lib/i18n/format-insights';
 
-import { AveragePair } from '../change/AveragePair';
+import { ScoreBars } from '../charts/ScoreBars';
 import { AnswerCard } from '../page/Answer';
-import { ScoreBars } from '../ScoreBars';
+import { Pair, scoreSide } from '../page/Pair';
 
 export function CameBeforeCard({ followed, alone, after }: WhatCameBefore) {
   const question = t('insights.before.question');
@@ -25,18 +26,17 @@ export function CameBeforeCard({ followed, alone, after }: WhatCameBefore) {
       notes={[t('insights.before.detail')]}
     >
       {alone.count > 0 && (
-        <AveragePair
-          first={{ ...followed, label: t('insights.patterns.stacking.inside') }}
-          second={{ ...alone, label: t('insights.patterns.stacking.outside') }}
+        <Pair
+          sides={[
+            scoreSide(t('insights.patterns.stacking.inside'), followed),
+            scoreSide(t('insights.patterns.stacking.outside'), alone),
+          ]}
         />
       )}
       <ScoreBars
-        presets={followed.presets + alone.presets}
         bars={after.map((figures) => ({
           ...figures,
-          title: t('insights.before.after', {
-            triggers: t(`vocabulary.categoryPlural.${figures.category}`),
-          }),
+          title: t('insights.before.after', { triggers: formatTriggers(figures.category) }),
         }))}
       />
     </AnswerCard>

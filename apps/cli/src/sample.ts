@@ -23,8 +23,9 @@ await runCommand(async () => {
     const file = sampleDog(name, now);
     const path = join(folder, `${name}.json`);
     await writeFile(path, JSON.stringify(file));
-    const { dogs, reactions, walks } = file;
-    console.log(`${path}: ${dogs[0]?.name}, ${reactions.length} reactions, ${walks.length} walks`);
+    const { dogs, reactions, walks, events } = file;
+    const counts = `${reactions.length} logs, ${walks.length} walks, ${events.length} events`;
+    console.log(`${path}: ${dogs[0]?.name}, ${counts}`);
   }
   console.log('Load one in the app with "Restore from export".');
 });

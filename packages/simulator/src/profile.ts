@@ -15,6 +15,8 @@ export interface TriggerProfile {
   /** The usual score at evenly spaced times, from the first day to the last. */
   levels: readonly [number, number, ...number[]];
   details: readonly DetailProfile[];
+  /** A detail that the owner sometimes adds to another. */
+  alsoNoted?: string;
   /** From the mildest to the strongest. */
   behaviours: readonly string[];
   notes: readonly string[];

@@ -11,6 +11,7 @@ const DOGS: Trigger = {
     { label: 'Staring', weight: 2 },
     { label: 'Large', weight: 2 },
   ],
+  alsoNoted: 'Large',
   behaviours: ['stare', 'whine', 'pull', 'hackles', 'bark', 'lunge'],
   notes: [
     'Came out from behind a parked van',
@@ -29,6 +30,7 @@ const PEOPLE: Trigger = {
     { label: 'Courier', weight: 1.5, hours: [10, 15] },
     { label: 'Visitor', weight: 1, hours: [13, 16] },
   ],
+  alsoNoted: 'Hat or hood',
   behaviours: ['stare', 'freeze', 'hide', 'growl', 'bark', 'flee'],
   notes: ['Asked them to give us room', 'Took a treat from me straight after', 'Busier than usual'],
 };
@@ -175,4 +177,23 @@ export const MIXED: Profile = {
   ],
   effects: { nearer: 0.9, stacking: 0.5 },
   recovery: 11,
+};
+
+/** Two years of progress, too slow for any two neighbouring months to show. */
+export const SLOW_AND_STEADY: Profile = {
+  dog: {
+    name: 'Maple',
+    breed: 'Lurcher',
+    sex: 'female',
+    knownTriggers: ['dog', 'vehicle', 'dog:Off lead'],
+    thresholdNotes: 'Used to need the length of the street. Now manages across the road.',
+  },
+  ageInDays: 700,
+  start: { lat: 53.3745, lng: -1.5035 },
+  triggers: [
+    { ...DOGS, weight: 7, levels: [8.4, 7.4, 6.6, 5.9, 4.9, 4.4, 4, 3.8, 3.8] },
+    { ...VEHICLES, weight: 3, levels: [7, 6.2, 5.2, 4.4, 3.8, 3.8] },
+  ],
+  effects: { nearer: 1 },
+  recovery: 10,
 };

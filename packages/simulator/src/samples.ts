@@ -1,5 +1,6 @@
 import {
   type ExportFile,
+  instantOf,
   needsRest,
   PRESET_SCORE,
   type Reaction,
@@ -8,32 +9,92 @@ import {
 } from '@rdt/core';
 
 import {
+  type EventPlan,
+  type PracticePlan,
+  withIncidents,
+  withSecondDetail,
+  writeEvents,
+  writePractice,
+} from './asides';
+import {
   DOG_REACTIVE,
   MIXED,
   NOISE_REACTIVE,
   PEOPLE_REACTIVE,
+  SLOW_AND_STEADY,
   UNPREDICTABLE_REACTIVE,
 } from './profiles';
-import { simulateDog } from './simulate-dog';
+import { seededRandom } from './random';
+import { type Life, simulateDog } from './simulate-dog';
+
+interface Sample extends Pick<Life, 'profile' | 'seed' | 'reactions' | 'walks'> {
+  days?: number;
+  events?: EventPlan[];
+  practice?: PracticePlan;
+  incidents?: { daysAgo: number; behaviour: string }[];
+}
+
+const SIX_MONTHS = 183;
 
 /** The seeds are picked so that each dog's Home and Insights tell the story of its profile. */
 const SAMPLES = {
-  'dog-reactive': { profile: DOG_REACTIVE, seed: 200, reactions: 330, walks: 320 },
-  'people-reactive': { profile: PEOPLE_REACTIVE, seed: 3, reactions: 270, walks: 290 },
-  'noise-reactive': { profile: NOISE_REACTIVE, seed: 12, reactions: 170, walks: 0 },
+  'dog-reactive': {
+    profile: DOG_REACTIVE,
+    seed: 200,
+    reactions: 330,
+    walks: 320,
+    events: [
+      { daysAgo: 130, kind: 'equipment', label: 'Front-clip harness' },
+      { daysAgo: 40, kind: 'training', label: 'Started "look at that"', note: 'Twice a day' },
+    ],
+  },
+  'people-reactive': {
+    profile: PEOPLE_REACTIVE,
+    seed: 3,
+    reactions: 270,
+    walks: 290,
+    incidents: [
+      { daysAgo: 140, behaviour: 'bite' },
+      { daysAgo: 30, behaviour: 'snap' },
+    ],
+  },
+  'noise-reactive': {
+    profile: NOISE_REACTIVE,
+    seed: 12,
+    reactions: 170,
+    walks: 0,
+    events: [
+      { daysAgo: 35, kind: 'home', label: 'Moved house' },
+      { daysAgo: 9, kind: 'medication', label: 'Started what the vet prescribed' },
+    ],
+  },
   'unpredictable-reactive': {
     profile: UNPREDICTABLE_REACTIVE,
     seed: 7,
     reactions: 250,
     walks: 230,
+    practice: { sinceDaysAgo: 50, level: 2.4 },
   },
   mixed: { profile: MIXED, seed: 1, reactions: 430, walks: 335 },
-};
+  'two-years': {
+    profile: SLOW_AND_STEADY,
+    seed: 2,
+    days: 730,
+    reactions: 1050,
+    walks: 1100,
+    events: [
+      { daysAgo: 640, kind: 'training', label: 'Began with a behaviourist' },
+      { daysAgo: 420, kind: 'medication', label: 'Daily medication', note: 'Review in spring' },
+      { daysAgo: 400, kind: 'equipment', label: 'Long line' },
+      { daysAgo: 60, kind: 'health', label: 'Sore paw' },
+    ],
+    practice: { sinceDaysAgo: 620, level: 2.6 },
+    incidents: [{ daysAgo: 690, behaviour: 'snap' }],
+  },
+} satisfies Record<string, Sample>;
 
 export type SampleName = keyof typeof SAMPLES;
 export const SAMPLE_NAMES = Object.keys(SAMPLES) as SampleName[];
-
-const SIX_MONTHS = 183;
 
 /** Leaves two recent, ordinary reactions as an owner in a hurry would. */
 function leaveUnfinished(reactions: Reaction[], today: number): Reaction[] {
@@ -57,16 +118,31 @@ function leaveUnfinished(reactions: Reaction[], today: number): Reaction[] {
   });
 }
 
-/** Six months of one sample dog, up to `now` and in its UTC offset. Its id is `sample-<name>`. */
+/** One sample dog's history, up to `now` and in its UTC offset. Its id is `sample-<name>`. */
 export function sampleDog(name: SampleName, now: Stamp): ExportFile {
-  const today = readStamp(now).day;
+  const { events = [], practice, incidents = [], ...life }: Sample = SAMPLES[name];
+  const { at, offset, day: today } = readStamp(now);
+  const dogId = `sample-${name}`;
   const file = simulateDog({
-    ...SAMPLES[name],
-    dogId: `sample-${name}`,
+    days: SIX_MONTHS,
+    ...life,
+    dogId,
     now,
     lastDay: today,
-    days: SIX_MONTHS,
     routePoints: 30,
   });
-  return { ...file, reactions: leaveUnfinished(file.reactions, today) };
+
+  const book = { random: seededRandom(-life.seed), profile: life.profile, dogId, now: at, offset };
+  const sessions = practice ? writePractice(book, practice, file.walks) : [];
+  const encounters = leaveUnfinished(
+    file.reactions.map((reaction) => withSecondDetail(book, reaction)),
+    today,
+  );
+  return {
+    ...file,
+    reactions: [...withIncidents(book, encounters, incidents), ...sessions].sort(
+      (a, b) => instantOf(a.occurredAt) - instantOf(b.occurredAt),
+    ),
+    events: writeEvents(book, events),
+  };
 }

@@ -1,6 +1,6 @@
 import { RecordScreen } from '@/components/shell/RecordScreen';
 import { CompletedWalk } from '@/components/walks/CompletedWalk';
-import { RunningWalk } from '@/components/walks/RunningWalk';
+import { RunningWalk } from '@/components/walks/running/RunningWalk';
 import { useWalkRecord } from '@/hooks/walks/use-walks';
 
 import type { ScreenProps } from './screens';
@@ -10,7 +10,11 @@ export function WalkScreen({ route }: ScreenProps<'Walk'>) {
   return (
     <RecordScreen query={useWalkRecord(route.params.walkId)}>
       {(found) =>
-        found.walk.state === 'active' ? <RunningWalk {...found} /> : <CompletedWalk {...found} />
+        found.walk.state === 'active' ? (
+          <RunningWalk opened={found.walk} />
+        ) : (
+          <CompletedWalk {...found} />
+        )
       }
     </RecordScreen>
   );

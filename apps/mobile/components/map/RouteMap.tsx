@@ -1,18 +1,14 @@
 import { Loaded } from '@/components/ui';
-import type { WalkWithReactions } from '@/components/walks/WalkFigures';
 import { useWalkRoute } from '@/hooks/walks/use-walk-route';
+import type { WalkWithReactions } from '@/hooks/walks/use-walks';
 import { pinsOf } from '@/lib/map/markers';
 
 import { PinMap } from './PinMap';
 
-/** A walk's route with its reactions. While the walk runs, it follows the latest point. */
-export function RouteMap({ walk, reactions, opens }: WalkWithReactions & { opens?: boolean }) {
+/** A finished walk's route with its reactions. */
+export function RouteMap({ walk, reactions }: WalkWithReactions) {
   const pins = pinsOf(reactions);
   return (
-    <Loaded query={useWalkRoute(walk.id)}>
-      {(route) => (
-        <PinMap pins={pins} route={route} follows={walk.state === 'active'} opens={opens} />
-      )}
-    </Loaded>
+    <Loaded query={useWalkRoute(walk.id)}>{(route) => <PinMap pins={pins} route={route} />}</Loaded>
   );
 }

@@ -14,10 +14,11 @@ import {
 } from '@/components/ui';
 import { useToday } from '@/hooks/time/use-clock';
 import { useDeleteWalk } from '@/hooks/walks/use-walk-actions';
+import type { WalkWithReactions } from '@/hooks/walks/use-walks';
 import { t } from '@/lib/i18n';
 import { formatDayAndTime } from '@/lib/i18n/format';
 
-import { WalkFigures, type WalkWithReactions } from './WalkFigures';
+import { WalkOutcome } from './WalkOutcome';
 import { WalkReactions } from './WalkReactions';
 
 export function CompletedWalk({ walk, reactions }: WalkWithReactions) {
@@ -38,8 +39,8 @@ export function CompletedWalk({ walk, reactions }: WalkWithReactions) {
         </ButtonPair>
       }
     >
+      <WalkOutcome times={walk} walks={[{ walk, reactions }]} />
       <RouteMap walk={walk} reactions={reactions} />
-      <WalkFigures walk={walk} reactions={reactions} />
       <RowGroup>
         <Row title={t('walks.started')} value={formatDayAndTime(walk.startedAt, today)} />
         {walk.endedAt && (
@@ -60,7 +61,7 @@ export function CompletedWalk({ walk, reactions }: WalkWithReactions) {
         )}
       </RowGroup>
       <NoteCard title={t('walks.note')} text={walk.note} />
-      <WalkReactions reactions={reactions} />
+      <WalkReactions reactions={reactions} addsTo={walk} />
     </Screen>
   );
 }

@@ -1,67 +1,58 @@
-import type { Walk } from '@rdt/core';
-
 import { ScoreButtons } from '@/components/reactions/ScoreButtons';
-import { Card, Field, Labelled, RowGroup, StampInput, SwitchRow } from '@/components/ui';
+import { Card, Field, Labelled, RowGroup, Stack, SwitchRow } from '@/components/ui';
 import type { Form } from '@/hooks/forms/use-form';
+import type { WalkEntry, WalkRating } from '@/hooks/walks/use-walk-editor';
 import { t } from '@/lib/i18n';
+import { space } from '@/theme';
 
-export function WalkFields({ form }: { form: Form<Walk> }) {
-  const { values, errors, set } = form;
+interface RatingProps {
+  value: WalkRating;
+  onChange: (rating: WalkRating) => void;
+}
+
+export function RatingFields({ value: { isWin, overallScore }, onChange }: RatingProps) {
   return (
-    <>
-      <RowGroup>
-        <SwitchRow
-          icon="star"
-          title={t('walks.goodWalk')}
-          detail={t('walks.goodWalkHint')}
-          value={values.isWin}
-          onChange={(isWin) => set({ isWin })}
-        />
-      </RowGroup>
-      <Card>
+    <RowGroup>
+      <SwitchRow
+        icon="star"
+        title={t('walks.goodWalk')}
+        detail={t('walks.goodWalkHint')}
+        value={isWin}
+        onChange={(won) => onChange({ isWin: won, overallScore })}
+      />
+      <Stack style={{ padding: space.lg }}>
         <Labelled label={t('walks.overallScore')} hint={t('walks.overallScoreHint')}>
           <ScoreButtons
             label={t('walks.overallScore')}
-            value={values.overallScore}
+            value={overallScore}
             spokenLabel={(score) => t('vocabulary.scoreOf', { score })}
-            onPress={(score) => set({ overallScore: score === values.overallScore ? null : score })}
+            onPress={(score) =>
+              onChange({ isWin, overallScore: score === overallScore ? null : score })
+            }
           />
         </Labelled>
-        <Field
-          label={t('walks.weatherFeel')}
-          placeholder={t('walks.weatherPlaceholder')}
-          value={values.weatherFeel}
-          error={errors.weatherFeel}
-          onChangeText={(weatherFeel) => set({ weatherFeel })}
-        />
-        <Field
-          multiline
-          label={t('walks.note')}
-          value={values.note}
-          error={errors.note}
-          onChangeText={(note) => set({ note })}
-        />
-      </Card>
-      <Card>
-        <Labelled label={t('walks.started')} error={errors.startedAt}>
-          <StampInput
-            dateLabel={t('walks.startDate')}
-            timeLabel={t('walks.startTime')}
-            value={values.startedAt}
-            onChange={(startedAt) => set({ startedAt })}
-          />
-        </Labelled>
-        {values.endedAt !== null && (
-          <Labelled label={t('walks.ended')} error={errors.endedAt}>
-            <StampInput
-              dateLabel={t('walks.endDate')}
-              timeLabel={t('walks.endTime')}
-              value={values.endedAt}
-              onChange={(endedAt) => set({ endedAt })}
-            />
-          </Labelled>
-        )}
-      </Card>
-    </>
+      </Stack>
+    </RowGroup>
+  );
+}
+
+export function NoteFields({ form: { values, errors, set } }: { form: Form<WalkEntry> }) {
+  return (
+    <Card>
+      <Field
+        label={t('walks.weatherFeel')}
+        placeholder={t('walks.weatherPlaceholder')}
+        value={values.weatherFeel}
+        error={errors.weatherFeel}
+        onChangeText={(weatherFeel) => set({ weatherFeel })}
+      />
+      <Field
+        multiline
+        label={t('walks.note')}
+        value={values.note}
+        error={errors.note}
+        onChangeText={(note) => set({ note })}
+      />
+    </Card>
   );
 }

@@ -1,47 +1,18 @@
-import { instantOf, isCalm, type Reaction, SECOND, type Walk } from '@rdt/core';
+import type { Reaction } from '@rdt/core';
 
-import { Card, Figures } from '@/components/ui';
-import { useNow } from '@/hooks/time/use-clock';
+import { type Figure, Figures } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatElapsed, formatWalkLength } from '@/lib/i18n/format';
+import { countCalmTaps } from '@/lib/i18n/describe-walk';
 
-export interface WalkWithReactions {
-  walk: Walk;
-  reactions: Reaction[];
-}
-
-function FiguresCard({
-  time,
-  reactions,
-}: {
-  time: { label: string; value: string };
-  reactions: Reaction[];
-}) {
-  const calm = reactions.filter(({ score }) => isCalm(score)).length;
+export function WalkFigures({ time, reactions }: { time: Figure; reactions: Reaction[] }) {
+  const calm = countCalmTaps(reactions);
   return (
-    <Card>
-      <Figures
-        figures={[
-          time,
-          { label: t('walks.reactions'), value: String(reactions.length) },
-          { label: t('walks.calm'), value: String(calm), tone: calm ? 'calm' : undefined },
-        ]}
-      />
-    </Card>
-  );
-}
-
-/** The timer derives from the start, so it is right after the app was killed too. */
-export function RunningWalkFigures({ walk, reactions }: WalkWithReactions) {
-  const value = formatElapsed(useNow(SECOND) - instantOf(walk.startedAt));
-  return <FiguresCard time={{ label: t('walks.time'), value }} reactions={reactions} />;
-}
-
-export function WalkFigures({ walk, reactions }: WalkWithReactions) {
-  return (
-    <FiguresCard
-      time={{ label: t('walks.duration'), value: formatWalkLength(walk) }}
-      reactions={reactions}
+    <Figures
+      figures={[
+        time,
+        { label: t('walks.reactions'), value: String(reactions.length - calm) },
+        { label: t('walks.calmMoments'), value: String(calm), tone: calm ? 'calm' : undefined },
+      ]}
     />
   );
 }

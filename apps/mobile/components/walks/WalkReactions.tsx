@@ -1,18 +1,41 @@
-import type { Reaction } from '@rdt/core';
+import { type Reaction, timeOfNextLog, type Walk } from '@rdt/core';
 
 import { ReactionRow } from '@/components/reactions/ReactionRow';
-import { RowGroup, Section } from '@/components/ui';
+import { Row, RowGroup, Section } from '@/components/ui';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useNewReaction } from '@/hooks/reactions/use-new-reaction';
 import { t } from '@/lib/i18n';
 
-export function WalkReactions({ reactions, opens }: { reactions: Reaction[]; opens?: boolean }) {
-  if (reactions.length === 0) return null;
+function AddReaction({ walk, last }: { walk: Walk; last?: Reaction }) {
+  const { openSheetAt } = useNewReaction(useDogById(walk.dogId));
   return (
-    <Section title={t('walks.onThisWalk')}>
-      <RowGroup>
-        {reactions.map((reaction) => (
-          <ReactionRow key={reaction.id} reaction={reaction} opens={opens} />
-        ))}
-      </RowGroup>
-    </Section>
+    <Row
+      icon="plus"
+      tone="tint"
+      title={t('walks.addReaction')}
+      chevron={false}
+      onPress={() => void openSheetAt(timeOfNextLog(walk, last?.occurredAt))}
+    />
   );
+}
+
+interface Props {
+  reactions: Reaction[];
+  /** The finished walk to which more can be added. */
+  addsTo?: Walk;
+  /** Without the caption, which would not read over a map. */
+  bare?: boolean;
+}
+
+export function WalkReactions({ reactions, addsTo, bare }: Props) {
+  if (reactions.length === 0 && !addsTo) return null;
+  const rows = (
+    <RowGroup>
+      {reactions.map((reaction) => (
+        <ReactionRow key={reaction.id} reaction={reaction} />
+      ))}
+      {addsTo && <AddReaction walk={addsTo} last={reactions.at(-1)} />}
+    </RowGroup>
+  );
+  return bare ? rows : <Section title={t('walks.onThisWalk')}>{rows}</Section>;
 }

@@ -4,10 +4,13 @@ import { randomUUID } from 'expo-crypto';
 
 import { useLocker } from '@/hooks/account/use-locker';
 import { useDbWrite } from '@/hooks/data/use-db';
+import { useDogs } from '@/hooks/dogs/use-dogs';
 import { showFailure, useAction } from '@/hooks/ui/use-action';
+import type { Database } from '@/lib/db/database';
 import { readUser } from '@/lib/db/users';
-import { activeWalks, deleteWalk, endWalk, startWalk } from '@/lib/db/walks';
+import { activeWalks, deleteWalk, endWalk, startWalk, walksAlongside } from '@/lib/db/walks';
 import { t } from '@/lib/i18n';
+import { joinNames } from '@/lib/i18n/describe-walk';
 import { locationSource } from '@/lib/location/source';
 import { syncTracking } from '@/lib/location/tracking';
 import { phoneStamp } from '@/lib/time/phone-clock';
@@ -24,9 +27,26 @@ const askAboutSecondWalk = (name: string) =>
     ],
   });
 
+/** The dog alone, with any one of the others, or with all. Resolves with none on backing out. */
+async function askWhoIsComing(dog: Dog, others: Dog[]): Promise<Dog[]> {
+  if (others.length === 0) return [dog];
+  const parties = [[dog], ...others.map((other) => [dog, other])];
+  if (others.length > 1) parties.push([dog, ...others]);
+  const choices = parties.map((party, index) => ({ answer: `${index}`, label: joinNames(party) }));
+  const answer = await ask({ title: t('walks.whoIsComing'), choices });
+  return parties[Number(answer ?? NaN)] ?? [];
+}
+
+/** Dogs that set off together come back together. */
+async function endTogether(db: Database, walk: Walk) {
+  const now = phoneStamp();
+  for (const each of [walk, ...(await walksAlongside(db, walk))]) await endWalk(db, each, now);
+}
+
 export function useWalkStarter(dog: Dog) {
   const navigation = useNavigation();
   const { db } = useLocker();
+  const dogs = useDogs();
   const write = useDbWrite();
 
   /** The only place that asks for the permission. The walk runs whatever the answer. */
@@ -42,10 +62,16 @@ export function useWalkStarter(dog: Dog) {
       const answer = await askAboutSecondWalk(dog.name);
       if (answer === 'resume') navigation.navigate('Walk', { walkId: running.id });
       if (answer !== 'restart') return;
-      await write((db) => endWalk(db, running, phoneStamp()));
+      await write((db) => endTogether(db, running));
     }
-    const start = { id: randomUUID(), dogId: dog.id, now: phoneStamp() };
-    const walk = await write((db) => startWalk(db, start));
+    const out = (await activeWalks(db)).map(({ dogId }) => dogId);
+    const atHome = dogs.filter(({ id }) => id !== dog.id && !out.includes(id));
+    const party = await askWhoIsComing(dog, atHome);
+    const now = phoneStamp();
+    const [walk] = await write((db) =>
+      Promise.all(party.map(({ id }) => startWalk(db, { id: randomUUID(), dogId: id, now }))),
+    );
+    if (!walk) return;
     navigation.navigate('Walk', { walkId: walk.id });
     askForLocation().catch(showFailure);
   }).run;
@@ -56,7 +82,7 @@ export function useEndWalk(walk: Walk) {
   const write = useDbWrite();
   return useAction(() =>
     write(async (db) => {
-      await endWalk(db, walk, phoneStamp());
+      await endTogether(db, walk);
       // The summary takes the walk screen's place, so that Back does not return to a dead walk.
       navigation.goBack();
       navigation.navigate('WalkForm', { walkId: walk.id, justEnded: true });

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useUser } from '@/hooks/account/use-user';
 import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { readRoute } from '@/lib/db/routes';
@@ -14,4 +15,16 @@ export function useWalkRoute(walkId: string) {
     if (revision > 0) void refetch();
   }, [revision, refetch]);
   return query;
+}
+
+/** Why a running walk has no route or only part of one, the first cause first. Null if all is well. */
+export function useRouteObstacle() {
+  const user = useUser().data;
+  const permission = useTracking((state) => state.permission);
+  const recording = useTracking((state) => state.recording);
+  if (!user) return null;
+  if (!user.locationEnabled) return 'locationOff';
+  if (permission && permission !== 'granted') return permission;
+  if (!user.recordRoutes) return 'routesOff';
+  return recording === 'foreground' || recording === 'failed' ? recording : null;
 }

@@ -27,7 +27,14 @@ async function findOverlap(tx: Tx, walk: Walk): Promise<Walk | null> {
   return (await overlapping.orderBy(walks.until).limit(1).get()) ?? null;
 }
 
-export const readOverlap = (db: Database, walk: Walk) => db.read((tx) => findOverlap(tx, walk));
+export const readOverlap = (db: Database, entered: readonly Walk[]) =>
+  db.read(async (tx) => {
+    for (const walk of entered) {
+      const other = await findOverlap(tx, walk);
+      if (other) return other;
+    }
+    return null;
+  });
 
 /** The reactions that a walk with these times would take in. */
 export const reactionsDuring = (db: Database, walk: Walk) =>

@@ -133,7 +133,7 @@ describe('overlaps', () => {
     const { db, edit, logAt, walkOf } = await twoWalks();
     const id = await logAt('14:00');
     await expect(edit({ endedAt: at('14:15') })).rejects.toThrow('walksOverlap');
-    expect((await readOverlap(db, pastWalk('walk', '12:00', '14:15'))).id).toBe('later');
+    expect((await readOverlap(db, [pastWalk('walk', '12:00', '14:15')])).id).toBe('later');
     expect([(await readWalk(db, 'walk')).endedAt, await walkOf(id)]).toEqual([
       at('12:20'),
       'later',
@@ -151,7 +151,7 @@ describe('overlaps', () => {
     const { db } = await twoWalks();
     await startWalk(db, { id: 'running', dogId: 'dog', now: at('15:00') });
     await startWalk(db, { id: 'theirs', dogId: 'other', now: at('12:30') });
-    expect((await readOverlap(db, pastWalk('new', start, end)))?.id).toBe(other);
+    expect((await readOverlap(db, [pastWalk('new', start, end)]))?.id).toBe(other);
   });
 
   test('that exist already can be edited, and deleting one hands its reactions over', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { blankWalk, enteredWalkSchema, walkMinutes } from './walk';
+import { blankWalk, enteredWalkSchema, timeOfNextLog, walkMinutes } from './walk';
 
 const at = (time, day = 15) => `2026-06-${day}T${time.padEnd(8, ':00')}+02:00`;
 const NOW = Date.parse(at('20:00'));
@@ -13,6 +13,15 @@ const faultsOf = ({ error }) => error?.issues.map(({ path, params }) => [path[0]
 test('a walk lasts as long as its times say, whatever their seconds', () => {
   expect(walkMinutes({ startedAt: at('12:00:50'), endedAt: at('14:15') })).toBe(135);
   expect(walkMinutes({ startedAt: at('12:00'), endedAt: at('12:00:50') })).toBe(0);
+});
+
+test.each([
+  [undefined, '08:15'],
+  [at('08:15'), '08:23'],
+  [at('09:00'), '08:30'],
+  [at('07:00'), '08:15'],
+])('a log that is added after one at %s lies inside the walk, at %s', (last, time) => {
+  expect(timeOfNextLog(saved, last)).toBe(at(time));
 });
 
 test('a walk may end in the minute in which it started', () => {

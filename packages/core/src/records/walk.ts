@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY, instantOf, MINUTE, type Stamp } from '../stamp';
+import { DAY, instantOf, MINUTE, readStamp, type Stamp, stampAt } from '../stamp';
 import {
   brokenRule,
   id,
@@ -66,6 +66,17 @@ export const coveredBy = ({ startedAt, endedAt }: WalkTimes) => ({
 export const walkMinutes = ({ startedAt, endedAt }: WalkTimes): number | null =>
   endedAt === null ? null : minuteOf(endedAt) - minuteOf(startedAt);
 
+/** A whole minute, so many after the one that `time` shows. */
+export const minutesAfter = (time: Stamp, minutes: number): Stamp =>
+  stampAt((minuteOf(time) + minutes) * MINUTE, readStamp(time).offset);
+
+/** When a log that is added to a finished walk is taken to be: halfway from the last to the end. */
+export function timeOfNextLog({ startedAt, endedAt }: WalkTimes, last: Stamp = startedAt): Stamp {
+  const before = Math.max(0, minuteOf(last) - minuteOf(startedAt));
+  const length = walkMinutes({ startedAt, endedAt }) ?? 0;
+  return minutesAfter(startedAt, Math.min(length, Math.ceil((before + length) / 2)));
+}
+
 /** Which of a walk's times differ from the saved ones. Both, for a new walk. */
 export const changedTimes = (walk: WalkTimes, saved: WalkTimes | null) =>
   (['startedAt', 'endedAt'] as const).filter((field) => walk[field] !== saved?.[field]);
@@ -81,7 +92,7 @@ function withoutHiddenSeconds(walk: Walk): Walk {
  * A walk as the owner enters it. Only the times that differ from `saved` are held to the rules: the
  * others were set by the app, or by a clock that has changed since.
  */
-export function enteredWalkSchema(saved: WalkTimes | null, now: number): z.ZodType<Walk> {
+export function enteredWalkSchema<Entered extends Walk>(saved: WalkTimes | null, now: number) {
   const rulesFor = (walk: Walk) => {
     const changed = changedTimes(walk, saved);
     return notAfter(walkSchema, changed, now).refine(
@@ -89,10 +100,10 @@ export function enteredWalkSchema(saved: WalkTimes | null, now: number): z.ZodTy
       brokenRule('walkTooLong', 'endedAt', 'the walk lasts over 24 hours'),
     );
   };
-  return z.custom<Walk>().transform((entered, context) => {
+  return z.custom<Entered>().transform((entered, context): Entered => {
     const walk = withoutHiddenSeconds(entered);
     const { data, error } = rulesFor(walk).safeParse(walk);
     for (const issue of error?.issues ?? []) context.addIssue({ ...issue });
-    return data ?? z.NEVER;
+    return { ...entered, ...data };
   });
 }

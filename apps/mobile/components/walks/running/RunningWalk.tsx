@@ -1,0 +1,154 @@
+import type { Walk } from '@rdt/core';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ForNextTime } from '@/components/home/ForNextTime';
+import { PinMap } from '@/components/map/PinMap';
+import { Button, Card, Stack, Text } from '@/components/ui';
+import { NoticeBar } from '@/components/ui/NoticeBar';
+import { useDogById } from '@/hooks/dogs/use-dogs';
+import { useLargeText } from '@/hooks/ui/use-large-text';
+import { useWalkRoute } from '@/hooks/walks/use-walk-route';
+import { useActiveWalks, useWalkRecord } from '@/hooks/walks/use-walks';
+import { t } from '@/lib/i18n';
+import { pinsOf } from '@/lib/map/markers';
+import { radius, shadow, size, space, usePalette } from '@/theme';
+
+import { WalkReactions } from '../WalkReactions';
+import { CalmButtons, ReactionButton } from './LogButtons';
+import { NoRoute, RouteNote } from './RouteNote';
+import { WalkBar } from './WalkBar';
+import { WalkReadings } from './WalkReadings';
+
+/** The map fills the screen, under a bar at the top and one panel at the foot. */
+export function RunningWalk({ opened }: { opened: Walk }) {
+  const colors = usePalette();
+  const insets = useSafeAreaInsets();
+  const walks = useActiveWalks().data ?? [opened];
+  const [chosenId, choose] = useState(opened.id);
+  const walk = walks.find(({ id }) => id === chosenId) ?? opened;
+  const dog = useDogById(walk.dogId);
+  const reactions = useWalkRecord(walk.id).data?.reactions ?? [];
+  const route = useWalkRoute(walk.id).data ?? [];
+  const pins = pinsOf(reactions);
+  const hasMap = route.length + pins.length > 0;
+
+  // Large text would leave no room, so then all but "Reaction!" scrolls with the notes.
+  const largeText = useLargeText();
+  const [wantsNotes, setWantsNotes] = useState<boolean | null>(null);
+  const showsNotes = !hasMap || (wantsNotes ?? (largeText || reactions.length === 0));
+  const readings = <WalkReadings {...{ walks, walk, reactions }} onChoose={choose} />;
+
+  const [top, setTop] = useState(0);
+  const [bottom, setBottom] = useState(0);
+
+  return (
+    <View role="main" style={[styles.screen, { backgroundColor: colors.page }]}>
+      <PinMap follows pins={pins} route={route} inset={{ top, bottom }} />
+      <View style={styles.column}>
+        <View style={[styles.stage, { paddingTop: insets.top }]}>
+          <WalkBar walks={walks} walk={walk} />
+          <ScrollView
+            tabIndex={0}
+            style={hasMap && styles.overMap}
+            contentContainerStyle={[styles.notes, !hasMap && styles.withoutMap]}
+          >
+            {showsNotes && largeText && (
+              <Card>
+                {readings}
+                <CalmButtons dog={dog} />
+              </Card>
+            )}
+            {hasMap ? (
+              <RouteNote all={showsNotes} />
+            ) : (
+              <NoRoute dog={dog} bare={reactions.length > 0} />
+            )}
+            {showsNotes && (
+              <>
+                <WalkReactions reactions={[...reactions].reverse()} bare />
+                <Card>
+                  {dog.thresholdNotes && (
+                    <Stack gap="xs">
+                      <Text variant="bodyStrong" heading={2}>
+                        {t('dogs.thresholdNotes')}
+                      </Text>
+                      <Text variant="detail">{dog.thresholdNotes}</Text>
+                    </Stack>
+                  )}
+                  <ForNextTime dogId={dog.id} bare />
+                </Card>
+              </>
+            )}
+          </ScrollView>
+          {hasMap && (
+            <View
+              style={styles.window}
+              onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
+            >
+              <Button
+                variant="plain"
+                small
+                icon={showsNotes ? 'map-outline' : 'format-list-bulleted'}
+                label={t(showsNotes ? 'walks.showMap' : 'walks.showNotes')}
+                onPress={() => setWantsNotes(!showsNotes)}
+                style={[styles.toggle, { backgroundColor: colors.card }]}
+              />
+            </View>
+          )}
+          <View style={[styles.notice, { top: insets.top }]}>
+            <NoticeBar />
+          </View>
+        </View>
+        <View
+          onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
+          style={[
+            styles.panel,
+            { backgroundColor: colors.card, paddingBottom: insets.bottom + space.md },
+          ]}
+        >
+          {!largeText && readings}
+          <View style={styles.buttons}>
+            {!largeText && <CalmButtons dog={dog} />}
+            <ReactionButton dog={dog} wide={largeText} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  column: { flex: 1, width: '100%', maxWidth: size.column, pointerEvents: 'box-none' },
+  stage: { flex: 1, pointerEvents: 'box-none' },
+  overMap: { flexGrow: 0 },
+  notes: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md },
+  withoutMap: { flexGrow: 1 },
+  window: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    pointerEvents: 'box-none',
+  },
+  toggle: { borderRadius: radius.round, ...shadow.raised },
+  notice: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    padding: space.lg,
+    gap: space.md,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    ...shadow.raised,
+  },
+  buttons: { flexDirection: 'row', gap: space.md },
+});

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { PracticeToggle } from '@/components/reactions/PracticeToggle';
-import { ReactionFields } from '@/components/reactions/ReactionFields';
+import { MainFields, OptionalFields } from '@/components/reactions/ReactionFields';
 import { WhenField } from '@/components/reactions/WhenField';
 import { WhoseField } from '@/components/reactions/WhoseField';
 import { FormScreen } from '@/components/shell/FormScreen';
@@ -73,7 +73,8 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
     >
       {wasAhead && setting}
       <Card>
-        <ReactionFields form={form} />
+        <MainFields form={form} />
+        <OptionalFields form={form} />
       </Card>
       {!wasAhead && setting}
     </FormScreen>

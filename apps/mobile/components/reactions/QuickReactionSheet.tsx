@@ -1,4 +1,5 @@
 import { couldBeCalm } from '@rdt/core';
+import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, FormScroll, Hairline, Inline, SaveButton, Sheet, Stack } from '@/components/ui';
@@ -8,7 +9,7 @@ import { t } from '@/lib/i18n';
 import type { SheetOpening } from '@/stores/sheet-store';
 import { space } from '@/theme';
 
-import { ReactionFields } from './ReactionFields';
+import { MainFields, OptionalFields } from './ReactionFields';
 import { SheetHeader } from './SheetHeader';
 
 /** Enough for the trigger, score, distance and details, and no more: a thumb must reach them all. */
@@ -18,6 +19,8 @@ const SHORTEST_ROOMY_WINDOW = 500;
 export function QuickReactionSheet(opening: SheetOpening) {
   const pressedAt = opening.locating ? opening.reaction.occurredAt : undefined;
   const { form, failure, close, save, saveForLater, saveAsCalm } = useQuickReaction(opening);
+  // The first frame has only what a log needs. The rest is drawn while the sheet slides up.
+  const hasOpened = useDeferredValue(true, false);
   const { height } = useWindowDimensions();
   const largeText = useLargeText();
   // Where room is scarce, only Save stays pinned, and the other two ways to save scroll.
@@ -34,9 +37,10 @@ export function QuickReactionSheet(opening: SheetOpening) {
     <Sheet label={t('reactions.sheet')} height={largeText ? height : HEIGHT} onClose={close}>
       <FormScroll contentContainerStyle={styles.fields}>
         <SheetHeader form={form} pressedAt={pressedAt} onClose={close} />
-        <ReactionFields form={form} isLive={form.values.occurredAt === pressedAt} />
+        <MainFields form={form} />
+        {hasOpened && <OptionalFields form={form} isLive={form.values.occurredAt === pressedAt} />}
         {cramped && (
-          <Stack style={styles.otherWays}>
+          <Stack>
             {calm}
             {later}
           </Stack>
@@ -68,7 +72,6 @@ export function QuickReactionSheet(opening: SheetOpening) {
 }
 
 const styles = StyleSheet.create({
-  fields: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
-  otherWays: { marginTop: space.sm },
+  fields: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.roomy, paddingBottom: space.xs },
 });

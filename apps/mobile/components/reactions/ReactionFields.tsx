@@ -13,8 +13,25 @@ import { RecoveryField } from './RecoveryField';
 import { ScoreField } from './ScoreField';
 import { TriggerChips } from './TriggerChips';
 
-/** What happened, the urgent fields first. `isLive` is for a reaction that is logged as it happens. */
-export function ReactionFields({ form, isLive }: { form: ReactionForm; isLive?: boolean }) {
+/** All that a log needs. */
+export function MainFields({ form: { values, set } }: { form: ReactionForm }) {
+  return (
+    <Stack>
+      <TriggerChips
+        value={values.triggerCategory}
+        onChange={(triggerCategory) => set({ triggerCategory })}
+      />
+      <ScoreField
+        score={values.score}
+        scoreSource={values.scoreSource}
+        onChange={(score) => set({ score, scoreSource: 'chosen' })}
+      />
+    </Stack>
+  );
+}
+
+/** The rest, the most useful first. `isLive` is for a reaction that is logged as it happens. */
+export function OptionalFields({ form, isLive }: { form: ReactionForm; isLive?: boolean }) {
   const { values, errors, set } = form;
   const { triggerCategory: category, score } = values;
   const suggestions = useSuggestions(useDogById(values.dogId));
@@ -30,14 +47,6 @@ export function ReactionFields({ form, isLive }: { form: ReactionForm; isLive?: 
 
   return (
     <Stack gap="lg">
-      <Stack>
-        <TriggerChips value={category} onChange={(triggerCategory) => set({ triggerCategory })} />
-        <ScoreField
-          score={score}
-          scoreSource={values.scoreSource}
-          onChange={(chosen) => set({ score: chosen, scoreSource: 'chosen' })}
-        />
-      </Stack>
       {distanceMatters && distance}
       <DetailField
         key={category}

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   time: { marginRight: 'auto' },
   shrinks: { flexShrink: 1, minWidth: 0 },
-  panel: { marginBottom: space.md },
+  panel: { marginBottom: space.sm },
 });

@@ -2,7 +2,7 @@ import { asCalmTap, type Category, type Dog, presetReaction, type Stamp } from '
 import { randomUUID } from 'expo-crypto';
 
 import { useLocker } from '@/hooks/account/use-locker';
-import { useAction } from '@/hooks/ui/use-action';
+import { showFailure, useAction } from '@/hooks/ui/use-action';
 import { isPractising } from '@/lib/db/reactions';
 import { feelPress } from '@/lib/display/haptics';
 import { positionAtPress } from '@/lib/location/position-at-press';
@@ -29,15 +29,15 @@ export function useNewReaction(dog: Dog) {
     return { at, locating: positionAtPress(db, at) };
   }
 
-  async function openAt(occurredAt: Stamp, locating: SheetOpening['locating']) {
-    openSheet({ reaction: preset(occurredAt, await likely.first()), locating, isBlank: true });
+  function openAt(occurredAt: Stamp, locating: SheetOpening['locating']) {
+    likely
+      .first()
+      .then((category) =>
+        openSheet({ reaction: preset(occurredAt, category), locating, isBlank: true }),
+      )
+      .catch(showFailure);
   }
 
-  const now = useAction(() => {
-    const { at, locating } = press();
-    return openAt(phoneStamp(at), locating);
-  });
-  const earlier = useAction((occurredAt: Stamp) => openAt(occurredAt, null));
   const calm = useAction(async (category: Category) => {
     const { at, locating } = press();
     const isPractice = await isPractising(db, dog.id, at);
@@ -46,9 +46,12 @@ export function useNewReaction(dog: Dog) {
 
   return {
     likelyCategories: likely.categories,
-    openSheet: now.run,
+    openSheet() {
+      const { at, locating } = press();
+      openAt(phoneStamp(at), locating);
+    },
     /** For a reaction that happened at that time. It takes no position. */
-    openSheetAt: earlier.run,
+    openSheetAt: (occurredAt: Stamp) => openAt(occurredAt, null),
     saveCalm: calm.run,
   };
 }

@@ -270,7 +270,7 @@ test('a cluster of a 10 and three calm taps shows both colours', async ({ owner,
   await owner.restore(exportOf({ reactions: [at(0, { ...spot(0), score: 10 }), ...calm] }));
   await owner.open('Map');
   const cluster = owner.button('4 logs here: 1 high, 3 calm');
-  await expect(cluster).toHaveText('4');
+  await expect(cluster).toHaveText('×4');
   const arcs = cluster.locator('[stroke-dasharray]');
   await expect(arcs.first()).toHaveCSS('stroke', RED);
   await expect(arcs.last()).toHaveCSS('stroke', GREEN);

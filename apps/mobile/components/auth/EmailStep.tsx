@@ -52,7 +52,8 @@ export function EmailStep({ note, initial, onSend, onBack }: Props) {
           autoComplete="email"
           autoCapitalize="none"
           autoCorrect={false}
-          autoFocus
+          // The keyboard would push the note out of sight.
+          autoFocus={!note}
           enterKeyHint="send"
           onSubmitEditing={() => send.run()}
         />

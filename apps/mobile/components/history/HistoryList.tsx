@@ -25,7 +25,7 @@ function AddButtons() {
     <Inline wrap>
       <Button
         {...look}
-        label={t('history.addWalk')}
+        label={t('walks.pastWalk')}
         onPress={() => navigation.navigate('PastWalk')}
       />
       <Button

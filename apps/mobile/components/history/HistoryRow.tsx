@@ -8,7 +8,7 @@ import { t } from '@/lib/i18n';
 import { formatDate, joinFacts } from '@/lib/i18n/format';
 import { eventIcons, space } from '@/theme';
 
-import { NoteMark } from './NoteMark';
+import { RowMarks } from './RowMarks';
 import { WalkRow } from './WalkRow';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }) {
@@ -31,7 +31,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
           icon={eventIcons[entry.eventKind]}
           title={entry.label}
           detail={joinFacts(when, t('history.event'), t(`events.kind.${entry.eventKind}`))}
-          trailing={<NoteMark note={entry.note} />}
+          trailing={<RowMarks note={entry.note} />}
           onPress={edit}
         />
       )}

@@ -1,17 +1,14 @@
 import type { Walk } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
-import { Badge, Inline, Row, ScoreBadge, Stack } from '@/components/ui';
-import { useLargeText } from '@/hooks/ui/use-large-text';
+import { Badge, Row, ScoreBadge } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatClockTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
 
-import { NoteMark } from './NoteMark';
+import { RowMarks } from './RowMarks';
 
 export function WalkRow({ walk, when }: { walk: Walk; when?: string }) {
   const navigation = useNavigation();
-  const Badges = useLargeText() ? Stack : Inline;
   return (
     <Row
       icon="walk"
@@ -21,15 +18,12 @@ export function WalkRow({ walk, when }: { walk: Walk; when?: string }) {
         walk.state === 'active' ? t('history.running') : formatWalkLength(walk),
       )}
       trailing={
-        <Badges style={styles.badges}>
-          <NoteMark note={walk.note} />
+        <RowMarks note={walk.note}>
           {walk.isWin && <Badge label={t('walks.win')} accent="calm" />}
           {walk.overallScore !== null && <ScoreBadge score={walk.overallScore} />}
-        </Badges>
+        </RowMarks>
       }
       onPress={() => navigation.navigate('Walk', { walkId: walk.id })}
     />
   );
 }
-
-const styles = StyleSheet.create({ badges: { alignItems: 'center' } });

@@ -10,8 +10,8 @@ import { markOf, radius, size, usePalette } from '@/theme';
 export const ROUTE_END_SIZE = 16;
 
 const CENTRE = size.target / 2;
-const RING_WIDTH = 6;
-const RING_RADIUS = CENTRE - RING_WIDTH / 2 - 2;
+const RING_WIDTH = 5.5;
+const RING_RADIUS = CENTRE - RING_WIDTH / 2 - 1.5;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
 interface Props {
@@ -20,7 +20,9 @@ interface Props {
 }
 
 const formatTotal = (total: number) =>
-  total < 1000 ? total : t('map.thousands', { thousands: Math.floor(total / 1000) });
+  t('map.clusterFace', {
+    total: total < 1000 ? total : t('map.thousands', { thousands: Math.floor(total / 1000) }),
+  });
 
 /** A count in a ring of its scores' colours, which cannot be taken for a pin's solid disc. */
 function ClusterFace({ marker: { pins }, selected }: Props) {
@@ -100,7 +102,7 @@ const styles = StyleSheet.create({
   target: { ...centred, width: size.target, height: size.target },
   disc: { ...centred, width: 36, height: 36, borderWidth: 2, borderRadius: radius.round },
   score: { fontSize: 15, lineHeight: 20 },
-  total: { fontSize: 12, lineHeight: 16 },
+  total: { fontSize: 11, lineHeight: 14 },
   end: {
     width: ROUTE_END_SIZE,
     height: ROUTE_END_SIZE,

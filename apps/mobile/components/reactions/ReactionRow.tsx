@@ -1,8 +1,8 @@
 import { isUnfinished, type Reaction, snapOrBite } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
-import { NoteMark } from '@/components/history/NoteMark';
-import { Inline, Row, ScoreBadge } from '@/components/ui';
+import { RowMarks } from '@/components/history/RowMarks';
+import { Row, ScoreBadge } from '@/components/ui';
 import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import {
@@ -45,10 +45,9 @@ export function ReactionRow({ reaction, dated, when, opens = true }: Props) {
         isUnfinished(reaction) && t('reactions.unfinished.badge'),
       )}
       trailing={
-        <Inline>
-          <NoteMark note={reaction.note} />
+        <RowMarks note={reaction.note}>
           <ScoreBadge score={reaction.score} />
-        </Inline>
+        </RowMarks>
       }
       onPress={opens ? () => navigation.navigate('ReactionDetail', { reactionId: id }) : undefined}
     />

@@ -3,7 +3,6 @@ export const history = {
   emptyHint: '{{name}}’s walks and logs will be listed here by day.',
   showAll: 'Show everything',
   running: 'In progress',
-  addWalk: 'Add a past walk',
   event: 'Event',
   hasNote: 'Has a note',
   future: {

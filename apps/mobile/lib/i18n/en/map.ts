@@ -8,6 +8,7 @@ export const map = {
   single: 'Logged here',
   cluster: '{{total}} logs here: {{mix}}',
   mix: { calm: '{{total}} calm', moderate: '{{total}} moderate', high: '{{total}} high' },
+  clusterFace: '×{{total}}',
   thousands: '{{thousands}}k',
   showMore: 'Show more',
   unlocated: '{{total}} reactions without location',

@@ -27,22 +27,30 @@ function TodayProvider({ children }: { children: ReactNode }) {
   return <TodayContext value={today}>{children}</TodayContext>;
 }
 
+function UnderSheet({ children }: { children: ReactNode }) {
+  const sheet = useSheetStore((state) => state.open);
+  return (
+    <>
+      <Covered covered={sheet !== null}>{children}</Covered>
+      {sheet && <QuickReactionSheet key={sheet.reaction.id} {...sheet} />}
+    </>
+  );
+}
+
 function Screens() {
   useWalkUpkeep();
   const onMove = useMovingOn();
   const { data: dogs, error, refetch } = useDogList();
-  const sheet = useSheetStore((state) => state.open);
 
   if (!dogs) return error && <CannotOpen error={error} onRetry={refetch} />;
   if (dogs.length === 0) return <FirstDogScreen />;
   return (
     <DogsContext value={dogs}>
-      <Covered covered={sheet !== null}>
+      <UnderSheet>
         <FollowUpContext value={renderFollowUp}>
           <AppDrawer onMove={onMove} />
         </FollowUpContext>
-      </Covered>
-      {sheet && <QuickReactionSheet key={sheet.reaction.id} {...sheet} />}
+      </UnderSheet>
     </DogsContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { ScoreBand } from '@rdt/core';
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   page: '#f2f2f7',
@@ -58,14 +58,13 @@ export const groundOf = (accent: Accent) => `${accent}Ground` as const;
 /** The colour of a bar, dot or ring. */
 export const markOf = (accent: Accent) => (accent === 'moderate' ? 'moderateMark' : accent);
 
-function watchScheme(onChange: () => void) {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+const readScheme = () =>
+  ({ scheme: Appearance.getColorScheme() === 'dark' ? 'dark' : 'light' }) as const;
 
-const readScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+// One listener for the whole app: `useColorScheme` would add one for every text and icon.
+const useSchemeStore = create(readScheme);
+Appearance.addChangeListener(() => useSchemeStore.setState(readScheme()));
 
-/** On the web, `useColorScheme` misses a change that comes between a first render and its effects. */
-export const useScheme = () => useSyncExternalStore(watchScheme, readScheme);
+export const useScheme = () => useSchemeStore(({ scheme }) => scheme);
 
 export const usePalette = (): Colors => (useScheme() === 'dark' ? dark : light);

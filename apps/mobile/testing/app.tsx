@@ -17,6 +17,7 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  useBottomSheetGestureHandlers: () => ({ handlePanGestureHandler: {} }),
 }));
 jest.mock(
   'react-native-safe-area-context',

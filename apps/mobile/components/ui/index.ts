@@ -14,7 +14,6 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ErrorText, Labelled } from './Labelled';
-export { List } from './List';
 export { Loaded } from './Loaded';
 export { NoteCard } from './NoteCard';
 export { FollowUpContext } from './NoticeBar';

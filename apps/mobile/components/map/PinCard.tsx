@@ -12,14 +12,14 @@ import { radius, shadow, space, usePalette } from '@/theme';
 
 const PAGE = 20;
 
-function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
+function Rows({ ids }: { ids: string[] }) {
   return (
     <Loaded query={usePinned(ids)}>
       {(reactions) =>
         reactions.map((reaction) => (
           <View key={reaction.id}>
             <Hairline inset={space.lg} />
-            <ReactionRow reaction={reaction} dated opens={opens} />
+            <ReactionRow reaction={reaction} dated />
           </View>
         ))
       }
@@ -29,13 +29,12 @@ function Rows({ ids, opens }: { ids: string[]; opens?: boolean }) {
 
 interface Props {
   pins: readonly Pin[];
-  opens?: boolean;
   atTop: boolean;
   onClose: () => void;
 }
 
 /** The reaction behind a pin, or all of those on one spot, newest first. */
-export function PinCard({ pins, opens, atTop, onClose }: Props) {
+export function PinCard({ pins, atTop, onClose }: Props) {
   const { card: backgroundColor, hairline: borderColor } = usePalette();
   const [pages, setPages] = useState(1);
   const ids = [...pins].sort((a, b) => b.at - a.at).map(({ id }) => id);
@@ -55,7 +54,7 @@ export function PinCard({ pins, opens, atTop, onClose }: Props) {
       </Inline>
       <ScrollView tabIndex={0} nestedScrollEnabled>
         {Array.from({ length: pages }, (_, page) => (
-          <Rows key={page} ids={ids.slice(page * PAGE, (page + 1) * PAGE)} opens={opens} />
+          <Rows key={page} ids={ids.slice(page * PAGE, (page + 1) * PAGE)} />
         ))}
         {ids.length > pages * PAGE && (
           <Button variant="plain" label={t('map.showMore')} onPress={() => setPages(pages + 1)} />

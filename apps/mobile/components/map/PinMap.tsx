@@ -23,8 +23,6 @@ interface Props {
   follows?: boolean;
   /** Fills the parent as a backdrop, and keeps what matters clear of its covered top and foot. */
   inset?: Inset;
-  /** Off inside a form, where leaving would lose what was typed. */
-  opens?: boolean;
 }
 
 const NO_ROUTE: Position[] = [];
@@ -36,14 +34,7 @@ function stillThere(marker: Marker | null, pins: readonly Pin[]): Pin[] {
   return pins.filter(({ id }) => ids.has(id));
 }
 
-function MapContent({
-  pins,
-  route = NO_ROUTE,
-  follows,
-  inset,
-  opens,
-  view,
-}: Props & { view: Size }) {
+function MapContent({ pins, route = NO_ROUTE, follows, inset, view }: Props & { view: Size }) {
   const visible = useVisible();
   const followed = follows ? route[route.length - 1] : undefined;
   const { camera, move, zoomBy, recentre, spread } = useMapCamera(
@@ -82,7 +73,6 @@ function MapContent({
           key={selected.key}
           atTop={selected.isLow}
           pins={opened}
-          opens={opens}
           onClose={() => setSelected(null)}
         />
       )}

@@ -21,11 +21,9 @@ interface Props {
   dated?: boolean;
   /** In place of the time. */
   when?: string;
-  /** Off inside a form, where leaving would lose what was typed. */
-  opens?: boolean;
 }
 
-export function ReactionRow({ reaction, dated, when, opens = true }: Props) {
+export function ReactionRow({ reaction, dated, when }: Props) {
   const navigation = useNavigation();
   const today = useToday();
   const { id, occurredAt, recoveryMinutes } = reaction;
@@ -49,7 +47,7 @@ export function ReactionRow({ reaction, dated, when, opens = true }: Props) {
           <ScoreBadge score={reaction.score} />
         </RowMarks>
       }
-      onPress={opens ? () => navigation.navigate('ReactionDetail', { reactionId: id }) : undefined}
+      onPress={() => navigation.navigate('ReactionDetail', { reactionId: id })}
     />
   );
 }

@@ -48,30 +48,39 @@ function listSpellings() {
       for (const accent of sign.normalize('NFD').match(ACCENTS) ?? []) accents.add(accent);
     }
   }
-  // Pasted text can have its accents as signs of their own.
-  const swaps = [...Object.entries(LIGATURES), ...[...accents].map((accent) => [accent, ''])];
-  return { ofLetter, swaps };
+  return { ofLetter, accents: [...accents] };
 }
 
 let spellings: ReturnType<typeof listSpellings> | undefined;
 
+const swapped = (column: string, swaps: string[][]) =>
+  sql.raw(swaps.reduce((text, [from, to]) => `replace(${text}, '${from}', '${to}')`, column));
+
+/** In brackets a caret would mean "not", and outside them it is only itself. */
+const globOf = (sets: string[]) =>
+  `*${sets.map((set) => (set === '^' ? set : `[${set}]`)).join('')}*`;
+
 function hasWord(column: string, word: string): SQL {
-  const { ofLetter, swaps } = (spellings ??= listSpellings());
-  const anySpelling = [...word].map((letter) => {
-    const signs = ofLetter.get(letter) ?? letter + ([...letter.toUpperCase()][0] ?? '');
-    // In brackets a caret would mean "not", and outside them it is only itself.
-    return letter === '^' ? letter : `[${signs}]`;
-  });
-  const swapped = swaps.reduce(
-    (text, [from, to]) => `replace(${text}, '${from}', '${to}')`,
-    column,
+  const { ofLetter, accents } = (spellings ??= listSpellings());
+  const sets = [...word].map(
+    (letter) => ofLetter.get(letter) ?? letter + ([...letter.toUpperCase()][0] ?? ''),
   );
+  // "a" has seventy spellings. A range in their place is quick, and rules out nearly every text.
+  const roughSets = sets.map((set) => set.replace(/([^ -~]).+(.)/u, '$1-$2'));
   const text = sql.raw(column);
-  // Text with a byte for each character is ASCII, for which LIKE is exact and many times faster.
+  const ligatures = Object.entries(LIGATURES);
+  const unjoined = swapped(column, ligatures);
+  const unaccented = swapped(column, [...ligatures, ...accents.map((accent) => [accent, ''])]);
+
+  // Quickest first. With a byte for each character, text is ASCII. The bytes CC and CD start an
+  // accent that is a sign of its own, as pasted text can have.
   return sql`CASE WHEN ${text} IS NULL THEN 0
     WHEN length(${text}) = octet_length(${text})
       THEN ${text} LIKE ${`%${word.replace(/[\\%_]/g, '\\$&')}%`} ESCAPE '\\'
-    ELSE ${sql.raw(swapped)} GLOB ${`*${anySpelling.join('')}*`} END`;
+    WHEN instr(CAST(${text} AS BLOB), x'CC') OR instr(CAST(${text} AS BLOB), x'CD')
+      THEN ${unaccented} GLOB ${globOf(sets)}
+    WHEN ${unjoined} GLOB ${globOf(roughSets)} THEN ${unjoined} GLOB ${globOf(sets)}
+    ELSE 0 END`;
 }
 
 /** Whether each word of `search` is somewhere in the columns, whatever its case or accents. */

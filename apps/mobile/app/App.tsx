@@ -16,7 +16,9 @@ import { QuestionDialog, TapShield } from '@/components/ui';
 import { launch, useSessionStore } from '@/stores/session-store';
 import { usePalette } from '@/theme';
 
+import { DamagedScreen } from './DamagedScreen';
 import { OnboardingScreen } from './OnboardingScreen';
+import { RepairedScreen } from './RepairedScreen';
 import { SignedIn } from './SignedIn';
 
 const FONTS = {
@@ -35,10 +37,16 @@ function Session() {
       return null;
     case 'failed':
       return <CannotOpen error={session.error} onRetry={launch} />;
+    case 'damaged':
+      return <DamagedScreen email={session.email} />;
     case 'signedOut':
-      return <OnboardingScreen deletionOwed={session.deletionOwed} />;
+      return <OnboardingScreen />;
     case 'signedIn':
-      return <SignedIn locker={session.locker} />;
+      return (
+        <SignedIn locker={session.locker}>
+          {session.salvaged && <RepairedScreen salvaged={session.salvaged} />}
+        </SignedIn>
+      );
   }
 }
 

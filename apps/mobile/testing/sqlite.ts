@@ -3,9 +3,12 @@ import Sqlite from 'better-sqlite3';
 import type { Connection } from '../lib/db/connection';
 
 /** Real SQLite behind the calls that the app makes of expo-sqlite. */
-export function connectToFile(path = ':memory:'): Connection & { raw: Sqlite.Database } {
+export function connectToFile(
+  path: string | Buffer = ':memory:',
+): Connection & { raw: Sqlite.Database } {
   const raw = new Sqlite(path);
-  // As on a phone, where the app must switch them on itself.
+  // As on a phone, where SQLite is not in defensive mode and foreign keys start off.
+  raw.unsafeMode();
   raw.pragma('foreign_keys = OFF');
   // The driver's error class can come from another test's realm, where it is no `Error`.
   const attempt = async <T>(work: () => T) => {

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import { type Database, openDatabase } from '../db/database';
-import { connectTo, deleteDatabaseFiles } from '../db/files';
+import type { Database } from '../db/database';
+import { deleteLogFiles, openLogFile, repairLogFile } from '../db/log-file';
 import { reportError } from '../diagnostics/report-error';
 import { discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
@@ -17,10 +17,8 @@ export interface Locker {
 /** The screens and the location task share one connection, and so one queue. */
 const openLockers = new Map<string, Promise<Locker>>();
 
-async function storageNames(email: string) {
-  const key = (await digestStringAsync(CryptoDigestAlgorithm.SHA256, email)).slice(0, 32);
-  return { key, file: `${key}.db` };
-}
+const keyOf = async (email: string) =>
+  (await digestStringAsync(CryptoDigestAlgorithm.SHA256, email)).slice(0, 32);
 
 /** Removes exported and picked files. A failure is no reason to stop: the next launch tries again. */
 export function discardCopies(): void {
@@ -32,20 +30,18 @@ export function discardCopies(): void {
 }
 
 async function open(email: string): Promise<Locker> {
-  const { key, file } = await storageNames(email);
-  const db = await openDatabase(await connectTo(file));
-  return { email, db, photos: openPhotoStore(key) };
+  const key = await keyOf(email);
+  return { email, db: await openLogFile(key), photos: openPhotoStore(key) };
 }
 
-export function openLocker(email: string): Promise<Locker> {
-  let locker = openLockers.get(email);
-  if (!locker) {
-    locker = open(email);
-    openLockers.set(email, locker);
-    locker.catch(() => openLockers.delete(email));
-  }
+function keepOpen(email: string, locker: Promise<Locker>): Promise<Locker> {
+  openLockers.set(email, locker);
+  locker.catch(() => openLockers.delete(email));
   return locker;
 }
+
+export const openLocker = (email: string): Promise<Locker> =>
+  openLockers.get(email) ?? keepOpen(email, open(email));
 
 /** The log that is open, if one is. */
 export const lockerInUse = (): Promise<Locker> | undefined => [...openLockers.values()].pop();
@@ -57,9 +53,19 @@ export async function closeLocker(email: string): Promise<void> {
   discardCopies();
 }
 
+/** Swaps a damaged log for what can be read of it. Whoever asks for the log meanwhile waits. */
+export async function repairLocker(email: string) {
+  const repair = closeLocker(email).then(async () => repairLogFile(await keyOf(email), email));
+  const locker = await keepOpen(
+    email,
+    repair.then(() => open(email)),
+  );
+  return { locker, salvaged: await repair };
+}
+
 export async function eraseLocker(email: string): Promise<void> {
-  const { key, file } = await storageNames(email);
+  const key = await keyOf(email);
   await closeLocker(email);
   await openPhotoStore(key).keepOnly([]);
-  await deleteDatabaseFiles(file);
+  await deleteLogFiles(key);
 }

@@ -1,9 +1,13 @@
+import path from 'node:path';
+
 import { sql } from 'drizzle-orm';
 
-import { aReaction, openTestDb } from '@/testing/records';
+import { filesHolding, Paths } from '@/testing/doubles/expo-file-system';
+import { aReaction, keepSheetDraft, openTestDb } from '@/testing/records';
 import { connectToFile } from '@/testing/sqlite';
 
 import { openDatabase } from './database';
+import { discardDraft } from './drafts';
 import { addReaction, readReaction } from './reactions';
 
 test('a read never sees a write that is still under way, or one that failed', async () => {
@@ -22,6 +26,7 @@ test('a read never sees a write that is still under way, or one that failed', as
 test('a full disk is named without quoting the note, and the next save works', async () => {
   const { db, raw } = await openTestDb();
   const reaction = aReaction({ note: '🐕'.repeat(1000) });
+  raw.exec('VACUUM');
   raw.pragma(`max_page_count = ${raw.pragma('page_count', { simple: true })}`);
 
   await expect(addReaction(db, reaction)).rejects.toThrow(/^database or disk is full$/);
@@ -30,6 +35,42 @@ test('a full disk is named without quoting the note, and the next save works', a
   raw.pragma('max_page_count = 1000');
   await addReaction(db, reaction);
   expect(await readReaction(db, reaction.id)).toEqual(reaction);
+});
+
+const openOnDisk = () => openTestDb({ path: path.join(Paths.document.path, 'log.db') });
+
+test.each([
+  ['a few words', 'the neighbour’s name'],
+  ['more than a page', '犬'.repeat(1900)],
+])('text taken out of a draft is in no file: %s', async (_, note) => {
+  const { db } = await openOnDisk();
+  const form = aReaction({ note, triggerDetail: 'Postman' });
+  const words = note.slice(0, 20);
+  await keepSheetDraft(db, form);
+  expect(filesHolding(words)).toHaveLength(1);
+
+  await keepSheetDraft(db, { ...form, note: null });
+  expect(filesHolding(words)).toEqual([]);
+  await discardDraft(db, { kind: 'reaction', id: form.id });
+  expect(filesHolding('Postman')).toEqual([]);
+  await db.close();
+});
+
+test('a write stands when its checkpoint fails, and the next write makes up for it', async () => {
+  const { db, connection } = await openOnDisk();
+  await addReaction(db, aReaction({ note: 'regretted' }));
+  const { execAsync } = connection;
+  connection.execAsync = (source) =>
+    source.includes('checkpoint') ? Promise.reject(new Error('disk I/O error')) : execAsync(source);
+
+  await db.erase((tx) => tx.plain('DELETE FROM reactions'));
+  expect(await db.read((tx) => tx.plain('SELECT id FROM reactions'))).toEqual([]);
+  expect(filesHolding('regretted')).not.toEqual([]);
+
+  connection.execAsync = execAsync;
+  await addReaction(db, aReaction());
+  expect(filesHolding('regretted')).toEqual([]);
+  await db.close();
 });
 
 test.each([

@@ -34,6 +34,16 @@ test('a picked photo is encoded anew, and no copy stays in the cache', async () 
   expect(filesHolding()).toEqual([]);
 });
 
+test('a file that is no photo is refused in the app’s own words, and leaves no copy', async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: [cached('notes.jpg', 'text')] });
+  // In a browser, the library rejects with its canvas.
+  ImageManipulator.manipulate.mockReturnValue({
+    resize: () => ({ renderAsync: () => Promise.reject({ nodeName: 'CANVAS' }) }),
+  });
+  await expect(pickPhoto()).rejects.toMatchObject({ code: 'notAPhoto' });
+  expect(filesHolding()).toEqual([]);
+});
+
 test('cancelling the picker picks nothing', async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickPhoto()).toBeNull();

@@ -11,3 +11,6 @@ export async function openDatabaseAsync(name: string) {
   mkdirSync(defaultDatabaseDirectory, { recursive: true });
   return connectToFile(path.join(defaultDatabaseDirectory, name));
 }
+
+export const deserializeDatabaseAsync = async (bytes: Uint8Array) =>
+  connectToFile(Buffer.from(bytes));

@@ -18,7 +18,8 @@ export const errors = {
       'This build of the app has no secure (https) address to sign in at. Tell whoever made it.',
   },
   disk: {
-    damaged: 'That did not finish, because the log’s file is damaged. Rescue the log first.',
+    damaged:
+      'That did not finish, because the log’s file is damaged. Repair the log, then try again.',
     full: 'This phone’s storage is full. Free up some space, then try again.',
     failing:
       'This phone’s storage did not respond, and may be full. Free up some space, then try again.',
@@ -36,6 +37,36 @@ export const errors = {
     endBeforeStart: 'The walk cannot end before it starts.',
     walkTooLong: 'A walk can last 24 hours at most. Check the dates.',
     reversedRange: 'The start date cannot be after the end date.',
+  },
+  repair: {
+    title: 'Your log needs a repair',
+    cause: 'Its file on this phone is damaged.',
+    plan: 'A repair copies all that can still be read into a new file, and tells you how much that is. The damaged file is set aside, not deleted.',
+    action: 'Repair the log',
+    outcome: {
+      all: { title: 'Nothing was lost', next: 'Export now, so that you have a fresh backup.' },
+      part: {
+        title: 'Part of the log was lost',
+        next: 'If you have an export, restore it to fill the gaps. Then export again.',
+      },
+      none: {
+        title: 'Nothing could be read',
+        next: 'If you have an export, restore it to get your log back.',
+      },
+    },
+    read: 'What could be read',
+    kind: { dogs: 'Dogs', walks: 'Walks', reactions: 'Logs', events: 'Events' },
+    share: '{{read}} of {{of}}',
+    unknownShare: '{{read}}, the rest lost',
+    noShare: 'None',
+    lost: {
+      dogs: 'A dog whose profile was lost has no name for now, and keeps its logs.',
+      routes: 'Some routes have gaps.',
+      drafts: 'Some drafts were lost.',
+      settings: 'Settings were lost, so Location is off until you switch it on.',
+    },
+    standIn: 'Unnamed dog {{number}}',
+    leave: 'Continue',
   },
   cannotOpen: 'Your log could not be opened',
   cannotOpenHint: 'Nothing has been changed or removed.',

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { simulateRecords } from '@rdt/simulator';
 
+import { expectAccessible } from '../support/accessibility';
 import { downloadExport } from '../support/exports';
 import { expect, test } from '../support/fixtures';
 
@@ -70,4 +71,14 @@ test('a full tour asks only for the app’s own files and the three endpoints', 
   expect(JSON.stringify(requests.map((request) => request.headers()))).not.toMatch(
     /Biscuit|secret|48\.208|16\.373/,
   );
+});
+
+test('Settings leads to the privacy page', async ({ owner, page }) => {
+  await owner.onboard();
+  await owner.open('Settings');
+  await owner.tap('How your data is kept');
+  await expect(page.getByRole('heading', { name: 'Your log stays on this phone' })).toBeVisible();
+  await expectAccessible(page);
+  await owner.tap('Back');
+  await expect(owner.button('Export all data')).toBeVisible();
 });

@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -18,6 +26,8 @@ const env = {
   CI: '1',
   API_URL: 'https://sign-in.example.com',
   GOOGLE_MAPS_API_KEY: 'map-key',
+  BUILD_NUMBER: '42',
+  ANDROID_KEYSTORE_PASSWORD: 'kept-secret',
 };
 const expo = (...args) =>
   execFileSync(process.execPath, [expoCli, ...args], { cwd: project, env, encoding: 'utf8' });
@@ -47,6 +57,15 @@ test('the service address and the map key come from the environment', () => {
     'provideAPIKey("map-key")',
   );
 });
+
+test('both stores get the build number, which must be a whole number', () => {
+  expect(generated('android/app/build.gradle')).toContain('versionCode 42');
+  expect(config._internal.modResults.ios.infoPlist.CFBundleVersion).toBe('42');
+  const options = { cwd: project, env: { ...env, BUILD_NUMBER: '1.2' }, stdio: 'pipe' } as const;
+  expect(() => execFileSync(process.execPath, [expoCli, 'config'], options)).toThrow(
+    'BUILD_NUMBER must be a whole number',
+  );
+}, 60_000);
 
 describe('Android', () => {
   const manifest = () => config._internal.modResults.android.manifest.manifest;
@@ -78,6 +97,24 @@ describe('Android', () => {
     ]);
   });
 
+  test('gets no other permission from a library’s own manifest', () => {
+    const { dependencies } = JSON.parse(generated('package.json'));
+    const declared = Object.keys(dependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter((file) => existsSync(join(project, file)))
+      .flatMap((file) => [...generated(file).matchAll(/<uses-permission[^>]*name="[^"]*\.(\w+)"/g)])
+      .map(([, permission]) => permission);
+    const known = [...permissions(false), ...permissions(true)];
+    expect(declared.filter((name) => !known.includes(name))).toEqual(['ACCESS_NETWORK_STATE']);
+  });
+
+  test('signs a release with the key in the environment, and writes no password down', () => {
+    const gradle = generated('android/app/build.gradle');
+    expect(gradle.match(/signingConfig[ =]+signingConfigs\.\w+/g)?.at(-1)).toMatch(/release$/);
+    expect(gradle).toContain('storePassword = releaseKey.ANDROID_KEYSTORE_PASSWORD');
+    expect(gradle + JSON.stringify(config)).not.toContain('kept-secret');
+  });
+
   test('keeps every file out of backups and transfers', () => {
     expect(manifest().application[0].$).toMatchObject({
       'android:allowBackup': 'false',
@@ -93,13 +130,25 @@ describe('Android', () => {
 describe('iOS', () => {
   const infoPlist = () => config._internal.modResults.ios.infoPlist;
 
-  test('asks only for what the app uses, and says why', () => {
+  test('gives a reason for what the app uses, and for what its libraries only link', () => {
     const reasons = Object.entries(infoPlist()).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(reasons)).toEqual({
       NSLocationWhenInUseUsageDescription: expect.stringContaining('route of a walk'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('dog’s profile'),
+      NSCameraUsageDescription: expect.stringContaining('never asks'),
+      NSMotionUsageDescription: expect.stringContaining('never asks'),
     });
     expect(infoPlist().UIBackgroundModes).toEqual(['location']);
+  });
+
+  test('has no call in the app that would ask for the camera or motion', () => {
+    const askers = /launchCamera|CameraPermission|MotionActivity|useAnimatedSensor/;
+    const sources = ['app', 'components', 'hooks', 'lib', 'stores'].flatMap((folder) =>
+      readdirSync(join(mobileDir, folder), { recursive: true, encoding: 'utf8' })
+        .filter((name) => /\.tsx?$/.test(name))
+        .map((name) => join(mobileDir, folder, name)),
+    );
+    expect(sources.filter((file) => askers.test(readFileSync(file, 'utf8')))).toEqual([]);
   });
 
   test('excludes the log and the photos from backups before the app starts', () => {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { printAddresses } from './lib/addresses.mjs';
 import { fromRoot } from './lib/commands.mjs';
-import { expoCli, expoEnv, mobileDir } from './lib/expo.mjs';
+import { envToServe, expoCli, mobileDir } from './lib/expo.mjs';
 import { choosePort } from './lib/ports.mjs';
 
 const USUAL_APP_PORT = 8081;
@@ -30,10 +30,14 @@ if (!service.connected) throw new Error('The sign-in service did not start.');
 const interactive = process.stdout.isTTY && !env.CI;
 // Without a terminal nobody can open the debugger, so Expo need not download it.
 const headless = interactive ? {} : { EXPO_UNSTABLE_HEADLESS: '1' };
+const expoEnv = envToServe();
+if (expoEnv.EXPO_OFFLINE !== '0') {
+  console.log('Expo runs offline. For Expo Go on an iPhone, run `npx expo login` and start again.');
+}
 const expo = spawn(
   process.execPath,
   [expoCli, 'start', '--port', String(appPort), ...process.argv.slice(2)],
-  { cwd: mobileDir, env: { ...headless, ...env, ...expoEnv, API_PORT: apiPort }, stdio: 'inherit' },
+  { cwd: mobileDir, env: { ...headless, ...expoEnv, API_PORT: apiPort }, stdio: 'inherit' },
 );
 
 /** Stops both. This process ends once they have. */

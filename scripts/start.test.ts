@@ -18,6 +18,8 @@ test.skipIf(process.platform === 'win32')(
       cwd: fromRoot(),
       env: {
         PATH: process.env.PATH,
+        // With no Expo account in it.
+        HOME: temporaryFolder(),
         HOST: '127.0.0.1',
         API_PORT: String(apiPort),
         APP_PORT: String(appPort),
@@ -33,6 +35,7 @@ test.skipIf(process.platform === 'win32')(
     const [api, app] = [`http://127.0.0.1:${apiPort}`, `http://localhost:${appPort}`];
 
     await printed(`In a browser, open ${app}`);
+    expect(output).toContain('npx expo login');
     expect((await clientOf(app).call('/')).body).toContain('<title>Reactive Dog Tracker');
     await clientOf(api).requestCode('owner@example.com');
     await printed('Sign-in code for owner@example.com: ');

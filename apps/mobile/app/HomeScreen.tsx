@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { DogSwitcher } from '@/components/dogs/DogSwitcher';
@@ -15,18 +16,27 @@ import { useWalkStarter } from '@/hooks/walks/use-walk-actions';
 import { t } from '@/lib/i18n';
 
 export function HomeScreen() {
+  const navigation = useNavigation();
   const dog = useActiveDog();
   const home = useHome(dog.id);
   const { openSheet } = useNewReaction(dog);
   const startWalk = useWalkStarter(dog);
   // Large text would leave the page no room, so then the timer scrolls with it.
   const largeText = useLargeText();
-  const timed = useVisible() && home.data?.status.kind === 'recovering' && home.data.timed;
+  const timed = useVisible() && home.data?.recovering && home.data.timed;
   const timer = timed && <RecoveryTimer reaction={timed} />;
 
   return (
     <Screen
       leading={<MenuButton />}
+      trailing={
+        <Button
+          variant="plain"
+          small
+          label={t('walks.pastWalk')}
+          onPress={() => navigation.navigate('PastWalk')}
+        />
+      }
       footer={
         <>
           {!largeText && timer}

@@ -9,6 +9,8 @@ import { size, space } from '@/theme';
 
 import { DogAvatar } from './DogAvatar';
 
+const PORTRAIT = 64;
+
 function DogChooser({ onClose }: { onClose: () => void }) {
   const navigation = useNavigation();
   const active = useActiveDog();
@@ -54,7 +56,7 @@ export function DogSwitcher({ large = false }: { large?: boolean }) {
         onPress={() => setChoosing(true)}
         style={[styles.switcher, large ? styles.large : styles.small]}
       >
-        <DogAvatar dog={dog} size={large ? size.button : size.tile} />
+        <DogAvatar dog={dog} size={large ? PORTRAIT : size.tile} />
         <Text
           variant={large ? (dog.name.length > 12 ? 'heading' : 'largeTitle') : 'detailStrong'}
           numberOfLines={large ? undefined : 1}

@@ -1,38 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import type { Dog, HomeSummary } from '@rdt/core';
 
-import { Row, RowGroup } from '@/components/ui';
+import { LinkedTips } from '@/components/guidance/LinkedTips';
+import { Card } from '@/components/ui';
 import { useToday } from '@/hooks/time/use-clock';
-import type { HomeData } from '@/lib/db/home';
-import { t } from '@/lib/i18n';
-import { formatCategory, formatDayAndTime, joinFacts } from '@/lib/i18n/format';
-import { categoryIcons } from '@/theme';
+import { describeHighlights } from '@/lib/i18n/describe-highlights';
 
-export function Highlights({ commonestTrigger, win }: Pick<HomeData, 'commonestTrigger' | 'win'>) {
-  const navigation = useNavigation();
-  const today = useToday();
-  if (!commonestTrigger && !win) return null;
+export function Highlights({ home, dog }: { home: HomeSummary; dog: Dog }) {
   return (
-    <RowGroup>
-      {commonestTrigger && (
-        <Row
-          icon={categoryIcons[commonestTrigger.category]}
-          title={t('home.commonest')}
-          detail={t('home.commonestDetail', {
-            trigger: formatCategory(commonestTrigger.category),
-            count: commonestTrigger.count,
-          })}
-          onPress={() => navigation.navigate('Category', { category: commonestTrigger.category })}
-        />
-      )}
-      {win && (
-        <Row
-          icon="star"
-          accent="calm"
-          title={t('home.latestWin')}
-          detail={joinFacts(formatDayAndTime(win.startedAt, today), win.weatherFeel)}
-          onPress={() => navigation.navigate('Walk', { walkId: win.id })}
-        />
-      )}
-    </RowGroup>
+    <Card>
+      <LinkedTips dogId={dog.id} tips={describeHighlights(home, dog.name, useToday())} />
+    </Card>
   );
 }

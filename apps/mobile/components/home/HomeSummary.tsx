@@ -1,47 +1,42 @@
 import type { Dog } from '@rdt/core';
 
 import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
-import { TipsCard } from '@/components/reactions/TipsCard';
 import { ExportReminder } from '@/components/settings/ExportReminder';
 import { DraftList } from '@/components/shell/DraftList';
-import { EmptyState } from '@/components/ui';
-import type { HomeData } from '@/lib/db/home';
+import type { HomeData } from '@/hooks/home/use-home';
 import { t } from '@/lib/i18n';
 
 import { ForNextTime } from './ForNextTime';
 import { Highlights } from './Highlights';
+import { LatestWin } from './LatestWin';
 import { ScoresToConfirm } from './ScoresToConfirm';
+import { Spotlight } from './Spotlight';
 import { StatusCard } from './StatusCard';
 import { WeekCard } from './WeekCard';
 
 export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
-  if (home.empty) {
-    return (
-      <>
-        <DraftList />
-        <EmptyState
-          icon="paw"
-          message={t('home.empty')}
-          hint={t('home.emptyHint', { name: dog.name })}
-        />
-      </>
-    );
-  }
-  const weekHasLogs = [home.week, home.weekBefore].some(
-    (days) => days && days.count + days.walks > 0,
-  );
+  const { id, name } = dog;
+  const { empty, status, timed, win } = home;
   return (
     <>
-      <StatusCard status={home.status} name={dog.name} />
-      <ScoresToConfirm />
-      <ForNextTime dogId={dog.id} />
-      {weekHasLogs && <WeekCard {...home} />}
-      {home.timed && home.status.kind !== 'recovering' && (
-        <RecoveryQuestion reaction={home.timed} />
+      {empty ? (
+        <Spotlight
+          icon="paw"
+          accent="tint"
+          label={t('home.emptyLabel')}
+          sentence={t('home.empty')}
+          detail={t('home.emptyHint', { name })}
+        />
+      ) : (
+        <StatusCard status={status} news={home.news} name={name} />
       )}
+      <ScoresToConfirm />
       <DraftList />
-      <TipsCard dog={dog} {...home} />
-      <Highlights {...home} />
+      <ForNextTime dogId={id} />
+      {timed && !home.recovering && <RecoveryQuestion reaction={timed} />}
+      <WeekCard week={home.week} weekBefore={home.weekBefore} strip={home.strip} />
+      {win && <LatestWin walk={win} name={name} />}
+      {!empty && <Highlights home={home} dog={dog} />}
       <ExportReminder />
     </>
   );

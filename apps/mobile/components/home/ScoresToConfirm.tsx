@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Tappable, Text } from '@/components/ui';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
-import { useUnfinishedCount } from '@/hooks/home/use-unfinished';
+import { useHome } from '@/hooks/home/use-home';
 import { t } from '@/lib/i18n';
 import { size, space } from '@/theme';
 
 /** Says once that the active dog's figures rest on unfinished scores, and opens them. */
 export function ScoresToConfirm() {
   const navigation = useNavigation();
-  const count = useUnfinishedCount(useActiveDog().id);
-  if (count === 0) return null;
+  const count = useHome(useActiveDog().id).data?.unfinished;
+  if (!count) return null;
   return (
     <Tappable onPress={() => navigation.navigate('Unfinished')} style={styles.line}>
       <Icon name="pencil-outline" size={size.smallIcon} />

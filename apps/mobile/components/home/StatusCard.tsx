@@ -1,58 +1,45 @@
-import type { Status } from '@rdt/core';
+import { type HomeSummary, weeksSoFar } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
-import { PresetNote } from '@/components/reactions/PresetNote';
-import { Badge, Card, Icon, IconTile, Inline, Stack, Tappable, Text } from '@/components/ui';
+import { SnapOrBiteSteps } from '@/components/guidance/SnapOrBiteSteps';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { useToday } from '@/hooks/time/use-clock';
-import { useLargeText } from '@/hooks/ui/use-large-text';
 import { describeStatus } from '@/lib/i18n/describe-status';
-import { space } from '@/theme';
 
-export function StatusCard({ status, name }: { status: Status; name: string }) {
+import { Spotlight } from './Spotlight';
+import { VerdictPicture } from './VerdictPicture';
+import { WeekByWeek } from './WeekByWeek';
+
+type Props = Pick<HomeSummary, 'status' | 'news'> & { name: string };
+
+/** Home's lead: how the dog is doing, over a picture of the weeks. */
+export function StatusCard({ status, news, name }: Props) {
   const navigation = useNavigation();
-  const today = useToday();
-  const largeText = useLargeText();
-  const {
-    icon,
-    accent,
-    sentence,
-    detail,
-    strength,
-    presets = 0,
-  } = describeStatus(status, name, today);
+  const openDrilldown = useOpenDrilldown();
+  const { logs, ...text } = describeStatus(status, name, useToday());
+  const { category, change, trend } = news;
 
-  function open() {
-    if (status.kind === 'rest')
+  const openNews = () =>
+    category ? navigation.navigate('Category', { category }) : navigation.navigate('Insights');
+
+  function openStatus() {
+    if ('reactionId' in status) {
       navigation.navigate('ReactionDetail', { reactionId: status.reactionId });
-    else if (status.kind === 'hardDay') navigation.navigate('History', { day: today });
-    else navigation.navigate('Insights');
+    } else if (logs) openDrilldown(text.label, logs);
+    else openNews();
   }
-  const opens = status.kind !== 'recovering';
 
-  const card = (
-    <Card style={styles.card}>
-      <Inline gap="md">
-        {!largeText && <IconTile name={icon} accent={accent} />}
-        <Text variant="heading" style={styles.sentence}>
-          {sentence}
-        </Text>
-        {opens && <Icon name="chevron-right" tone="secondary" />}
-      </Inline>
-      <Stack style={styles.details}>
-        {strength && <Badge label={strength} accent={accent} />}
-        <Text variant="detail" tone="secondary">
-          {detail}
-        </Text>
-        <PresetNote count={presets} />
-      </Stack>
-    </Card>
+  function below() {
+    if (status.kind === 'bite') return <SnapOrBiteSteps kind="bite" name={name} />;
+    if (change.verdict.kind !== 'none')
+      return <VerdictPicture news={news} onOpenTrend={openNews} />;
+    const weeks = weeksSoFar(trend);
+    return weeks.length > 1 && <WeekByWeek weeks={weeks} />;
+  }
+
+  return (
+    <Spotlight {...text} onPress={status.kind === 'recovering' ? undefined : openStatus}>
+      {below()}
+    </Spotlight>
   );
-  return opens ? <Tappable onPress={open}>{card}</Tappable> : card;
 }
-
-const styles = StyleSheet.create({
-  card: { gap: space.sm },
-  sentence: { flex: 1 },
-  details: { alignItems: 'flex-start' },
-});

@@ -1,68 +1,122 @@
-import { type HomeSummary, scoreBand, type WindowFigures } from '@rdt/core';
+import { type HomeSummary, SCORE_BANDS, scoreBand, type WeekFigures } from '@rdt/core';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PresetNote } from '@/components/reactions/PresetNote';
-import { Card, type Figure, Figures, Hairline, Inline, Stack, Text } from '@/components/ui';
+import {
+  Card,
+  type Figure,
+  Figures,
+  Hairline,
+  Inline,
+  Stack,
+  Tappable,
+  Text,
+} from '@/components/ui';
+import { Dot } from '@/components/ui/Dot';
+import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';
+import { formatCount, formatLogs } from '@/lib/i18n/format-insights';
 import { space } from '@/theme';
 
 import { DayStrip } from './DayStrip';
+import { WeekWalks } from './WeekWalks';
 
-type Props = Pick<HomeSummary, 'week' | 'weekBefore' | 'strip' | 'everWalked'>;
+/** A zero is grey, and opens nothing. */
+const counted = (label: string, count: number, onPress: () => void): Figure =>
+  count === 0 ? { label, value: '0', tone: 'secondary' } : { label, value: String(count), onPress };
 
-export function WeekCard({ week, weekBefore, strip, everWalked }: Props) {
-  const figure = (label: string, show: (days: WindowFigures) => string): Figure => ({
-    label,
-    value: show(week),
-    notes:
-      weekBefore && show(weekBefore) !== t('common.none')
-        ? [t('home.week.was', { value: show(weekBefore) })]
-        : [],
-  });
-  const figures = [
-    // A dog that is never walked gets no zero to feel bad about.
-    ...(everWalked ? [figure(t('home.week.walks'), ({ walks }) => String(walks))] : []),
-    figure(t('home.week.reactions'), ({ count }) => String(count)),
-    {
-      ...figure(t('home.week.average'), ({ average }) => formatAverage(average)),
-      tone: week.average === null ? undefined : scoreBand(week.average),
-    },
-  ];
+function WeekBefore({ week }: { week: WeekFigures }) {
+  const open = useOpenDrilldown();
+  const title = t('home.week.before');
+  return (
+    <Tappable onPress={() => open(title, week.selection)} style={styles.before}>
+      <Text variant="footnote" tone="secondary">
+        {t('home.week.beforeLine', {
+          title,
+          logs: formatLogs(week),
+          average: formatAverage(week.average),
+        })}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function WeekCard({
+  week,
+  weekBefore,
+  strip,
+}: Pick<HomeSummary, 'week' | 'weekBefore' | 'strip'>) {
+  const openDrilldown = useOpenDrilldown();
+  const [listingWalks, setListingWalks] = useState(false);
+  const { walks, reactions, calmTaps, average, selection } = week;
+  const title = t('home.week.title');
+  const opener = (part: Partial<typeof selection>, name?: string) => () =>
+    openDrilldown(joinFacts(title, name), { ...selection, ...part });
+
+  const parts = SCORE_BANDS.map((band) => ({
+    band,
+    count: strip.reduce((sum, { logs }) => sum + logs[band], 0),
+  })).filter((part) => part.count > 0);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Inline wrap gap="none" style={styles.heading}>
-        <Text variant="group" tone="secondary" heading={2}>
-          {t('home.week.title')}
+        <Text variant="bodyStrong" heading={2}>
+          {title}
         </Text>
-        {weekBefore && (
-          <Text variant="caption" tone="secondary">
-            {t('home.week.before')}
-          </Text>
+        {calmTaps > 0 && (
+          <Tappable onPress={opener({ calmTap: true })} style={styles.moments}>
+            <Text variant="footnoteStrong" tone="calm">
+              {formatCount({ count: calmTaps, calmTaps })}
+            </Text>
+          </Tappable>
         )}
       </Inline>
-      <Figures figures={figures} />
-      {week.calm + week.presets > 0 && (
-        <Stack gap="none" style={styles.notes}>
-          {week.calm > 0 && (
-            <Text variant="footnoteStrong" tone="calm">
-              {joinFacts(
-                t('home.week.calm', { count: week.calm, all: week.count }),
-                weekBefore && t('home.week.was', { value: weekBefore.calm }),
-              )}
-            </Text>
-          )}
-          <PresetNote count={week.presets} />
-        </Stack>
-      )}
-      <Hairline />
-      <DayStrip days={strip} />
+      <Figures
+        figures={[
+          counted(t('home.week.walks'), walks, () => setListingWalks(true)),
+          counted(t('home.week.reactions'), reactions, opener({ calmTap: false })),
+          {
+            label: t('change.measure.score'),
+            value: formatAverage(average),
+            ...(average === null
+              ? { tone: 'secondary' }
+              : { mark: scoreBand(average), onPress: opener({}) }),
+          },
+        ]}
+      />
+      <Stack gap="none">
+        <DayStrip days={strip} />
+        <Inline wrap gap="none" style={styles.legend}>
+          {parts.map(({ band, count }) => (
+            <Tappable
+              key={band}
+              onPress={opener({ band }, t(`vocabulary.scoreBand.${band}`))}
+              style={styles.part}
+            >
+              <Dot accent={band} />
+              <Text variant="footnote">{t(`home.week.band.${band}`, { count })}</Text>
+            </Tappable>
+          ))}
+        </Inline>
+        {weekBefore && (
+          <>
+            <Hairline />
+            <WeekBefore week={weekBefore} />
+          </>
+        )}
+      </Stack>
+      {listingWalks && <WeekWalks from={selection.from} onClose={() => setListingWalks(false)} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
   heading: { justifyContent: 'space-between', columnGap: space.sm },
-  notes: { alignItems: 'center' },
+  moments: { justifyContent: 'center', marginVertical: -space.roomy },
+  legend: { justifyContent: 'center', columnGap: space.lg, minHeight: space.sm },
+  part: { flexDirection: 'row', alignItems: 'center', gap: space.snug },
+  before: { justifyContent: 'center', paddingVertical: space.xs },
 });

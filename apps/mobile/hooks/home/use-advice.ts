@@ -1,14 +1,13 @@
 import type { Category, Dog } from '@rdt/core';
 
-import { useDbQuery } from '@/hooks/data/use-db';
 import { useDogById } from '@/hooks/dogs/use-dogs';
-import { wasEverWalked } from '@/lib/db/home';
 import { adviceFor, type AdvisedDog } from '@/lib/i18n/describe-advice';
+
+import { useHome } from './use-home';
 
 export function useAdvisedDog(dogId: string): AdvisedDog {
   const { name } = useDogById(dogId);
-  const { data: walked = true } = useDbQuery(['walked', dogId], (db) => wasEverWalked(db, dogId));
-  return { name, walked };
+  return { name, walked: useHome(dogId).data?.everWalked ?? true };
 }
 
 /** Returns a function that gives this dog's advice for a trigger, the best first. */

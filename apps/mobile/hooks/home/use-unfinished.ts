@@ -1,23 +1,9 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { usePages } from '@/hooks/data/use-pages';
+import { unfinishedPage } from '@/lib/db/home';
+import type { PageBounds } from '@/lib/db/pages';
 
-import { useDbQuery } from '@/hooks/data/use-db';
-import { useToday } from '@/hooks/time/use-clock';
-import { countUnfinished, listUnfinished } from '@/lib/db/home';
-
-const PAGE_SIZE = 40;
-
-export const useUnfinishedCount = (dogId: string): number =>
-  useDbQuery(['unfinishedCount', dogId, useToday()], (db) => countUnfinished(db, dogId, Date.now()))
-    .data ?? 0;
-
-/** The dog's unfinished reactions, newest first, and a way to read further back. */
-export function useUnfinished(dogId: string) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useDbQuery(
-    ['unfinished', dogId, useToday(), limit],
-    (db) => listUnfinished(db, dogId, Date.now(), limit),
-    { placeholderData: keepPreviousData },
+/** The dog's unfinished reactions, newest first, a page at a time. */
+export const useUnfinished = (dogId: string) =>
+  usePages(['unfinished', dogId], (db, bounds: PageBounds<number>) =>
+    unfinishedPage(db, dogId, Date.now(), bounds),
   );
-  return { query, readMore: () => query.data?.length === limit && setLimit(limit + PAGE_SIZE) };
-}

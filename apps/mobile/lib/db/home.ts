@@ -1,35 +1,47 @@
-import { type Clock, homeStart, horizonOf, isStillTiming, summariseHome } from '@rdt/core';
+import {
+  type Bite,
+  BITE_DAYS,
+  type Clock,
+  countedDay,
+  type Day,
+  DEFAULT_INSIGHT_RANGE,
+  horizonOf,
+  insightsSpans,
+  isStillTiming,
+  lastDaysStart,
+  summariseHome,
+  type Walk,
+} from '@rdt/core';
 import { and, count, desc, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
+import { type PageBounds, pageOfList } from './pages';
+import { readReactions } from './reactions';
 import { timedReaction } from './recoveries';
-import { reactionColumns } from './rows';
+import { walkColumns } from './rows';
 import { reactions, walks } from './tables';
-import { loadTimeline } from './timeline';
-import { latestWin } from './walks';
+import { inSpan, readTimeline } from './timeline';
 
-/** What Home shows of one dog. It reads the last twelve weeks, and a few rows by index. */
-export async function loadHome(db: Database, dogId: string, clock: Clock) {
-  const [timeline, timed, win] = await Promise.all([
-    loadTimeline(db, dogId, homeStart(clock)),
-    timedReaction(db, dogId),
-    latestWin(db, dogId),
-  ]);
-  const recovering = isStillTiming(timed, clock.at);
-  return { ...summariseHome(timeline, clock, { recovering }), timed, win };
-}
-
-export type HomeData = Awaited<ReturnType<typeof loadHome>>;
-
-export const wasEverWalked = (db: Database, dogId: string): Promise<boolean> =>
+const latestBite = (db: Database, dogId: string, clock: Clock): Promise<Bite | undefined> =>
   db.read(async (tx) => {
-    const some = await tx
-      .select({ id: walks.id })
-      .from(walks)
-      .where(eq(walks.dogId, dogId))
-      .limit(1);
-    return some.length > 0;
+    const [row] = await tx.values<[string, Day]>(sql`
+      SELECT id, day FROM reactions WHERE ${inSpan(dogId, { from: lastDaysStart(clock, BITE_DAYS), to: clock.today }, clock)}
+        AND EXISTS (SELECT 1 FROM json_each(behaviours) WHERE value = 'bite')
+      ORDER BY at DESC LIMIT 1`);
+    return row && { reactionId: row[0], day: countedDay(row[1], clock) };
   });
+
+const latestWin = (db: Database, dogId: string, clock: Clock): Promise<Walk | undefined> =>
+  db.read((tx) =>
+    tx
+      .select(walkColumns)
+      .from(walks)
+      // Spelled as in the partial index, which SQLite uses for literal values only.
+      .where(and(eq(walks.dogId, dogId), lte(walks.at, horizonOf(clock.at)), sql`isWin = 1`))
+      .orderBy(desc(walks.at))
+      .limit(1)
+      .get(),
+  );
 
 const isUnfinished = (dogId: string, now: number) =>
   and(
@@ -39,19 +51,59 @@ const isUnfinished = (dogId: string, now: number) =>
     sql`(scoreSource = 'preset' OR detailPending = 1)`,
   );
 
-export const countUnfinished = (db: Database, dogId: string, now: number): Promise<number> =>
+const countUnfinished = (db: Database, dogId: string, now: number): Promise<number> =>
   db.read(async (tx) => {
     const [row] = await tx.select({ all: count() }).from(reactions).where(isUnfinished(dogId, now));
     return row?.all ?? 0;
   });
 
-/** The newest `limit` of them. */
-export const listUnfinished = (db: Database, dogId: string, now: number, limit: number) =>
-  db.read((tx) =>
+export async function unfinishedPage(
+  db: Database,
+  dogId: string,
+  now: number,
+  bounds: PageBounds<number>,
+) {
+  const rows = await db.read((tx) =>
     tx
-      .select(reactionColumns)
+      .select({ id: reactions.id })
       .from(reactions)
       .where(isUnfinished(dogId, now))
-      .orderBy(desc(reactions.at))
-      .limit(limit),
+      .orderBy(desc(reactions.at), desc(reactions.id)),
+  );
+  const { entries, next } = pageOfList(
+    rows.map(({ id }) => id),
+    bounds,
+  );
+  return { entries: await readReactions(db, entries), next };
+}
+
+/** What Home shows of one dog, at a cost that does not grow with the years. */
+export async function loadHome(db: Database, dogId: string, clock: Clock) {
+  const [timeline, timed, bite, win, unfinished] = await Promise.all([
+    readTimeline(db, dogId, clock, (outline) =>
+      insightsSpans(outline, clock, DEFAULT_INSIGHT_RANGE),
+    ),
+    timedReaction(db, dogId, clock.at),
+    latestBite(db, dogId, clock),
+    latestWin(db, dogId, clock),
+    countUnfinished(db, dogId, clock.at),
+  ]);
+  const recovering = isStillTiming(timed, clock.at);
+  return {
+    ...summariseHome(timeline, clock, { recovering, bite }),
+    timed,
+    recovering,
+    win,
+    unfinished,
+  };
+}
+
+/** Newest first. */
+export const walksSince = (db: Database, dogId: string, from: Day, clock: Clock): Promise<Walk[]> =>
+  db.read((tx) =>
+    tx
+      .select(walkColumns)
+      .from(walks)
+      .where(inSpan(dogId, { from, to: clock.today }, clock))
+      .orderBy(desc(walks.at)),
   );

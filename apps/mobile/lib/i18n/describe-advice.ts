@@ -17,6 +17,11 @@ export interface AdvisedDog {
   walked: boolean;
 }
 
+export interface Trigger {
+  category: Category;
+  details: readonly string[];
+}
+
 /** An owner's "skateboards" is the suggested "Skateboard". */
 const stem = (detail: string) => detailKey(detail).replace(/s$/, '');
 
@@ -48,11 +53,7 @@ export function adviceFor(
 }
 
 /** More distance and a shorter next walk, in words that fit the trigger and the dog. */
-export function slowRecoveryAdvice(
-  { walked }: AdvisedDog,
-  category: Category,
-  details: readonly string[],
-): string {
+export function slowRecoveryAdvice({ walked }: AdvisedDog, { category, details }: Trigger): string {
   const setting = settingOf(category, suggestedAmong(category, details));
   return t('guidance.aboveMedian.advice', {
     distance: t(`guidance.aboveMedian.distance.${setting}`),

@@ -1,7 +1,9 @@
 import {
   isCalm,
   type Reaction,
+  type RecoveryComparison,
   type RecoveryGuidance,
+  type Selection,
   type SnapOrBite,
   snapOrBite,
   splitDetails,
@@ -10,7 +12,7 @@ import {
 import type { Accent, IconName } from '@/theme';
 
 import { t } from '.';
-import { adviceFor, type AdvisedDog, slowRecoveryAdvice } from './describe-advice';
+import { adviceFor, type AdvisedDog, slowRecoveryAdvice, type Trigger } from './describe-advice';
 import { formatRecovery } from './format';
 
 export interface TipText {
@@ -20,6 +22,11 @@ export interface TipText {
   /** The figures that made the rule fire. */
   why?: string;
   advice?: string;
+}
+
+export interface LinkedTip extends TipText {
+  /** The logs behind the tip, under a title, or its one reaction. */
+  opens?: { title: string; selection: Selection } | { reactionId: string };
 }
 
 export const restTip = (): TipText => ({
@@ -36,17 +43,15 @@ const COMPARISON_LOOKS = {
   quicker: { icon: 'check', accent: 'calm' },
 } as const;
 
-type Trigger = Pick<Reaction, 'triggerCategory' | 'triggerDetail'>;
+const triggerOf = (reaction: Reaction): Trigger => ({
+  category: reaction.triggerCategory,
+  details: splitDetails(reaction.triggerDetail),
+});
 
-const slowAdvice = (dog: AdvisedDog, { triggerCategory, triggerDetail }: Trigger) =>
-  slowRecoveryAdvice(dog, triggerCategory, splitDetails(triggerDetail));
+type Comparison = { kind: 'first' } | Omit<Exclude<RecoveryComparison, { kind: 'first' }>, 'count'>;
 
 /** How a recovery time compares with the earlier ones. It leaves the time itself to the screen. */
-export function comparisonTip(
-  dog: AdvisedDog,
-  trigger: Trigger,
-  comparison: RecoveryGuidance['comparison'],
-): TipText {
+export function comparisonTip(dog: AdvisedDog, trigger: Trigger, comparison: Comparison): TipText {
   const { kind } = comparison;
   const tip = { ...COMPARISON_LOOKS[kind], title: t(`guidance.${kind}.title`) };
   if (kind === 'first') return { ...tip, why: t('guidance.first.why') };
@@ -54,7 +59,7 @@ export function comparisonTip(
   return {
     ...tip,
     why: t('guidance.before', { name: dog.name, median: formatRecovery(comparison.earlierMedian) }),
-    advice: kind === 'quicker' ? t('guidance.quicker.advice') : slowAdvice(dog, trigger),
+    advice: kind === 'quicker' ? t('guidance.quicker.advice') : slowRecoveryAdvice(dog, trigger),
   };
 }
 
@@ -72,7 +77,7 @@ export function reactionTips(
 ): TipText[] {
   const tips: TipText[] = [];
   if (guidance?.rest) tips.push(restTip());
-  if (guidance) tips.push(comparisonTip(dog, reaction, guidance.comparison));
+  if (guidance) tips.push(comparisonTip(dog, triggerOf(reaction), guidance.comparison));
   const advice = triggerAdvice(dog, reaction);
   if (advice) {
     tips.push({ icon: 'lightbulb-on', accent: 'tint', title: t('guidance.nextTime'), advice });
@@ -94,7 +99,7 @@ export function briefGuidance(
     ...(comparison?.kind === 'aboveMedian'
       ? [
           t('guidance.aboveMedian.brief', { median: formatRecovery(comparison.earlierMedian) }),
-          slowAdvice(dog, reaction),
+          slowRecoveryAdvice(dog, triggerOf(reaction)),
         ]
       : []),
   ].filter(Boolean);

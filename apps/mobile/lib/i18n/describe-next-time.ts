@@ -1,86 +1,69 @@
 import {
-  type Category,
+  type CalmDistance,
   type Dog,
   type HomeSummary,
   knownDetails,
-  type Lesson,
   likelyCategories,
   type Pattern,
-  type Selection,
+  type Situation,
 } from '@rdt/core';
 
 import { categoryIcons } from '@/theme';
 
 import { t } from '.';
 import { adviceFor, type AdvisedDog } from './describe-advice';
-import type { TipText } from './describe-guidance';
+import type { LinkedTip, TipText } from './describe-guidance';
 import { describePattern } from './describe-pattern';
 import { formatAverage, formatCategory, formatTrigger, joinFacts } from './format';
-import { formatWhere } from './format-insights';
+import { formatCalmFrom, formatTriggers, formatWhere } from './format-insights';
 
-export interface NextTimeLine extends TipText {
-  /** The logs behind the line, and a title for them. */
-  opens?: { title: string; selection: Selection };
-}
-
-const plural = (category: Category) => t(`vocabulary.categoryPlural.${category}`);
-
-function patternWords(pattern: Pattern, dog: AdvisedDog): Pick<TipText, 'title' | 'advice'> {
-  const { situation } = pattern;
-  const averages = {
-    inside: formatAverage(pattern.inside.average),
-    outside: formatAverage(pattern.outside.average),
-  };
+function patternWords(situation: Situation, dog: AdvisedDog): Pick<TipText, 'title' | 'advice'> {
   switch (situation.kind) {
-    case 'detail': {
-      const { category, detail } = situation;
-      const values = { ...averages, detail, triggers: plural(category) };
+    case 'detail':
       return {
-        title: t(
-          `home.nextTime.harder.${category === 'other' ? 'detailOfOther' : 'detail'}`,
-          values,
-        ),
-        advice: adviceFor(dog, category, [detail])[0],
+        title: t('home.nextTime.harder.detail', { detail: situation.detail }),
+        advice: adviceFor(dog, situation.category, [situation.detail])[0],
       };
-    }
     case 'distance':
       return {
-        title: t('home.nextTime.harder.distance', {
-          ...averages,
-          near: describePattern(situation).inside,
-        }),
+        title: t('home.nextTime.harder.distance', { near: describePattern(situation).inside }),
         advice: t('home.nextTime.try.distance'),
       };
     case 'timeOfDay':
       return {
         title: t('home.nextTime.harder.timeOfDay', {
-          ...averages,
           time: t(`home.nextTime.times.${situation.time}`),
         }),
         advice: t(`home.nextTime.try.${dog.walked ? 'timeOfDay' : 'timeOfDayAtHome'}`),
       };
     case 'stacking':
-      return {
-        title: t('home.nextTime.harder.stacking', averages),
-        advice: t('home.nextTime.try.stacking'),
-      };
+      return { title: t('home.nextTime.harder.stacking'), advice: t('home.nextTime.try.stacking') };
   }
 }
 
-function lessonLine(lesson: Lesson, dog: AdvisedDog): NextTimeLine {
-  if (lesson.kind === 'pattern') {
-    const { icon, inside } = describePattern(lesson.situation);
-    const opens = { title: inside, selection: lesson.inside.selection };
-    return { icon, accent: 'tint', ...patternWords(lesson, dog), opens };
-  }
-  const { category, calm, count, selection } = lesson;
-  const where = formatWhere(lesson.distance);
+function patternLine({ situation, inside, outside }: Pattern, dog: AdvisedDog): LinkedTip {
+  const text = describePattern(situation);
+  return {
+    ...patternWords(situation, dog),
+    icon: text.icon,
+    accent: 'tint',
+    why: t('home.nextTime.figures', {
+      inside: formatAverage(inside.average),
+      outside: formatAverage(outside.average),
+      rest: t(`home.nextTime.rest.${situation.kind}`),
+    }),
+    opens: { title: text.inside, selection: inside.selection },
+  };
+}
+
+function calmLine({ category, distance, calm, count, selection }: CalmDistance): LinkedTip {
   return {
     icon: categoryIcons[category],
     accent: 'calm',
-    title: t('home.nextTime.calm', { where, triggers: plural(category), calm, count }),
+    title: formatCalmFrom(distance),
+    why: t('home.nextTime.calm', { triggers: formatTriggers(category), calm, count }),
     advice: t('home.nextTime.try.calmDistance'),
-    opens: { title: joinFacts(formatCategory(category), where), selection },
+    opens: { title: joinFacts(formatCategory(category), formatWhere(distance)), selection },
   };
 }
 
@@ -88,7 +71,7 @@ function lessonLine(lesson: Lesson, dog: AdvisedDog): NextTimeLine {
 function generalLine(
   trigger: HomeSummary['likeliestTrigger'],
   dog: AdvisedDog & Pick<Dog, 'knownTriggers'>,
-): NextTimeLine {
+): LinkedTip {
   const [category] = likelyCategories(trigger ? [trigger.category] : [], dog.knownTriggers);
   const detail = trigger
     ? trigger.commonestDetail?.detail
@@ -98,15 +81,17 @@ function generalLine(
   return {
     icon: categoryIcons[category],
     accent: 'tint',
-    title: detail ? name : t('home.nextTime.with', { triggers: plural(category) }),
+    title: detail ? name : t('home.nextTime.with', { triggers: formatTriggers(category) }),
     advice: adviceFor(dog, category, detail ? [detail] : [])[0],
     opens: logs ? { title: name, selection: logs.selection } : undefined,
   };
 }
 
 /** One or two lines. */
-export function describeNextTime(home: HomeSummary, { name, knownTriggers }: Dog): NextTimeLine[] {
+export function describeNextTime(home: HomeSummary, { name, knownTriggers }: Dog): LinkedTip[] {
   const dog = { name, knownTriggers, walked: home.everWalked };
   if (home.lessons.length === 0) return [generalLine(home.likeliestTrigger, dog)];
-  return home.lessons.map((lesson) => lessonLine(lesson, dog));
+  return home.lessons.map((lesson) =>
+    lesson.kind === 'pattern' ? patternLine(lesson, dog) : calmLine(lesson),
+  );
 }

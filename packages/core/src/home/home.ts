@@ -1,65 +1,78 @@
 import type { Clock } from '../calendar';
-import { computeInsights, DEFAULT_INSIGHT_RANGE, insightsStart } from '../insights';
-import { type WindowFigures, windowFigures } from '../insights/change/change';
-import { windowOf } from '../insights/change/windows';
-import { lastDays, lastWeeks, spanBefore } from '../insights/span';
+import { DEFAULT_INSIGHT_RANGE } from '../insights';
+import { findingsOf } from '../insights/findings';
+import { type Figures, figuresOf } from '../insights/figures';
+import { type DaySelection, selectDays } from '../insights/selection';
+import { lastDays, lastWeeks, type Span, spanBefore, within } from '../insights/span';
 import { type MedianRecovery, usualRecovery } from '../recovery/median-recovery';
-import type { Day } from '../stamp';
 import type { Timeline } from '../timeline';
 import { dayStrip, type StripDay } from './day-strip';
 import { type CommonestTrigger, commonestTrigger } from './main-triggers';
 import { type Lesson, lessonsOf } from './next-time';
-import { homeStatus, type Status } from './status';
+import { type News, newsOf } from './news';
+import { type Pressing, pressingStatus, type Status } from './status';
 import { homeTips, type Tip } from './tips';
+
+/** `count` is the number of logs, calm taps included. */
+export interface WeekFigures extends Figures {
+  walks: number;
+  selection: DaySelection;
+}
 
 export interface HomeSummary {
   /** The dog has no reaction and no walk at all. */
   empty: boolean;
-  /** False for a dog that is never walked, whose walk count is better left out. */
   everWalked: boolean;
   status: Status;
-  /** The last 7 days. `count` is the number of reactions. */
-  week: WindowFigures;
-  /** The 7 days before those. Null when the history began after them. */
-  weekBefore: WindowFigures | null;
-  /** The last 7 days, oldest first. */
-  strip: StripDay[];
-  /** Over the last 30 days. */
-  commonestTrigger: CommonestTrigger | null;
+  /** The status, unless something is more pressing. */
+  news: News;
   /** For next time: at most two. */
   lessons: Lesson[];
   /** What advice is about when there is no lesson: the commonest of 30 days, or else of 12 weeks. */
   likeliestTrigger: CommonestTrigger | null;
-  /** Never empty. */
+  /** The last 7 days. */
+  week: WeekFigures;
+  /** The 7 days before those. Null when they have no log. */
+  weekBefore: WeekFigures | null;
+  /** The last 7 days, oldest first. */
+  strip: StripDay[];
+  /** Over the last 30 days. */
+  commonestTrigger: CommonestTrigger | null;
+  /** Rest advice first. With none, Home shows a general tip. */
   tips: Tip[];
   /** Over the latest 30 recovery times. */
   recovery: MedianRecovery | null;
 }
 
-/** The first day that `summariseHome` reads. */
-export const homeStart = (clock: Clock): Day => insightsStart(clock, DEFAULT_INSIGHT_RANGE);
+function weekFigures({ logs, walks }: Timeline, clock: Clock, span: Span): WeekFigures {
+  const selection = selectDays(span);
+  return {
+    ...figuresOf(within(logs, span, clock), selection),
+    selection,
+    walks: within(walks, span, clock).length,
+  };
+}
 
-export function summariseHome(
-  timeline: Timeline,
-  clock: Clock,
-  { recovering }: { recovering: boolean },
-): HomeSummary {
+/** It reads what Insights does for 12 weeks. */
+export function summariseHome(timeline: Timeline, clock: Clock, pressing: Pressing): HomeSummary {
   const week = lastDays(clock, 7);
+  const range = lastWeeks(clock, DEFAULT_INSIGHT_RANGE);
+  const findings = findingsOf(timeline, clock, DEFAULT_INSIGHT_RANGE);
+  const news = newsOf(timeline, clock, range);
   const commonest = commonestTrigger(timeline, clock);
-  const tips = homeTips(timeline, clock, commonest?.category ?? null);
-  const beganEarlier = timeline.firstDay !== null && timeline.firstDay < week.from;
-  const { patterns, calmDistances } = computeInsights(timeline, clock, DEFAULT_INSIGHT_RANGE);
+  const tips = homeTips(timeline, clock);
+  const weekBefore = weekFigures(timeline, clock, spanBefore(week));
   return {
     empty: timeline.firstDay === null,
     everWalked: timeline.everWalked,
-    status: homeStatus(timeline, clock, recovering, tips),
-    week: windowFigures(windowOf(timeline, clock, week)),
-    weekBefore: beganEarlier ? windowFigures(windowOf(timeline, clock, spanBefore(week))) : null,
+    status: pressingStatus(timeline, clock, pressing, tips) ?? news,
+    news,
+    lessons: lessonsOf(findings.patterns, findings.calmDistances),
+    likeliestTrigger: commonest ?? commonestTrigger(timeline, clock, range),
+    week: weekFigures(timeline, clock, week),
+    weekBefore: weekBefore.count > 0 ? weekBefore : null,
     strip: dayStrip(timeline, clock, week),
     commonestTrigger: commonest,
-    lessons: lessonsOf(patterns, calmDistances),
-    likeliestTrigger:
-      commonest ?? commonestTrigger(timeline, clock, lastWeeks(clock, DEFAULT_INSIGHT_RANGE)),
     tips,
     recovery: usualRecovery(timeline),
   };

@@ -1,5 +1,6 @@
 import { type Clock, countedDay } from '../calendar';
 import type { Category } from '../categories';
+import { splitDetails } from '../details';
 import { lastDays, within } from '../insights/span';
 import { needsRest, recoveryGuidance } from '../recovery/guidance';
 import { recoveryMinutes } from '../recovery/quantiles';
@@ -11,6 +12,7 @@ const TIP_DAYS = 3;
 interface AboutReaction {
   reactionId: string;
   category: Category;
+  details: string[];
   day: Day;
   minutes: number;
 }
@@ -26,17 +28,12 @@ export interface AboveMedianTip extends AboutReaction {
   earlierMedian: number;
 }
 
-export interface GeneralTip {
-  kind: 'general';
-  /** The commonest trigger, if there is one. */
-  category: Category | null;
-}
-
-export type Tip = RestTip | AboveMedianTip | GeneralTip;
+export type Tip = RestTip | AboveMedianTip;
 
 const about = (log: Log, minutes: number, clock: Clock): AboutReaction => ({
   reactionId: log.id,
   category: log.category,
+  details: splitDetails(log.detail),
   day: countedDay(log.day, clock),
   minutes,
 });
@@ -58,10 +55,6 @@ function aboveMedianTip({ recoveries }: Timeline, clock: Clock): AboveMedianTip 
   return { kind, earlierMedian, ...about(latest, minutes, clock) };
 }
 
-/** Rest advice first, then the above-median tip. With neither, one general tip. */
-export function homeTips(timeline: Timeline, clock: Clock, commonest: Category | null): Tip[] {
-  const tips = [restTip(timeline, clock), aboveMedianTip(timeline, clock)].filter(
-    (tip) => tip !== null,
-  );
-  return tips.length > 0 ? tips : [{ kind: 'general', category: commonest }];
-}
+/** Rest advice first, then the above-median tip. */
+export const homeTips = (timeline: Timeline, clock: Clock, _?: unknown): Tip[] =>
+  [restTip(timeline, clock), aboveMedianTip(timeline, clock)].filter((tip) => tip !== null);

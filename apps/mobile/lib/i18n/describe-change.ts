@@ -12,7 +12,7 @@ import type { Accent, IconName } from '@/theme';
 
 import { t } from '.';
 import { formatAverage, formatDate, formatRate, joinFacts } from './format';
-import { formatLogs, joinSentences } from './format-insights';
+import { formatLogs, joinLines, joinSentences } from './format-insights';
 
 // Home, Insights and the summary all take these sentences, so that none claims more than another.
 
@@ -32,8 +32,9 @@ export const VERDICT_LOOKS = {
   steady: { icon: 'trending-neutral', accent: 'tint' },
 } as const;
 
-/** Reactions per walk are worth a sentence once they move by more than this factor. */
-const NOTABLE_RATIO = 1.5;
+/** Reactions per walk are worth a sentence once this many move by more than this factor. */
+const NOTABLE_COUNT = 5;
+const NOTABLE_RATIO = 2;
 /** So is what practice hides, once the real average moves by this much. */
 const NOTABLE_POINTS = 0.5;
 
@@ -77,12 +78,18 @@ export function describeCaveat(verdict: ChangeVerdict, { stillCalm }: Comparison
 }
 
 /** Steady scores can hide that reactions became much rarer, or more frequent. */
-function describeRateShift({ perWalk }: Comparison): string | null {
+function describeRateShift({ perWalk, recent: { walks } }: Comparison): string | null {
   if (!perWalk) return null;
-  const [earlier, recent] = [perWalk.earlier.rate, perWalk.recent.rate];
-  if (Math.max(earlier, recent) <= NOTABLE_RATIO * Math.min(earlier, recent)) return null;
-  const rates = { earlier: formatRate(earlier), recent: formatRate(recent) };
-  return t(recent < earlier ? 'change.rarer' : 'change.commoner', rates);
+  const { earlier, recent } = perWalk;
+  const rarer = recent.rate < earlier.rate;
+  const [higher, lower] = rarer ? [earlier, recent] : [recent, earlier];
+  if (higher.count < NOTABLE_COUNT || higher.rate <= NOTABLE_RATIO * lower.rate) return null;
+  return t(rarer ? 'change.rarer' : 'change.commoner', {
+    count: recent.count,
+    walks,
+    earlier: formatRate(earlier.rate),
+    recent: formatRate(recent.rate),
+  });
 }
 
 /** The real encounters' averages, where practice makes or hides a change. */
@@ -160,10 +167,11 @@ function describeLately({ verdict, stillCalm }: CategoryChange): string | null {
   );
 }
 
-/** A trigger's line in a list. One that has come far always says so. */
+/** A trigger's line in a list. One that has come far never needs work without saying so. */
 export function describeTriggerChange(change: CategoryChange): string {
-  const { comeFar, longView } = change;
+  const { comeFar, longView, standing } = change;
   const start = formatAverage(longView?.earlier.average ?? null);
-  const progress = comeFar && t('change.trigger.downFrom', { average: start });
-  return [describeLately(change), progress].filter(Boolean).join('\n');
+  const progress =
+    comeFar && standing === 'needsWork' && t('change.trigger.downFrom', { average: start });
+  return joinLines(describeLately(change), progress);
 }

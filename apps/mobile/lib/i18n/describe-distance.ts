@@ -1,7 +1,7 @@
 import type { DistanceOutlook } from '@rdt/core';
 
 import { t } from '.';
-import { formatCalmFrom, formatTriggers, formatWhere, joinSentences } from './format-insights';
+import { formatCalmFrom, formatWhere, joinSentences } from './format-insights';
 
 /** A longer way to go than this many calm logs is not put into a number. */
 const WITHIN_REACH = 5;
@@ -26,16 +26,16 @@ export function describeDistance(outlook: DistanceOutlook): { answer: string; no
     };
   }
   const { distance, calm, count } = outlook.band;
-  const triggers = formatTriggers(outlook.category);
-  const basis =
-    outlook.kind === 'noneCalm'
-      ? t('insights.distance.noneCalm', { triggers })
-      : t('insights.distance.calmOf', { calm, count, triggers });
+  const where = formatWhere(distance);
+  if (outlook.kind === 'noneCalm') {
+    return {
+      answer: t('insights.distance.noneCalm'),
+      note: t('insights.distance.noneCalmWhy', { where }),
+    };
+  }
   return {
     answer:
-      outlook.kind === 'calm'
-        ? formatCalmFrom(distance)
-        : t('insights.distance.best', { where: formatWhere(distance) }),
-    note: joinSentences(basis, describeMissing(outlook)),
+      outlook.kind === 'calm' ? formatCalmFrom(distance) : t('insights.distance.best', { where }),
+    note: joinSentences(t('insights.distance.calmOf', { calm, count }), describeMissing(outlook)),
   };
 }

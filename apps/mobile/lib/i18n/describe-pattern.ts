@@ -4,7 +4,7 @@ import { categoryIcons, type IconName } from '@/theme';
 
 import { t } from '.';
 import { formatAverage, formatDistanceLimit } from './format';
-import { formatTriggers } from './format-insights';
+import { formatTriggers, keepTogether } from './format-insights';
 
 interface PatternText {
   icon: IconName;
@@ -32,7 +32,7 @@ export function describePattern(situation: Situation): PatternText {
       };
     }
     case 'distance': {
-      const limit = formatDistanceLimit(situation.upTo);
+      const limit = keepTogether(formatDistanceLimit(situation.upTo));
       return {
         icon: 'arrow-expand-horizontal',
         sentence: t('insights.patterns.distance.sentence', { limit }),

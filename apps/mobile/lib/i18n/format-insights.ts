@@ -14,9 +14,12 @@ import { formatAverage, formatClockTime, formatDate, formatDistanceBand } from '
 export const formatCalmFrom = (band: KnownDistance): string =>
   t('insights.distance.calmFrom', { distance: formatWhere(band) });
 
-/** A band of distance as it would be said aloud. Its unit does not wrap alone. */
+/** So that a unit does not wrap alone. */
+export const keepTogether = (measure: string): string => measure.replace(' ', '\u00a0');
+
+/** A band of distance as it would be said aloud. */
 export function formatWhere(band: KnownDistance): string {
-  const distance = formatDistanceBand(band).replace(/^[<>]/, '').replace(' ', '\u00a0');
+  const distance = keepTogether(formatDistanceBand(band).replace(/^[<>]/, ''));
   return t(`insights.distance.where.${band}`, { distance });
 }
 
@@ -36,6 +39,10 @@ export const formatLogs = (logs: Counted): string =>
   logs.calmTaps > 0 && logs.calmTaps < logs.count
     ? t('insights.logs', { count: logs.count })
     : formatCount(logs);
+
+/** Counts that stand together share a word: with a calm moment in any, all are "logs". */
+export const formatLogsAmong = (count: number, all: readonly Counted[]): string =>
+  all.some(({ calmTaps }) => calmTaps > 0) ? t('insights.logs', { count }) : formatReactions(count);
 
 export const formatShare = (share: number | null): string =>
   share === null ? t('common.none') : t('insights.percent', { percent: Math.round(share * 100) });
@@ -71,6 +78,9 @@ export function formatSpan({ from, to }: { from: Day; to: Day }): string {
 /** Missing ones are left out. */
 export const joinSentences = (...sentences: (string | null | false)[]): string =>
   sentences.filter(Boolean).join(' ');
+
+export const joinLines = (...lines: (string | null | false)[]): string =>
+  lines.filter(Boolean).join('\n');
 
 /** "Week of 9 Nov: 7.0". */
 export const formatNamed = (name: string, value: string): string =>

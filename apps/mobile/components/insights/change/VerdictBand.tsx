@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Inline, Stack, Tappable, Text } from '@/components/ui';
+import { Icon, Inline, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import type { VerdictText } from '@/lib/i18n/describe-change';
 import { groundOf, radius, size, space, usePalette } from '@/theme';
@@ -22,19 +22,17 @@ export function VerdictBand({ icon, accent, answer, strength, note, alone, onPre
         <Text variant={largeText ? 'bodyStrong' : 'heading'} style={styles.fill}>
           {answer}
         </Text>
-        <Icon name={onPress ? 'chevron-right' : icon} tone={accent} />
+        {onPress && <Icon name="chevron-right" tone={accent} />}
       </Inline>
-      <Stack gap="hair">
-        {strength && (
-          <Inline gap="snug">
-            {onPress && <Icon name={icon} tone={accent} size={size.smallIcon} />}
-            <Text variant="detailStrong" tone={accent} style={styles.fill}>
-              {strength}
-            </Text>
-          </Inline>
-        )}
-        {note ? <Text variant="detail">{note}</Text> : null}
-      </Stack>
+      {strength && (
+        <Inline gap="snug">
+          <Icon name={icon} tone={accent} size={size.smallIcon} />
+          <Text variant="detailStrong" tone={accent} style={styles.fill}>
+            {strength}
+          </Text>
+        </Inline>
+      )}
+      {note ? <Text variant="detail">{note}</Text> : null}
     </>
   );
   return onPress ? (

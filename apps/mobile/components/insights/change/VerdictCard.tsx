@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Row, RowGroup } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { describeChange, describeLongView } from '@/lib/i18n/describe-change';
-import { formatAverage } from '@/lib/i18n/format';
+import { formatAverage, joinFacts } from '@/lib/i18n/format';
 import { formatShift, joinSentences } from '@/lib/i18n/format-insights';
 import { space } from '@/theme';
 
-import { Pair, scoreSide } from '../page/Pair';
+import { Pair, scoreSides } from '../page/Pair';
 import { VerdictBand } from './VerdictBand';
 
 interface Props {
@@ -17,10 +17,22 @@ interface Props {
   longView: LongView | null;
 }
 
-function LongViewRow({ longView, onPress }: { longView: LongView; onPress: () => void }) {
+function LongViewRow({
+  change,
+  longView,
+  onPress,
+}: Props & { longView: LongView; onPress: () => void }) {
   const { icon, accent, answer, strength } = describeLongView(longView);
   const value = formatShift(longView, longView.verdict);
-  return <Row title={answer} detail={strength} {...{ icon, accent, value, onPress }} />;
+  // Without this, the last four weeks would seem to have two averages.
+  const practice = change.recent.count !== longView.recent.count && t('change.longView.noPractice');
+  return (
+    <Row
+      title={answer}
+      detail={joinFacts(strength, practice)}
+      {...{ icon, accent, value, onPress }}
+    />
+  );
 }
 
 /** The lead of Insights and of a trigger's page: how it is going lately, and since the start. */
@@ -51,15 +63,15 @@ export function VerdictCard({ change, longView }: Props) {
         {hasVerdict && !category && (
           <View style={styles.averages}>
             <Pair
-              sides={[
-                scoreSide(t('change.side.earlier'), earlier),
-                scoreSide(t('change.side.recent'), recent),
-              ]}
+              sides={scoreSides(
+                [t('change.side.earlier'), earlier],
+                [t('change.side.recent'), recent],
+              )}
             />
           </View>
         )}
       </View>
-      {longView && <LongViewRow longView={longView} onPress={open} />}
+      {longView && <LongViewRow change={change} longView={longView} onPress={open} />}
     </RowGroup>
   );
 }

@@ -3,14 +3,14 @@ import { type Figures, scoreBand, SCORES } from '@rdt/core';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';
-import { formatLogs } from '@/lib/i18n/format-insights';
+import { formatLogsAmong } from '@/lib/i18n/format-insights';
 
 import { BarList } from './BarList';
 
 export interface ScoreBar extends Figures {
   title: string;
   /** Beside the count. */
-  note?: string;
+  note?: string | false;
   tooFewToRank?: boolean;
   /** In place of opening the bar's logs. */
   onPress?: () => void;
@@ -26,7 +26,11 @@ export function ScoreBars({ bars }: { bars: ScoreBar[] }) {
         const average = bar.sum / bar.count;
         return {
           title,
-          detail: joinFacts(formatLogs(bar), note, tooFewToRank && t('insights.tooFewToRank')),
+          detail: joinFacts(
+            formatLogsAmong(bar.count, bars),
+            note,
+            tooFewToRank && t('insights.tooFewToRank'),
+          ),
           shown: formatAverage(average),
           spoken: t('insights.averageScore', { average: formatAverage(average) }),
           length: average / SCORES.length,

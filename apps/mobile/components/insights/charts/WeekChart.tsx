@@ -10,8 +10,8 @@ import { CHART_MARGIN, chartOverhang, useChartFrame } from './use-chart-frame';
 const LAST_LABEL_OVERHANG = 6;
 /** The library picks its own ticks. Plotted from 0 to 3, a score axis reads 1, 4, 7 and 10. */
 const STEPS = 3;
-/** With less width than this for each week, dots shrink, and then give way to the line. */
-const ROOM = { largeDots: 12, dots: 5 };
+/** With less width than this for each week, the dots and the line shrink. */
+const ROOM_FOR_DOT = 12;
 const FLAG = { width: 10, height: 9 };
 
 export interface WeekPoint {
@@ -38,8 +38,7 @@ export function WeekChart({ points, axis: [low, high], height, ...rest }: Props)
   const colors = usePalette();
   const { theme, width, onLayout } = useChartFrame();
   const step = (high - low) / STEPS;
-  const room = width / points.length;
-  const isGap = (index: number) => (points[index]?.value ?? null) === null;
+  const crowded = width / points.length < ROOM_FOR_DOT;
 
   const dot = ({ x, y, dataIndex }: LineChartDotRenderProps, radius: number) => (
     <Circle
@@ -49,7 +48,7 @@ export function WeekChart({ points, axis: [low, high], height, ...rest }: Props)
       r={radius}
       fill={colors[markOf(points[dataIndex]?.accent ?? 'tint')]}
       stroke={colors.card}
-      strokeWidth={radius / 3}
+      strokeWidth={crowded ? 0 : radius / 3}
     />
   );
   const flag = ({ x, y }: LineChartDotRenderProps) => (
@@ -61,12 +60,6 @@ export function WeekChart({ points, axis: [low, high], height, ...rest }: Props)
       strokeLinejoin="round"
     />
   );
-  function mark(point: LineChartDotRenderProps) {
-    if (point.seriesKey === 'flag') return flag(point);
-    const standsAlone = isGap(point.dataIndex - 1) && isGap(point.dataIndex + 1);
-    if (room < ROOM.dots && !standsAlone) return null;
-    return dot(point, room < ROOM.largeDots ? 2.75 : 5);
-  }
 
   return (
     <View onLayout={onLayout}>
@@ -81,7 +74,7 @@ export function WeekChart({ points, axis: [low, high], height, ...rest }: Props)
           xKey="week"
           series={[
             { yKey: 'flag', color: 'transparent' },
-            { yKey: 'level', color: colors.tint, strokeWidth: room < ROOM.largeDots ? 1.5 : 2.5 },
+            { yKey: 'level', color: colors.tint, strokeWidth: crowded ? 1.5 : 2.5 },
           ]}
           legend={false}
           yDomain={[0, STEPS]}
@@ -89,8 +82,10 @@ export function WeekChart({ points, axis: [low, high], height, ...rest }: Props)
           formatYLabel={(level) => String(Math.round(low + level * step))}
           labelMinGap={10}
           showHorizontalGridLines
-          renderDot={mark}
-          renderActiveDot={(point) => point.seriesKey === 'level' && dot(point, 7.5)}
+          renderDot={(point) =>
+            point.seriesKey === 'flag' ? flag(point) : dot(point, crowded ? 2.25 : 5)
+          }
+          renderActiveDot={(point) => point.seriesKey === 'level' && dot(point, crowded ? 5 : 8)}
           selectedIndex={selected}
           interaction={{
             deselectOnOutsidePress: false,

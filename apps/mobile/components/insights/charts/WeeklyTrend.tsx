@@ -13,7 +13,7 @@ import { PointPicker } from './PointPicker';
 import { WeekChart } from './WeekChart';
 
 const HEIGHT = { full: 164, brief: 124 };
-const NAMED_EVENTS = 3;
+const NAMED_EVENTS = 4;
 /** On a longer trend, a day and month could be of either year. */
 const WEEKS_IN_YEAR = 52;
 

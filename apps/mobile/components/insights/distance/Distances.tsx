@@ -5,7 +5,7 @@ import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { describeDistance } from '@/lib/i18n/describe-distance';
-import { formatDistanceBand } from '@/lib/i18n/format';
+import { formatCategory, formatDistanceBand, joinFacts } from '@/lib/i18n/format';
 import { formatShare } from '@/lib/i18n/format-insights';
 import { categoryIcons } from '@/theme';
 
@@ -28,7 +28,9 @@ export function DistanceBars({ bands }: { bands: DistanceFigures[] }) {
         .map((figures) => ({
           ...figures,
           title: formatDistanceBand(figures.distance),
-          note: t('insights.calmShare', { percent: formatShare(figures.calmShare) }),
+          note:
+            figures.calm > 0 &&
+            t('insights.calmShare', { percent: formatShare(figures.calmShare) }),
         }))}
     />
   );
@@ -54,7 +56,7 @@ export function DistanceRows({ distanceOutlooks }: { distanceOutlooks: DistanceO
               icon={categoryIcons[outlook.category]}
               accent={isCalm(outlook) ? 'calm' : 'tint'}
               title={answer}
-              detail={note}
+              detail={joinFacts(band && formatCategory(outlook.category), note)}
               onPress={
                 band && (() => openDrilldown(formatDistanceBand(band.distance), band.selection))
               }

@@ -8,6 +8,7 @@ import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { describeEventCard } from '@/lib/i18n/describe-event-card';
 import { formatDate, joinFacts } from '@/lib/i18n/format';
+import { joinLines } from '@/lib/i18n/format-insights';
 import { eventIcons } from '@/theme';
 
 import { ComparisonCard } from '../change/ComparisonCard';
@@ -24,9 +25,7 @@ function BeforeAndSince({ card }: { card: EventCard }) {
         <Row
           icon={eventIcons[kind]}
           title={label}
-          detail={[joinFacts(t(`events.kind.${kind}`), formatDate(day)), note]
-            .filter(Boolean)
-            .join('\n')}
+          detail={joinLines(joinFacts(t(`events.kind.${kind}`), formatDate(day)), note)}
           value={t('common.edit')}
           onPress={() => navigation.navigate('EventForm', { eventId: id })}
         />
@@ -52,14 +51,15 @@ export function EventCards({ eventId }: { eventId?: string }) {
             <ShowMore items={cards} first={3}>
               {(shown) => shown.map((card) => <BeforeAndSince key={card.event.id} card={card} />)}
             </ShowMore>
-            {cards.length === 0 && (
+            {cards.length > 0 ? (
+              <Text variant="footnote" tone="secondary">
+                {t('change.event.footnote')}
+              </Text>
+            ) : (
               <RowGroup>
-                <AddEventRow />
+                <AddEventRow isFirst />
               </RowGroup>
             )}
-            <Text variant="footnote" tone="secondary">
-              {t(`change.event.${cards.length > 0 ? 'footnote' : 'invitation'}`)}
-            </Text>
           </Stack>
         )}
       </Loaded>

@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { describeEventCard, hintAtDoubts } from '@/lib/i18n/describe-event-card';
 import { joinFacts } from '@/lib/i18n/format';
-import { formatShift } from '@/lib/i18n/format-insights';
+import { formatShift, joinLines } from '@/lib/i18n/format-insights';
 import { eventIcons } from '@/theme';
 
 const SHOWN = 2;
@@ -21,20 +21,21 @@ function EventRow({ card }: { card: EventCard }) {
       icon={eventIcons[event.kind]}
       accent={accent}
       title={event.label}
-      detail={joinFacts(answer, strength, hintAtDoubts(card))}
+      detail={joinLines(answer, joinFacts(strength, hintAtDoubts(card)))}
       value={verdict.kind === 'none' ? undefined : formatShift(card, verdict)}
       onPress={() => navigation.navigate('Breakdown', { topic: 'events', eventId: event.id })}
     />
   );
 }
 
-export function AddEventRow() {
+export function AddEventRow({ isFirst }: { isFirst: boolean }) {
   const navigation = useNavigation();
   return (
     <Row
       icon="plus"
       tone="tint"
       title={t('events.add')}
+      detail={isFirst ? t('change.event.invitation') : undefined}
       chevron={false}
       onPress={() => navigation.navigate('EventForm', { eventId: null })}
     />
@@ -49,10 +50,7 @@ export function EventRows({ dogId }: { dogId: string }) {
   return (
     <Loaded query={query}>
       {(cards) => (
-        <Section
-          title={t('change.event.question')}
-          footnote={cards.length === 0 ? t('change.event.invitation') : undefined}
-        >
+        <Section title={t('change.event.question')}>
           <RowGroup>
             {cards.slice(0, SHOWN).map((card) => (
               <EventRow key={card.event.id} card={card} />
@@ -64,7 +62,7 @@ export function EventRows({ dogId }: { dogId: string }) {
                 onPress={() => navigation.navigate('Breakdown', { topic: 'events' })}
               />
             )}
-            <AddEventRow />
+            <AddEventRow isFirst={cards.length === 0} />
           </RowGroup>
         </Section>
       )}

@@ -6,7 +6,7 @@ import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatLogs } from '@/lib/i18n/format-insights';
+import { formatLogsAmong } from '@/lib/i18n/format-insights';
 import { radius, size, space, type Tone, usePalette } from '@/theme';
 
 export interface Side {
@@ -29,19 +29,17 @@ interface Scores {
   selection: Selection;
 }
 
-export function scoreSide(
-  label: string,
-  { average, count, calmTaps = 0, selection }: Scores,
-): Side {
-  const shown = formatAverage(average);
-  return {
+/** Average scores under their labels. */
+export function scoreSides(...labelled: [label: string, scores: Scores][]): Side[] {
+  const counts = labelled.map(([, { count, calmTaps = 0 }]) => ({ count, calmTaps }));
+  return labelled.map(([label, { average, count, selection }]) => ({
     label,
-    shown,
-    spoken: t('insights.averageScore', { average: shown }),
+    shown: formatAverage(average),
+    spoken: t('insights.averageScore', { average: formatAverage(average) }),
     tone: average === null ? 'secondary' : scoreBand(average),
-    basis: formatLogs({ count, calmTaps }),
+    basis: formatLogsAmong(count, counts),
     selection,
-  };
+  }));
 }
 
 interface Props {

@@ -2,10 +2,10 @@ import { ALL_WEEKS, INSIGHT_RANGES } from '@rdt/core';
 import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Choice, pageContent, Stack } from '@/components/ui';
+import { Inline, pageContent, Stack, Tappable, Text } from '@/components/ui';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
-import { space, usePalette } from '@/theme';
+import { radius, space, usePalette } from '@/theme';
 
 /** Draws its cards just after the first screenful, in a pass that a touch can interrupt. */
 export function BelowTheFold({ children }: { children: ReactNode }) {
@@ -14,6 +14,33 @@ export function BelowTheFold({ children }: { children: ReactNode }) {
 
 const nameRange = (weeks: number) =>
   weeks === ALL_WEEKS ? t('insights.allWeeks') : t('insights.weeks', { weeks });
+
+/** Segments on one track, because four chips do not fit across a small phone. */
+function RangeControl({ weeks, onWeeks }: Pick<Props, 'weeks' | 'onWeeks'>) {
+  const colors = usePalette();
+  return (
+    <Inline
+      wrap
+      gap="none"
+      role="group"
+      aria-label={t('insights.range')}
+      style={[styles.track, { backgroundColor: colors.fill }]}
+    >
+      {INSIGHT_RANGES.map((range) => (
+        <Tappable
+          key={range}
+          selected={range === weeks}
+          onPress={() => onWeeks(range)}
+          style={[styles.segment, range === weeks && { backgroundColor: colors.tint }]}
+        >
+          <Text variant="detailStrong" tone={range === weeks ? 'onSolid' : 'text'} centered>
+            {nameRange(range)}
+          </Text>
+        </Tappable>
+      ))}
+    </Inline>
+  );
+}
 
 interface Props {
   /** What does not depend on the range. */
@@ -36,16 +63,7 @@ export function RangePage({ above, weeks, onWeeks, children }: Props) {
     >
       <Stack gap="lg">{above}</Stack>
       <View style={weeks !== undefined && [styles.control, { backgroundColor }]}>
-        {weeks !== undefined && (
-          <Choice
-            grow
-            label={t('insights.range')}
-            options={INSIGHT_RANGES}
-            value={weeks}
-            labelOf={nameRange}
-            onChange={onWeeks}
-          />
-        )}
+        {weeks !== undefined && <RangeControl weeks={weeks} onWeeks={onWeeks} />}
       </View>
       <Stack gap="lg">{children}</Stack>
     </ScrollView>
@@ -54,5 +72,12 @@ export function RangePage({ above, weeks, onWeeks, children }: Props) {
 
 const styles = StyleSheet.create({
   page: { gap: space.sm },
+  track: { borderRadius: radius.field },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.snug,
+    borderRadius: radius.field,
+  },
   control: { marginHorizontal: -space.lg, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -4,10 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, Row, RowGroup } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { describeGap, describePattern } from '@/lib/i18n/describe-pattern';
-import { joinSentences } from '@/lib/i18n/format-insights';
 
 import { Answer, Question } from '../page/Answer';
-import { Pair, scoreSide } from '../page/Pair';
+import { Pair, scoreSides } from '../page/Pair';
 
 const ROWS = 2;
 
@@ -40,7 +39,7 @@ export function PatternCards({ patterns, weeks, title, opensDetail = true }: Pro
         return (
           <Card key={situationKey(situation)}>
             <Answer small icon={words.icon} answer={words.sentence} onPress={open} />
-            <Pair sides={[scoreSide(words.inside, inside), scoreSide(words.outside, outside)]} />
+            <Pair sides={scoreSides([words.inside, inside], [words.outside, outside])} />
           </Card>
         );
       })}
@@ -48,20 +47,24 @@ export function PatternCards({ patterns, weeks, title, opensDetail = true }: Pro
   );
 }
 
-/** Scores to confirm have their own line at the top of the page. */
-const describeWish = (wish: WorthLogging) =>
-  wish.kind !== 'confirmScores' &&
-  t(`insights.patterns.worthLogging.${wish.kind}`, { wanted: wish.count, ...wish });
+/** The last wish is the most basic. Scores to confirm have their own line on the page. */
+function describeWish(wishes: WorthLogging[]): string {
+  const wish = wishes[wishes.length - 1];
+  if (!wish || wish.kind === 'confirmScores') return t('insights.patterns.noneWhy');
+  return t(`insights.patterns.worthLogging.${wish.kind}`, { wanted: wish.count, ...wish });
+}
 
 /** The strongest patterns, a line each, or what would help to find one. */
 export function PatternRows(props: Props & { worthLogging: WorthLogging[] }) {
   const { patterns, worthLogging, weeks, title } = props;
   const navigation = useNavigation();
   const open = () => navigation.navigate('Breakdown', { topic: 'patterns', weeks });
+  // A row that led to one more would take the room of that one.
+  const shown = patterns.length === ROWS + 1 ? patterns : patterns.slice(0, ROWS);
   return (
     <Question question={title}>
       <RowGroup>
-        {patterns.slice(0, ROWS).map((pattern) => {
+        {shown.map((pattern) => {
           const { icon, sentence } = describePattern(pattern.situation);
           return (
             <Row
@@ -73,7 +76,7 @@ export function PatternRows(props: Props & { worthLogging: WorthLogging[] }) {
             />
           );
         })}
-        {patterns.length > ROWS && (
+        {patterns.length > shown.length && (
           <Row
             tone="tint"
             title={t('insights.patterns.all', { count: patterns.length })}
@@ -84,9 +87,7 @@ export function PatternRows(props: Props & { worthLogging: WorthLogging[] }) {
           <Row
             icon="magnify"
             title={t('insights.patterns.none')}
-            detail={
-              joinSentences(...worthLogging.map(describeWish)) || t('insights.patterns.noneWhy')
-            }
+            detail={describeWish(worthLogging)}
           />
         )}
       </RowGroup>

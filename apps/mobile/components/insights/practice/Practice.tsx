@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Row, RowGroup } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatAverage } from '@/lib/i18n/format';
-import { formatWhere, joinSentences } from '@/lib/i18n/format-insights';
+import { formatWhere, joinLines } from '@/lib/i18n/format-insights';
 
 import { DistanceBars } from '../distance/Distances';
 import { AnswerCard, Question } from '../page/Answer';
-import { Pair, scoreSide } from '../page/Pair';
+import { Pair, scoreSides } from '../page/Pair';
 
 function describePractice({ count, average, calm, usualDistance }: PracticeFigures) {
   return {
@@ -16,7 +16,7 @@ function describePractice({ count, average, calm, usualDistance }: PracticeFigur
       setUps: t('insights.practice.setUps', { count }),
       average: formatAverage(average),
     }),
-    note: joinSentences(
+    note: joinLines(
       t('insights.practice.calmOf', { calm }),
       usualDistance &&
         t('insights.practice.mostly', { where: formatWhere(usualDistance.distance) }),
@@ -54,10 +54,10 @@ export function PracticeCard({ practice, title }: { practice: PracticeFigures; t
   return (
     <AnswerCard question={title} answer={answer} notes={[note]}>
       <Pair
-        sides={[
-          scoreSide(t('insights.practice.question'), practice),
-          scoreSide(t('insights.practice.real'), practice.real),
-        ]}
+        sides={scoreSides(
+          [t('insights.practice.question'), practice],
+          [t('insights.practice.real'), practice.real],
+        )}
       />
       <DistanceBars bands={practice.distances} />
     </AnswerCard>

@@ -6,7 +6,7 @@ import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import type { InsightsData } from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
-import { formatRecovery } from '@/lib/i18n/format';
+import { formatRecovery, joinFacts } from '@/lib/i18n/format';
 
 import { WeeklyTrend } from '../charts/WeeklyTrend';
 import { AnswerCard, Question } from '../page/Answer';
@@ -28,6 +28,7 @@ export function RecoveryCard({ usual, page, title, onMore }: Props) {
   const { median, count, usualRange, selection } = usual;
   const { recoveryTrend: weeks, range, weeksPerPoint } = page;
   const brief = onMore !== undefined;
+  const hasTrend = weeks.some((week) => week.count > 0);
   const longest = Math.max(...weeks.map(({ average }) => average ?? 0));
   const basis = selection.kind === 'latestRecoveries' ? 'latest' : 'inRange';
   return (
@@ -37,7 +38,10 @@ export function RecoveryCard({ usual, page, title, onMore }: Props) {
         median: formatRecovery(median),
       })}
       notes={[
-        count > 1 && t(`insights.recovery.${basis}`, { count }),
+        joinFacts(
+          count > 1 && t(`insights.recovery.${basis}`, { count }),
+          brief && hasTrend && t('insights.recovery.weeklyShort'),
+        ),
         !brief &&
           usualRange !== null &&
           usualRange.low < usualRange.high &&
@@ -48,9 +52,7 @@ export function RecoveryCard({ usual, page, title, onMore }: Props) {
       ]}
       onPress={onMore ?? (() => openDrilldown(t('insights.recovery.title'), selection))}
     >
-      {weeks.some((week) => week.count > 0) && (
-        <Text variant="footnoteStrong">{t('insights.recovery.weekly')}</Text>
-      )}
+      {hasTrend && !brief && <Text variant="footnoteStrong">{t('insights.recovery.weekly')}</Text>}
       <WeeklyTrend
         {...{ weeks, range, weeksPerPoint, brief }}
         axis={[0, AXIS_TOPS.find((top) => top >= longest) ?? MAX_RECOVERY_MINUTES]}

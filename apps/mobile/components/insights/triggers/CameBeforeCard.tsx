@@ -5,7 +5,7 @@ import { formatTriggers } from '@/lib/i18n/format-insights';
 
 import { ScoreBars } from '../charts/ScoreBars';
 import { AnswerCard } from '../page/Answer';
-import { Pair, scoreSide } from '../page/Pair';
+import { Pair, scoreSides } from '../page/Pair';
 
 export function CameBeforeCard({ followed, alone, after }: WhatCameBefore) {
   const question = t('insights.before.question');
@@ -27,10 +27,10 @@ export function CameBeforeCard({ followed, alone, after }: WhatCameBefore) {
     >
       {alone.count > 0 && (
         <Pair
-          sides={[
-            scoreSide(t('insights.patterns.stacking.inside'), followed),
-            scoreSide(t('insights.patterns.stacking.outside'), alone),
-          ]}
+          sides={scoreSides(
+            [t('insights.patterns.stacking.inside'), followed],
+            [t('insights.patterns.stacking.outside'), alone],
+          )}
         />
       )}
       <ScoreBars

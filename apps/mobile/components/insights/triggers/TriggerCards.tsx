@@ -8,7 +8,7 @@ import { nameTheRest } from '@/lib/i18n/describe-pattern';
 
 import { DistanceCard } from '../distance/Distances';
 import { HoursCard } from '../HoursCard';
-import { Pair, scoreSide } from '../page/Pair';
+import { Pair, scoreSides } from '../page/Pair';
 import { BelowTheFold } from '../page/RangePage';
 import { PatternCards } from '../patterns/Patterns';
 import { PracticeCard } from '../practice/Practice';
@@ -96,7 +96,7 @@ export function DetailCards({ page, detail }: { page: DetailData; detail: string
       rest.count > 0 && (
         <Section title={title}>
           <Card>
-            <Pair sides={[scoreSide(detail, total), scoreSide(nameTheRest(category), rest)]} />
+            <Pair sides={scoreSides([detail, total], [nameTheRest(category), rest])} />
           </Card>
         </Section>
       )

@@ -26,8 +26,10 @@ export const change = {
   },
   onlyFromShort: { calmTaps: 'only from calm moments', practice: 'only from practice' },
   withoutPractice: 'Without practice, the average went from {{earlier}} to {{recent}}.',
-  rarer: 'There are fewer reactions: {{recent}} a walk, down from {{earlier}}.',
-  commoner: 'There are more reactions: {{recent}} a walk, up from {{earlier}}.',
+  rarer:
+    'Reactions are rarer: {{count}} in {{walks}} walks, or {{recent}} a walk, down from {{earlier}}.',
+  commoner:
+    'Reactions come more often: {{count}} in {{walks}} walks, or {{recent}} a walk, up from {{earlier}}.',
   setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',
   stillCalm: 'Every recent log is still calm.',
   soFar: 'So far: {{logs}}, with an average score of {{average}}.',
@@ -70,6 +72,7 @@ export const change = {
     needsLogs:
       'This takes 12 weeks of history, with 3 logs in the first 4 weeks and 3 in the last.',
     footnote: 'Practice is left out.',
+    noPractice: 'practice aside',
   },
   trigger: {
     improving: 'Improving',
@@ -82,8 +85,8 @@ export const change = {
     downFrom: 'Down from {{average}} at the start',
   },
   event: {
-    question: 'Did it help?',
-    invitation: 'Note a new harness, a medication or a move, to compare before and since.',
+    question: 'Did it make a difference?',
+    invitation: 'Such as a new harness or a medication',
     all: 'All events',
     improving: 'Calmer since {{date}}',
     worsening: 'Harder since {{date}}',

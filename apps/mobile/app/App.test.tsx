@@ -1,69 +1,16 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import '@/testing/app';
 
-import { closeLocker } from '@/lib/auth/locker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { pressBack, shows, signInAsOwner, tap, type } from '@/testing/app';
 import { gps } from '@/testing/doubles/expo-location';
-import { RIGHT_CODE } from '@/testing/fake-auth-api';
-import { OWNER } from '@/testing/records';
 
 import { App } from './App';
 
-// The browser tests draw the `.web` twins. This draws what a phone does, on real SQLite.
-
-jest.mock('@/lib/auth/auth-api', () => ({
-  authApi: jest.requireActual('@/testing/fake-auth-api').fakeAuthApi().api,
-}));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('react-native-maps', () => ({}));
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}));
-
-const PATIENT = { timeout: 20_000 };
-const button = (name) => screen.findByRole('button', { name }, PATIENT);
-const shows = async (text) => expect(await screen.findByText(text, {}, PATIENT)).toBeTruthy();
-
-async function tap(...names) {
-  for (const name of names) {
-    const control = await button(name);
-    await act(async () => fireEvent.press(control));
-  }
-}
-
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
-
-// So that the query cache's and the position search's timers end with the test.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => closeLocker(OWNER.email));
-
 test('an owner signs in, walks, and logs with the phone’s own controls', async () => {
-  const backHandlers = [];
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-    backHandlers.push(handler);
-    return { remove: () => backHandlers.splice(backHandlers.indexOf(handler), 1) };
-  });
-  const pressBack = () => act(async () => [...backHandlers].reverse().some((handler) => handler()));
-
   render(<App />);
-  await tap('Get started');
-  await type('E-mail', OWNER.email);
-  await tap('Send code');
-  await type('6-digit code', RIGHT_CODE);
-  await tap('Sign in');
+  await signInAsOwner();
   await type('Name', 'Biscuit');
   await tap('Save');
   await shows(/^No logs yet/);

@@ -8,7 +8,7 @@ const COMMON_BEHAVIOURS = ['bark', 'lunge', 'growl', 'freeze', 'pull', 'whine', 
 const GRAVE_BEHAVIOURS = ['snap', 'bite'] as const;
 
 interface Traits {
-  /** One-tap details. Like the signs and the advice, these are keys into the language file. */
+  /** One-tap details. Like the signs, these are keys into the language file. */
   details: readonly string[];
   /** Behaviours offered beside the common ones, mostly the quiet signs that owners miss. */
   signs: readonly string[];
@@ -16,58 +16,49 @@ interface Traits {
   distanceMatters: boolean;
   /** What the category's page explains first. */
   leadsWith: 'distance' | 'detailAndHour' | 'whatCameBefore' | 'detail';
-  /** Fixed guidance. The first line is the one for just after a reaction. */
-  advice: readonly [string, ...string[]];
 }
 
-/** The one description of the categories. Logging, Insights and guidance all read from it. */
+/** The one description of the categories. Logging and Insights both read from it. */
 export const CATEGORY_TRAITS = {
   dog: {
     details: ['offLead', 'headOn', 'behindFence', 'staring', 'large'],
     signs: ['stare', 'chase', 'hide'],
     distanceMatters: true,
     leadsWith: 'distance',
-    advice: ['arcAway', 'rewardNoticingDogs', 'noDogGreetings'],
   },
   person: {
     details: ['child', 'runner', 'visitor', 'courier', 'hatOrHood', 'reachingOut'],
     signs: ['stare', 'hide', 'flee', 'tremble'],
     distanceMatters: true,
     leadsWith: 'distance',
-    advice: ['treatsFromYou', 'askForSpace', 'heedGrowl'],
   },
   noise: {
     details: ['fireworks', 'thunder', 'doorbell', 'alarmBeep', 'buildingWork'],
     signs: ['hide', 'tremble', 'pant', 'pace', 'flee'],
     distanceMatters: false,
     leadsWith: 'detailAndHour',
-    advice: ['offerRefuge', 'softenSound', 'planAroundNoise'],
   },
   vehicle: {
     details: ['bike', 'lorry', 'scooter', 'skateboard', 'car'],
     signs: ['chase', 'stare', 'flee', 'tremble'],
     distanceMatters: true,
     leadsWith: 'distance',
-    advice: ['quieterRoads', 'watchTrafficFromAfar', 'secureLead'],
   },
   unpredictable: {
     details: ['roundCorner', 'doorOpening', 'newObject', 'noVisibleCause'],
     signs: ['flee', 'tremble', 'hide', 'stare', 'pant'],
     distanceMatters: true,
     leadsWith: 'whatCameBefore',
-    advice: ['openRoutes', 'ownPace', 'noteWhatCameBefore'],
   },
   other: {
     details: ['cat', 'wildlife', 'livestock', 'beingHandled', 'vetVisit'],
     signs: ['stare', 'chase', 'hide', 'tremble', 'pace'],
     distanceMatters: true,
     leadsWith: 'detail',
-    advice: ['leaveCalmly', 'nameTheTrigger', 'smallSteps'],
   },
 } as const satisfies Record<Category, Traits>;
 
 export type SuggestedDetail = (typeof CATEGORY_TRAITS)[Category]['details'][number];
-export type Advice = (typeof CATEGORY_TRAITS)[Category]['advice'][number];
 
 /** The behaviours to offer for a category. */
 export const behavioursFor = (category: Category): string[] => [

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   asCalmTap,
   codeSchema,
+  couldBeCalm,
   dogFormSchema,
   emailSchema,
   finished,
@@ -34,10 +35,26 @@ test('a reaction opens unfinished on 7, and confirming finishes it', () => {
 });
 
 test('a calm tap scores 1 with no recovery, and an edit leaves it a calm tap', () => {
-  const calm = asCalmTap({ ...preset, recoveryMinutes: 5 });
+  const calm = asCalmTap(preset);
   expect(calm).toMatchObject({ score: 1, recoveryMinutes: null });
   expect(finished(calm).scoreSource).toBe('calmTap');
 });
+
+test.each([
+  [{ score: 3, scoreSource: 'chosen' }, true],
+  [{ score: 4, scoreSource: 'chosen' }, false],
+  [{ behaviours: ['lunge'] }, false],
+  [{ recoveryMinutes: 0 }, false],
+])('"Stayed calm" never overrides %j', (entered, offered) => {
+  const log = { ...preset, ...entered };
+  expect(couldBeCalm(log)).toBe(offered);
+  expect(asCalmTap(log)).toEqual(log);
+});
+
+test.each([{ behaviours: ['bark'] }, { recoveryMinutes: 90 }])(
+  'a calm moment that is given %j becomes a reaction',
+  (added) => expect(finished({ ...asCalmTap(preset), ...added }).scoreSource).toBe('chosen'),
+);
 
 test('a detail is tidied, a note is kept as typed, and blank text is none', () => {
   const parse = (fields) => reactionSchema.parse({ ...preset, ...fields });

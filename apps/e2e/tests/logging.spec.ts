@@ -114,7 +114,8 @@ test('the detail screen shows and edits every field, and moves a reaction to ano
   await owner.addDog('Biscuit');
   await owner.log({
     score: 6,
-    chips: ['Off lead', '<5 m', 'Bark', 'Pull', '10 min', '30 min ago'],
+    chips: ['Off lead', '<5 m', 'Bark', 'Pull', '10 min'],
+    when: '30 min ago',
     note: 'By the hedge',
   });
   await owner.open('History');
@@ -135,7 +136,7 @@ test('the detail screen shows and edits every field, and moves a reaction to ano
   await owner.fillSheet({
     trigger: 'Noise',
     score: 9,
-    chips: ['Thunder', 'Bark', 'Hide', 'Pip'],
+    chips: ['Off lead', 'Thunder', 'Bark', 'Hide', 'Pip'],
     note: 'Storm',
   });
   await page.getByLabel('Time', { exact: true }).fill('08:15');
@@ -206,7 +207,7 @@ test('any past time can be logged, and a future one or bad minutes are refused i
 }) => {
   await owner.setTime('2026-06-15T12:00:00+02:00');
   await owner.onboard();
-  await owner.tap('Log reaction', 'Another time');
+  await owner.tap('Log reaction', /^When/);
   await page.getByLabel('Date', { exact: true }).fill('2026-06-16');
   await owner.field('Recovery minutes').fill('300');
   await owner.tap('Save');

@@ -2,12 +2,12 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 
 const TYPES = [
-  { trigger: 'Dog', detail: 'Behind a fence', sign: 'Stare', advice: 'curve away' },
-  { trigger: 'Person', detail: 'Courier', sign: 'Flee', advice: 'treats come from you' },
-  { trigger: 'Noise', detail: 'Fireworks', sign: 'Tremble', advice: 'Keep a refuge open' },
-  { trigger: 'Unpredictable', detail: 'New object', sign: 'Hide', advice: 'open routes' },
-  { trigger: 'Vehicle', detail: 'Skateboard', sign: 'Chase', advice: 'quieter road' },
-  { trigger: 'Other', detail: 'Cat', sign: 'Chase', advice: 'Leave calmly' },
+  { trigger: 'Dog', detail: 'Behind a fence', sign: 'Stare', advice: 'before that fence' },
+  { trigger: 'Person', detail: 'Courier', sign: 'Flee', advice: 'have parcels left outside' },
+  { trigger: 'Noise', detail: 'Fireworks', sign: 'Tremble', advice: 'open a refuge' },
+  { trigger: 'Unpredictable', detail: 'New object', sign: 'Hide', advice: 'look from afar' },
+  { trigger: 'Vehicle', detail: 'Skateboard', sign: 'Chase', advice: 'hear the wheels' },
+  { trigger: 'Other', detail: 'Cat', sign: 'Chase', advice: 'cats on walls' },
 ];
 
 for (const { trigger, detail, sign, advice } of TYPES) {
@@ -74,6 +74,6 @@ test('for a noise, distance steps back and Home counts no walks', async ({ owner
   await expect(owner.sheet().getByRole('group').last()).toHaveAccessibleName('Distance');
   await owner.tap('Save');
 
-  await expect(page.getByRole('group', { name: 'Reactions: 1' })).toBeVisible();
+  await expect(page.getByLabel('Reactions: 1')).toBeVisible();
   await expect(owner.text('Walks')).toBeHidden();
 });

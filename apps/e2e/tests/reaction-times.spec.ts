@@ -40,6 +40,7 @@ test('a late entry is asked how long it took, and not timed', async ({ owner, pa
 test('"Still recovering" starts the timer from the reaction’s time', async ({ owner, page }) => {
   await owner.log({ when: '30 min ago' });
   await owner.tap('Still recovering');
+  await expect(owner.text('Timer started')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('timer')).toContainText(/3[01]:\d\d/);
   expect((await savedLogs(owner))[0].occurredAt).toMatch(/T20:3\d:00(\.000)?\+02:00$/);

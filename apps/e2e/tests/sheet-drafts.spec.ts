@@ -33,7 +33,9 @@ test('details stay when the trigger is corrected, and one tap takes one off', as
   await owner.tap(/Postman with a trolley/, 'Edit', 'Vehicle');
   await expect(owner.field('Trigger detail')).toHaveValue('Postman with a trolley, Runner');
 
-  await owner.tap('Runner', 'Save', 'Back');
+  await owner.tap('Runner', 'Save');
+  await expect(owner.text('Changes saved')).toBeVisible();
+  await owner.tap('Back');
   await expect(owner.button(/Vehicle · Postman with a trolley(?!,)/)).toBeVisible();
 });
 

@@ -73,13 +73,21 @@ test('dragging the handle down closes the sheet', async ({ owner, page }) => {
 test('the name switches the dog, and the notice says whose log it was', async ({ owner, page }) => {
   await owner.onboard('Pip');
   await owner.addDog('Biscuit');
-  await owner.tap('Log reaction', 'Biscuit, switch dog');
+  const tapName = () =>
+    owner
+      .sheet()
+      .getByRole('button', { name: /switch dog$/ })
+      .click();
+  await owner.tap('Log reaction');
+  await tapName();
   await expectAccessible(page);
   await owner.tap('Save');
   await expect(owner.text('Pip · Saved: Dog, score 7')).toBeVisible();
 
   await owner.addDog('Moss');
-  await owner.tap('Log reaction', 'Moss, switch dog', 'Biscuit', 'Save');
+  await owner.tap('Log reaction');
+  await tapName();
+  await owner.tap('Biscuit', 'Save');
   await expect(owner.text('Biscuit · Saved: Dog, score 7')).toBeVisible();
   await expect(owner.text('No logs yet')).toBeVisible();
 });

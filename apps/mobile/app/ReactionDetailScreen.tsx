@@ -32,7 +32,7 @@ import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
 import { useNow } from '@/hooks/time/use-clock';
 import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
-import { formatCategory, formatScoreMeaning } from '@/lib/i18n/format';
+import { formatCategory, formatRecovery, formatScoreMeaning } from '@/lib/i18n/format';
 
 import type { ScreenProps } from './screens';
 
@@ -49,7 +49,7 @@ function Prompt({ text, ...button }: { text: string; label: string; onPress: () 
 }
 
 function ScoreCard({ reaction, onEdit }: { reaction: Reaction; onEdit: () => void }) {
-  const { score, scoreSource, isPractice } = reaction;
+  const { score, scoreSource, isPractice, recoveryMinutes } = reaction;
   const now = useNow(MINUTE);
   const finish = useAction(useReactionWrites().finish);
   const isPreset = scoreSource === 'preset';
@@ -64,6 +64,11 @@ function ScoreCard({ reaction, onEdit }: { reaction: Reaction; onEdit: () => voi
           {isPractice && <Badge label={t('reactions.practice')} accent="tint" />}
         </Inline>
         <Text>{formatScoreMeaning(score)}</Text>
+        {recoveryMinutes !== null && (
+          <Text tone="secondary">
+            {t('reactions.recovery.took', { recovery: formatRecovery(recoveryMinutes) })}
+          </Text>
+        )}
       </Stack>
       {isDatedAhead(reaction, now) ? (
         <Prompt

@@ -30,7 +30,6 @@ export function RecoveryTimer({ reaction }: { reaction: Reaction }) {
           </Stack>
           <Inline gap="none">
             <Button
-              accent="moderate"
               small
               label={t('reactions.timer.settled')}
               onPress={settle}

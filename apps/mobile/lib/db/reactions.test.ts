@@ -7,12 +7,14 @@ import {
   addReaction,
   attachPosition,
   deleteReaction,
+  isPractising,
   readReaction,
   takeBackReaction,
   updateReaction,
 } from './reactions';
 import { updateSettings } from './users';
 import { usualWords } from './usual-details';
+import { endWalk, startWalk } from './walks';
 
 const LATER = '2026-06-15T13:00:00+02:00';
 const HERE = { lat: 51.5, lng: -0.12 };
@@ -127,6 +129,21 @@ test('the owner’s own behaviours are offered again, and the built-in ones are 
   await addReaction(db, aReaction({ behaviours: ['Yawn', 'Spin'], occurredAt: LATER }));
 
   expect((await usualWords(db, 'dog')).behaviours).toEqual(['Spin', 'Yawn']);
+});
+
+test('Practice lasts from a log to the end of that dog’s walk', async () => {
+  const { db } = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
+  const at = (time) => `2026-06-15T${time}+02:00`;
+  const practising = (time, dogId = 'dog') => isPractising(db, dogId, Date.parse(at(time)));
+  for (const dogId of ['dog', 'other']) await startWalk(db, { id: dogId, dogId, now: NOW });
+  await addReaction(db, aReaction({ occurredAt: at('12:10:00'), isPractice: true }));
+
+  expect(await practising('12:09:00')).toBe(false);
+  expect(await practising('12:20:00')).toBe(true);
+  expect(await practising('12:20:00', 'other')).toBe(false);
+
+  await endWalk(db, 'dog', at('12:30:10'));
+  expect(await practising('12:30:20')).toBe(false);
 });
 
 describe('a draft', () => {

@@ -3,6 +3,7 @@ import {
   editedAt,
   instantOf,
   isEnteredLate,
+  MINUTE,
   type Position,
   type Reaction,
   reactionSchema,
@@ -40,13 +41,16 @@ export const readReactions = (db: Database, ids: string[]): Promise<Reaction[]> 
 export const reactionsOfWalk = (db: Database, walkId: string): Promise<Reaction[]> =>
   db.read((tx) => selectReactions(tx).where(eq(reactions.walkId, walkId)).orderBy(reactions.at));
 
-/** Whether the walk in which the instant falls is on Practice: its latest log says so. */
+/**
+ * Whether a log at this instant continues Practice, as the latest log before it on its walk tells.
+ * A walk that ends in this very minute is over, and passes nothing on.
+ */
 export const isPractising = (db: Database, dogId: string, at: number): Promise<boolean> =>
   db.read(async (tx) => {
     const latest = await tx
       .select({ isPractice: reactions.isPractice })
       .from(reactions)
-      .where(and(eq(reactions.walkId, walkAt(dogId, at)), lte(reactions.at, at)))
+      .where(and(eq(reactions.walkId, walkAt(dogId, at + MINUTE)), lte(reactions.at, at)))
       .orderBy(desc(reactions.at), sql`rowid DESC`)
       .limit(1)
       .get();

@@ -24,7 +24,6 @@ export const reactions = {
   practiceMeaning: 'A planned set-up, not something that just happened.',
   note: 'Note',
   dog: 'Whose reaction',
-  location: 'Location',
   removeLocation: 'Remove location',
   locationGoes: 'Its place on the map belongs to the old time, and goes when you save.',
   when: {
@@ -45,6 +44,7 @@ export const reactions = {
     add: 'Add recovery time',
     change: 'Change recovery time',
     question: 'How long did {{name}} take to settle?',
+    took: 'Took {{recovery}} to settle',
     saved: 'Settled in {{recovery}}',
   },
   timer: {

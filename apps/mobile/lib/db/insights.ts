@@ -8,7 +8,6 @@ import {
   drilldownOf,
   eventCard,
   eventSpan,
-  homeTips,
   insightsSpans,
   openingRange,
   type Outline,
@@ -65,8 +64,7 @@ export async function loadInsights(
     insightsSpans(outline, clock, weeksFor(outline)),
   );
   const weeks = weeksFor(timeline);
-  const insights = computeInsights(timeline, clock, weeks);
-  return { ...insights, weeks, tips: homeTips(timeline, clock, insights.mostChallenging) };
+  return { ...computeInsights(timeline, clock, weeks), weeks };
 }
 
 export type InsightsData = Awaited<ReturnType<typeof loadInsights>>;

@@ -4,7 +4,6 @@ import { type MedianRecovery, medianRecovery } from '../recovery/median-recovery
 import type { Log, Timeline } from '../timeline';
 import { type DistanceOutlook, distanceOutlook } from './calm-distances';
 import { byDetail, commonestSpelling, rankDetails, type RankedDetail } from './detail-ranking';
-import { type DistanceFigures, usuallyCalmFrom } from './distance-figures';
 import { type Figures, figuresOf } from './figures';
 import { type Overview, overviewOf } from './overview';
 import { findPatterns, type Pattern } from './patterns/patterns';
@@ -27,9 +26,6 @@ export interface CategoryInsights extends TriggerPage {
   change: CategoryChange;
   /** Hardest first. There is no limit to their number. */
   details: RankedDetail[];
-  /** All four known bands, nearest first. */
-  distances: DistanceFigures[];
-  usuallyCalmFrom: DistanceFigures | null;
   /** The main page's patterns that are about this category: those of its details. */
   patterns: Pattern[];
   whatCameBefore: WhatCameBefore;
@@ -76,13 +72,10 @@ export function computeCategoryInsights(
     weeks,
     category,
   );
-  const page = pageOf(logs, range);
   return {
-    ...page,
+    ...pageOf(logs, range),
     change: categoryChange(timeline, clock, category),
     details: rankDetails(logs, range),
-    distances: page.distanceOutlook.bands,
-    usuallyCalmFrom: usuallyCalmFrom(page.distanceOutlook.bands),
     patterns,
     whatCameBefore: whatCameBefore(logs, preceding, range),
   };

@@ -2,7 +2,7 @@ import type { Clock } from '../calendar';
 import { CATEGORIES, type Category } from '../categories';
 import { scoreBand } from '../scores';
 import type { Day } from '../stamp';
-import { CHANGE_WINDOW_DAYS, type Outline, type Timeline } from '../timeline';
+import type { Outline, Timeline } from '../timeline';
 import { type Change, changeOf } from './change/change';
 import {
   type LongView,
@@ -11,10 +11,10 @@ import {
   longWindows,
   openingSpan,
 } from './change/long-view';
-import { categoryRisk, OVERALL_RISK } from './change/risks';
+import { categoryRisk, FOUR_WEEK_RISKS, LONG_VIEW_RISKS } from './change/risks';
 import { isClear } from './change/verdict';
-import { allowsVerdict, categoryWindow, changeWindows } from './change/windows';
-import { lastDays, type Span } from './span';
+import { allowsVerdict, categoryWindow, changeSpan, changeWindows } from './change/windows';
+import type { Span } from './span';
 
 export type Standing = 'improving' | 'stayingCalm' | 'needsWork';
 
@@ -37,9 +37,9 @@ export interface Progress {
   categoryChanges: CategoryChange[];
 }
 
-/** The days that `progressOf` reads: the last eight weeks and the first four, but none between. */
+/** The days that `progressOf` reads: the last 12 weeks and the first 8, but none between. */
 export const progressSpans = (outline: Outline, clock: Clock): Span[] => [
-  lastDays(clock, 2 * CHANGE_WINDOW_DAYS),
+  changeSpan(clock),
   ...Object.values(outline.extents).flatMap((extent) => openingSpan(extent, clock) ?? []),
 ];
 
@@ -52,19 +52,21 @@ function standingOf({ verdict, recent, stillCalm }: Change): Standing | null {
 
 function everyCard(timeline: Timeline, clock: Clock): Progress {
   const windows = changeWindows(timeline, clock);
-  const change = changeOf(windows, timeline, OVERALL_RISK);
-  const longView = longViewOf(longWindows(timeline, clock, windows.recent), OVERALL_RISK);
+  const change = changeOf(windows, timeline, FOUR_WEEK_RISKS.overall);
+  const longView = longViewOf(longWindows(timeline, clock), LONG_VIEW_RISKS.overall);
 
   const categories = CATEGORIES.map((category) => {
     const recent = categoryWindow(windows.recent, category);
     const short = { clock, earlier: categoryWindow(windows.earlier, category), recent };
-    return { category, short, long: longWindows(timeline, clock, recent, category) };
+    return { category, short, long: longWindows(timeline, clock, category) };
   });
   const shortRisk = categoryRisk(
+    FOUR_WEEK_RISKS,
     categories.filter(({ short }) => allowsVerdict(short)).length,
     isClear(change.verdict),
   );
   const longRisk = categoryRisk(
+    LONG_VIEW_RISKS,
     categories.filter(({ long }) => long).length,
     isClear(longView?.verdict),
   );

@@ -17,13 +17,16 @@ export interface Scenario {
   eveningNoises: number;
   logDeviation: number;
   dayDeviation: number;
+  /** Good and bad spells: an AR(1) process that fades to 1/e in `spellDays`. */
+  spellDeviation: number;
+  spellDays: number;
   /** The share of days on which every score is 2.5 points higher. */
   badDays: number;
   /** Puts all the logs on days with about this many each. Otherwise they fall on any day. */
   logsPerDay: number | null;
   /** The share of logs that come soon after the one before. */
   stacking: number;
-  /** Points by which scores fall over the range. The trials of change leave it out. */
+  /** Points by which scores fall over the range. */
   progress: number;
   suddenProgress: boolean;
   /** Whether owners go from near to far, and from evenings to mornings, as the weeks pass. */
@@ -55,6 +58,8 @@ const TYPICAL: Scenario = {
   eveningNoises: 0.7,
   logDeviation: 1.3,
   dayDeviation: 0.7,
+  spellDeviation: 0,
+  spellDays: 10,
   badDays: 0,
   logsPerDay: null,
   stacking: 0.25,
@@ -67,6 +72,7 @@ const TYPICAL: Scenario = {
 
 const VARIANTS: Record<string, Partial<Scenario>> = {
   Typical: {},
+  Spells: { dayDeviation: 0.6, spellDeviation: 0.6 },
   'No day effect': { logDeviation: 1.5, dayDeviation: 0 },
   'Strong day effect': { logDeviation: 0.9, dayDeviation: 1.2 },
   'Rare, very bad days': { logDeviation: 1.2, dayDeviation: 0.2, badDays: 0.15 },
@@ -88,6 +94,29 @@ const VARIANTS: Record<string, Partial<Scenario>> = {
   'A fifth presets': { presets: 0.2 },
 };
 
+/** For one look at 12 weeks of logs. */
 export const SCENARIOS: Record<string, Scenario> = Object.fromEntries(
   Object.entries(VARIANTS).map(([name, variant]) => [name, { ...TYPICAL, ...variant }]),
 );
+
+/** A dog that is followed for months. */
+export interface Diary extends Scenario {
+  logsAWeek: number;
+}
+
+const USUAL: Diary = {
+  ...TYPICAL,
+  dayDeviation: 0.6,
+  spellDeviation: 0.6,
+  progress: 0,
+  logsAWeek: 10,
+};
+
+export const DIARIES = {
+  Usual: USUAL,
+  'No spells': { ...USUAL, spellDeviation: 0 },
+  'Spells of 0.8': { ...USUAL, spellDeviation: 0.8 },
+  '20-day spells': { ...USUAL, spellDays: 20 },
+  'Half the logs': { ...USUAL, logsAWeek: 5 },
+  'Double the logs': { ...USUAL, logsAWeek: 20 },
+} satisfies Record<string, Diary>;

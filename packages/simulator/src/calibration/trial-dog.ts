@@ -9,29 +9,28 @@ import {
   type Log,
   MINUTE,
   oldestFirst,
+  type Pattern,
   PRESET_SCORE,
   type Situation,
-  type Timeline,
-  timelineOfLogs,
+  situationKey,
   timeOfDay,
 } from '@rdt/core';
 
 import { type Random, toScore } from '../random';
 import type { Scenario } from './scenarios';
 
-/** Days that hold a number of counted logs, with every score moved by `shift`. */
+/** Days that hold a number of counted logs, and what the dog's own change adds to their scores. */
 export interface Period {
   from: Day;
   days: number;
   logs: number;
-  shift: number;
+  shiftOn?: (day: Day) => number;
 }
 
 /** A log before it has a score. `progress` runs from 0 to 1 over its period. */
 interface Draft {
   log: Log;
   progress: number;
-  shift: number;
 }
 
 const PLANTED_POINTS = 2;
@@ -69,9 +68,7 @@ function draftPeriod(random: Random, scenario: Scenario, period: Period): Draft[
     const at = follows
       ? Math.min(follows.at + random.between(3, 40) * MINUTE, (day + 1) * DAY - MINUTE)
       : day * DAY + hourOf(random, scenario, category, progress) * HOUR;
-    const detail = random.chance(0.9)
-      ? CATEGORY_TRAITS[category].details[random.below(DETAILS_A_CATEGORY)]!
-      : null;
+    const detail = CATEGORY_TRAITS[category].details[random.below(DETAILS_A_CATEGORY)]!;
     const farness = random.between(0, 1);
     const band = Math.floor(4 * (scenario.driftingHabits ? (farness + progress) / 2 : farness));
     previous = {
@@ -89,41 +86,47 @@ function draftPeriod(random: Random, scenario: Scenario, period: Period): Draft[
       onWalk: true,
       isPractice: false,
     };
-    drafts.push({ log: previous, progress, shift: period.shift });
+    drafts.push({ log: previous, progress });
 
     // Owners tap most on unhurried morning walks, and for what stayed far away.
     const tapping = scenario.tappingOutings * (previous.hour < 12 ? 1.4 : 0.7);
     for (let taps = !follows && random.chance(tapping) ? 2 : 0; taps > 0; taps--) {
       const tap = { id: `${previous.id}-${taps}`, at: at - taps * MINUTE, score: CALM_TAP_SCORE };
       const log: Log = { ...previous, ...tap, source: 'calmTap', distance: 'gt30' };
-      drafts.push({ log, progress, shift: 0 });
+      drafts.push({ log, progress });
     }
   }
   return drafts;
 }
 
 /** Where each kind of pattern is planted. */
-export const PLANTED = {
+const PLANTED = {
   distance: { kind: 'distance', upTo: '5to15' },
   timeOfDay: { kind: 'timeOfDay', time: 'evening' },
   stacking: { kind: 'stacking' },
   detail: { kind: 'detail', category: 'dog', detail: 'offLead', detailKey: 'offLead' },
 } as const satisfies Record<Situation['kind'], Situation>;
 
-/** A dog whose truth is known: it has the planted pattern, if any, and no other. */
+/** Whether the planted pattern is among these. For distance, any cut counts. */
+export const showsPlanted = (patterns: readonly Pattern[], kind: Situation['kind']): boolean =>
+  patterns.some(({ situation }) =>
+    kind === 'distance'
+      ? situation.kind === kind
+      : situationKey(situation) === situationKey(PLANTED[kind]),
+  );
+
+/** The logs of a dog whose truth is known: it has the planted pattern, if any, and no other. */
 export function trialDog(
   random: Random,
   scenario: Scenario,
-  periods: readonly Period[],
+  period: Period,
   planted?: Situation['kind'],
-): Timeline {
-  const drafts = periods
-    .flatMap((period) => draftPeriod(random, scenario, period))
-    .sort((a, b) => oldestFirst(a.log, b.log));
+): Log[] {
+  const drafts = draftPeriod(random, scenario, period).sort((a, b) => oldestFirst(a.log, b.log));
 
-  let mood = { day: NaN, points: 0 };
+  let mood = { day: -Infinity, spell: 0, points: 0 };
   let lastReaction = -Infinity;
-  const logs = drafts.map(({ log, progress, shift }) => {
+  return drafts.map(({ log, progress }) => {
     if (log.source === 'calmTap') return log;
     const isIn = {
       distance: log.distance === 'lt5' || log.distance === PLANTED.distance.upTo,
@@ -136,13 +139,16 @@ export function trialDog(
 
     if (mood.day !== log.day) {
       const bad = random.chance(scenario.badDays) ? BAD_DAY_POINTS : 0;
-      mood = { day: log.day, points: bad + random.normal(scenario.dayDeviation) };
+      const fade = Math.exp((mood.day - log.day) / scenario.spellDays);
+      const spell =
+        fade * mood.spell + random.normal(scenario.spellDeviation * Math.sqrt(1 - fade ** 2));
+      mood = { day: log.day, spell, points: spell + bad + random.normal(scenario.dayDeviation) };
     }
     const { level, spread = 1 } = scenario.categories.find((mix) => mix.category === log.category)!;
     const gone = scenario.suddenProgress ? Math.round(progress) : progress;
     const score = toScore(
       level +
-        shift +
+        (period.shiftOn?.(log.day) ?? 0) +
         scenario.progress * (0.5 - gone) +
         (planted && isIn[planted] ? PLANTED_POINTS : 0) +
         mood.points +
@@ -150,6 +156,4 @@ export function trialDog(
     );
     return { ...log, score };
   });
-
-  return timelineOfLogs(logs, [], []);
 }

@@ -1,11 +1,8 @@
 import type { Outline } from '../../timeline';
 import { type Comparison, comparisonOf } from './comparison';
 import { type NoVerdict, noVerdict } from './no-verdict';
-import { OVERALL_RISK } from './risks';
 import { judge, type Judgement } from './verdict';
 import { allowsVerdict, type Windows } from './windows';
-
-export { type WindowFigures, windowFigures } from './comparison';
 
 export type Verdict = Judgement | NoVerdict;
 
@@ -19,5 +16,6 @@ export const changeOf = (windows: Windows, outline: Outline, risk: number): Chan
   verdict: allowsVerdict(windows) ? judge(windows, risk) : noVerdict(windows, outline),
 });
 
-export const overallChange = (windows: Windows & { timeline: Outline }): Change =>
-  changeOf(windows, windows.timeline, OVERALL_RISK);
+export { type WindowFigures, windowFigures } from './comparison';
+export const overallChange = (windows: Windows & { timeline: Outline }) =>
+  changeOf(windows, windows.timeline, 0.002);

@@ -85,7 +85,10 @@ export function eventCard(timeline: Timeline, clock: Clock, event: DatedEvent): 
   const reason = waitOf(windows, day);
   const verdict: EventCard['verdict'] = reason
     ? { kind: 'none', reason }
-    : judge(windows, EVENT_RISK, baseline);
+    : judge(windows, EVENT_RISK, {
+        ...windows,
+        earlier: side({ from, to: day - LEAD_UP_DAYS - 1 }),
+      });
   const { earlier, recent } = sidesOf(windows, ({ logs, scope }) =>
     medianRecovery(logs, { ...scope, withRecovery: true }),
   );

@@ -2,14 +2,14 @@ import type { Clock } from '../../calendar';
 import type { Category } from '../../categories';
 import type { Day } from '../../stamp';
 import { CHANGE_WINDOW_DAYS, type Extent, type Timeline } from '../../timeline';
-import type { Span } from '../span';
+import { lastDays, type Span } from '../span';
 import { type Comparison, comparisonOf } from './comparison';
 import { judge, type Judgement } from './verdict';
 import {
   allowsVerdict,
   categoryWindow,
   realWindow,
-  type Window,
+  WIDER_DAYS,
   windowOf,
   type Windows,
 } from './windows';
@@ -27,24 +27,30 @@ export function longViewOn({ opening }: Extent, clock: Clock): Day | null {
   return day > clock.today ? day : null;
 }
 
-/** The first 28 days with enough logs, once they lie far enough back. */
-export const openingSpan = (extent: Extent, clock: Clock): Span | null =>
-  extent.opening === null || longViewOn(extent, clock) !== null
-    ? null
-    : { from: extent.opening, to: extent.opening + CHANGE_WINDOW_DAYS - 1 };
+/**
+ * The days that the long view reads at the start, once they lie far enough back: the first 28 with
+ * enough logs, and as many more as do not reach into the second half of the history.
+ */
+export function openingSpan(extent: Extent, clock: Clock): Span | null {
+  const from = extent.opening;
+  if (from === null || longViewOn(extent, clock) !== null) return null;
+  return { from, to: from + Math.min(WIDER_DAYS, (clock.today - from + 1) >> 1) - 1 };
+}
 
 /** A category starts from its own first days. Null where there is no long view. */
-export function longWindows(
-  timeline: Timeline,
-  clock: Clock,
-  recent: Window,
-  category?: Category,
-): Windows | null {
-  const span = openingSpan(timeline.extents[category ?? 'all'], clock);
-  if (!span) return null;
-  const opening = windowOf(timeline, clock, span);
-  const earlier = realWindow(category ? categoryWindow(opening, category) : opening);
-  const windows = { clock, earlier, recent: realWindow(recent) };
+export function longWindows(timeline: Timeline, clock: Clock, category?: Category): Windows | null {
+  const opening = openingSpan(timeline.extents[category ?? 'all'], clock);
+  if (!opening) return null;
+  const side = (span: Span, wider: Span) => {
+    const window = windowOf(timeline, clock, span, wider);
+    return realWindow(category ? categoryWindow(window, category) : window);
+  };
+  const { from, to } = opening;
+  const windows = {
+    clock,
+    earlier: side({ from, to: from + CHANGE_WINDOW_DAYS - 1 }, opening),
+    recent: side(lastDays(clock, CHANGE_WINDOW_DAYS), lastDays(clock, to - from + 1)),
+  };
   return allowsVerdict(windows) ? windows : null;
 }
 

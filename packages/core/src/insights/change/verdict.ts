@@ -1,8 +1,13 @@
 import type { Log } from '../../timeline';
-import { chosenOnly, scoreTest } from '../evidence/score-test';
+import { categoryOf, chosenOnly, scoreTest } from '../evidence/score-test';
 import { isHigherBy, totalOf } from '../figures';
 import { type OnlyFrom, onlyFrom } from './only-from';
-import { SMALLEST_CHANGE, type Windows } from './windows';
+import { SMALLEST_CHANGE, type Window, type Windows } from './windows';
+
+/** Four weeks can be one spell. So two windows must leave little doubt to be clear on their own… */
+const SHARE_OF_RISK_ALONE = 0.25;
+/** …while this much will do where the weeks beside them bear them out. */
+const SUGGESTIVE = 0.1;
 
 export interface ChangeVerdict {
   kind: 'improving' | 'worsening';
@@ -27,22 +32,34 @@ export function directionOf(earlier: readonly Log[], recent: readonly Log[]): Ju
   return isHigherBy(now, before, SMALLEST_CHANGE) ? 'worsening' : 'steady';
 }
 
+/** Whether the chosen scores fell, or else rose, by more than chance, at that risk. */
+function isBeyondChance({ earlier, recent, clock }: Windows, fell: boolean, risk: number): boolean {
+  const chanceOf = (logsOf: (window: Window) => Log[]) => {
+    const [before, now] = [chosenOnly(logsOf(earlier)), chosenOnly(logsOf(recent))];
+    const test = scoreTest(before.concat(now), clock.today, {
+      groupOf: categoryOf,
+      progress: false,
+    });
+    // Either direction could have been reported.
+    return 2 * (test(fell ? before : now)?.chance ?? 1);
+  };
+  const chance = chanceOf(({ logs }) => logs);
+  return (
+    chance <= SHARE_OF_RISK_ALONE * risk ||
+    (chance <= SUGGESTIVE && chanceOf(({ wider }) => wider()) <= risk)
+  );
+}
+
 /**
- * `risk` is the accepted chance of calling an unchanged dog's change clear. `baseline` is the part
- * of the earlier window that can be evidence.
+ * `risk` is the accepted chance of calling an unchanged dog's change clear. `tested` is the part of
+ * the windows that can be evidence.
  */
-export function judge(
-  { earlier, recent, clock }: Windows,
-  risk: number,
-  baseline: readonly Log[] = earlier.logs,
-): Judgement {
+export function judge(windows: Windows, risk: number, tested = windows): Judgement {
+  const { earlier, recent } = windows;
   const kind = directionOf(earlier.logs, recent.logs);
   if (kind === 'steady') return { kind };
   const fell = kind === 'improving';
-  const [before, now] = [chosenOnly(baseline), chosenOnly(recent.logs)];
-  const test = scoreTest(before.concat(now), clock.today, { progress: false });
-  // Either direction could have been reported, so each gets half the risk.
-  if (test(fell ? before : now, risk / 2)) return { kind, strength: 'clear', onlyFrom: null };
+  if (isBeyondChance(tested, fell, risk)) return { kind, strength: 'clear', onlyFrom: null };
   const [higher, lower] = fell ? [earlier, recent] : [recent, earlier];
   return { kind, strength: 'early', onlyFrom: onlyFrom(higher.logs, lower.logs) };
 }

@@ -1,8 +1,6 @@
-import { type Clock, lastDaysStart } from '../../calendar';
+import type { Clock } from '../../calendar';
 import type { Category } from '../../categories';
-import type { Day } from '../../stamp';
 import { CHANGE_WINDOW_DAYS, ENOUGH_REACTIONS, type Log, type Timeline } from '../../timeline';
-import { realOnly } from '../practice';
 import { type DaySelection, selectDays } from '../selection';
 import { lastDays, type Span, spanBefore, within } from '../span';
 
@@ -11,11 +9,15 @@ export const SMALLEST_CHANGE = 0.5;
 /** With fewer walks in a window, walks say nothing about it. */
 export const FEWEST_WALKS = 3;
 
+export const WIDER_DAYS = 2 * CHANGE_WINDOW_DAYS;
+
 export interface Window {
   /** Its days, and which of their logs it holds. */
   scope: DaySelection;
   logs: Log[];
   walks: number;
+  /** Its logs with those of some weeks beside it, which help to tell a change from a spell. */
+  wider: () => Log[];
 }
 
 /** Two windows to compare. */
@@ -25,34 +27,38 @@ export interface Windows {
   recent: Window;
 }
 
-export const changeStart = (clock: Clock): Day => lastDaysStart(clock, 2 * CHANGE_WINDOW_DAYS);
-
-export const windowOf = (timeline: Timeline, clock: Clock, span: Span): Window => ({
+export const windowOf = (timeline: Timeline, clock: Clock, span: Span, wider = span): Window => ({
   scope: selectDays(span),
   logs: within(timeline.logs, span, clock),
   walks: within(timeline.walks, span, clock).length,
+  wider: () => within(timeline.logs, wider, clock),
+});
+
+const narrow = (window: Window, scope: Partial<DaySelection>, keeps: (log: Log) => boolean) => ({
+  scope: { ...window.scope, ...scope },
+  logs: window.logs.filter(keeps),
+  walks: window.walks,
+  wider: () => window.wider().filter(keeps),
 });
 
 /** The window without its practice. */
-export const realWindow = (window: Window): Window => ({
-  ...window,
-  scope: { ...window.scope, practice: false },
-  logs: realOnly(window.logs),
-});
+export const realWindow = (window: Window): Window =>
+  narrow(window, { practice: false }, (log) => !log.isPractice);
 
-export const categoryWindow = (window: Window, category: Category): Window => ({
-  ...window,
-  scope: { ...window.scope, category },
-  logs: window.logs.filter((log) => log.category === category),
-});
+export const categoryWindow = (window: Window, category: Category): Window =>
+  narrow(window, { category }, (log) => log.category === category);
+
+/** The days that `changeWindows` reads. */
+export const changeSpan = (clock: Clock): Span => lastDays(clock, CHANGE_WINDOW_DAYS + WIDER_DAYS);
 
 /** The last 28 days and the 28 before them. */
 export function changeWindows(timeline: Timeline, clock: Clock): Windows & { timeline: Timeline } {
   const recent = lastDays(clock, CHANGE_WINDOW_DAYS);
+  const wider = lastDays(clock, WIDER_DAYS, CHANGE_WINDOW_DAYS);
   return {
     clock,
     timeline,
-    earlier: windowOf(timeline, clock, spanBefore(recent)),
+    earlier: windowOf(timeline, clock, spanBefore(recent), wider),
     recent: windowOf(timeline, clock, recent),
   };
 }

@@ -1,144 +1,153 @@
-import { countedDay } from '../../calendar';
-import { CATEGORIES } from '../../categories';
 import type { Day } from '../../stamp';
 import type { Log } from '../../timeline';
 
-/** A log is a row: a 1 under its category, then its date, then its score. */
-const DATE = CATEGORIES.length;
-export const SCORE = DATE + 1;
-export const WIDTH = SCORE + 1;
-
-const DATE_ROW = DATE * WIDTH;
-const SCORE_ROW = SCORE * WIDTH;
-
-/** Sums of products, kept apart by the number of logs in a day, which decides a day's weight. */
-export interface Products {
-  /** Summed log by log. */
-  ofLogs: number[];
-  /** For each size of day, the products of the days' totals. */
-  ofDays: Map<number, number[]>;
+/** What a score may depend on, beside the situation that is tested. */
+export interface Terms {
+  /** The logs of one group share a usual score. */
+  groupOf: (log: Log) => string | undefined;
+  /** Whether scores may rise or fall steadily with the date. */
+  progress: boolean;
 }
 
-interface DayTotals {
-  size: number;
-  /** The sum of the scores. */
-  sum: number;
-  /** The count of each category, and the categories' columns where that is not 0. */
-  counts: number[];
-  columns: number[];
+/**
+ * All that the regression needs of its logs. A log is a row of columns: a 1 under its group, then
+ * its date if progress is a term, and last its score.
+ */
+export interface DaySums {
+  count: number;
+  /** The days with logs, oldest first, and how many each has. */
+  days: Day[];
+  sizes: number[];
+  /** For each column, its mean on each day. */
+  means: number[][];
+  /** A lower triangle: the products of the columns, once each day's means are taken out. */
+  withinDays: number[][];
+  dayIndexes: Map<Day, number>;
+  columnOf: (log: Log) => number;
 }
 
-/** All that the regression needs of its logs. Products are a lower triangle, `WIDTH` to a row. */
-export interface DaySums extends Products {
-  today: Day;
-  /** Multiplies the date column: 1, or 0 for a regression with no term for progress. */
-  dateScale: number;
-  /** By days before today. */
-  days: Map<number, DayTotals>;
-  /** How many days there are of each size. */
-  dayCounts: Map<number, number>;
-}
-
-/** The products of an extra column, 1 for the logs inside, with each column and last with itself. */
-export interface InsideSums extends Products {
-  daysInside: number;
+/** The same for one more column, which is 1 for the logs inside a situation. */
+export interface InsideSums {
+  /** Only for the days with such a log, oldest first: their indexes, and the column's means. */
+  indexes: number[];
+  means: number[];
+  /** Its products with each column, and last with itself. */
+  withinDays: number[];
   daysOutside: number;
 }
 
-const zeros = (length: number) => new Array<number>(length).fill(0);
-const NO_COUNTS = zeros(CATEGORIES.length);
-
-function productsFor({ ofDays, ofLogs }: Products, size: number): number[] {
-  let products = ofDays.get(size);
-  if (!products) ofDays.set(size, (products = zeros(ofLogs.length)));
-  return products;
+interface Group {
+  column: number;
+  /** On each day, and in all. */
+  counts: number[];
+  count: number;
+  sum: number;
 }
 
-/** The one pass over the logs, and the hottest loop of Insights: it calls as little as it can. */
-function tally(logs: readonly Log[], today: Day) {
-  const clock = { today };
-  const days = new Map<number, DayTotals>();
-  const categorySums = NO_COUNTS.slice();
+const zeros = (length: number) => new Array<number>(length).fill(0);
+
+/** The hottest loop of Insights. `b` may be the longer. */
+export function dot(a: readonly number[], b: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0, { length } = a; index < length; index++) sum += a[index]! * b[index]!;
+  return sum;
+}
+
+/** The days that the logs count on, and where each log's own day is among them. */
+function indexDays(logs: readonly Log[], today: Day) {
+  const days: Day[] = [];
+  const dayIndexes = new Map<Day, number>();
+  new Int32Array([...new Set(logs.map((log) => log.day))]).sort().forEach((day) => {
+    const counted = day > today ? today : day;
+    if (counted !== days[days.length - 1]) days.push(counted);
+    dayIndexes.set(day, days.length - 1);
+  });
+  return { days, dayIndexes };
+}
+
+export function daySums(logs: readonly Log[], today: Day, { groupOf, progress }: Terms): DaySums {
+  const { days, dayIndexes } = indexDays(logs, today);
+  const sizes = zeros(days.length);
+  const scores = zeros(days.length);
+  const byName = new Map<string | undefined, Group>();
   let squares = 0;
-  let lastDay = NaN;
-  let totals!: DayTotals;
-  for (let index = 0, { length } = logs; index < length; index++) {
-    const { day, category, score } = logs[index]!;
-    if (day !== lastDay) {
-      lastDay = day;
-      const age = today - countedDay(day, clock);
-      totals = days.get(age) ?? { size: 0, sum: 0, counts: NO_COUNTS.slice(), columns: [] };
-      days.set(age, totals);
+  for (let at = 0, { length } = logs; at < length; at++) {
+    const log = logs[at]!;
+    const { score } = log;
+    const index = dayIndexes.get(log.day)!;
+    const name = groupOf(log);
+    let group = byName.get(name);
+    if (!group) {
+      group = { column: byName.size, counts: zeros(days.length), count: 0, sum: 0 };
+      byName.set(name, group);
     }
-    const column = CATEGORIES.indexOf(category);
-    if (totals.counts[column]!++ === 0) totals.columns.push(column);
-    totals.size++;
-    totals.sum += score;
-    categorySums[column]! += score;
+    group.counts[index]!++;
+    group.count++;
+    group.sum += score;
+    sizes[index]!++;
+    scores[index]! += score;
     squares += score * score;
   }
-  return { days, categorySums, squares };
-}
 
-export function daySums(logs: readonly Log[], today: Day, progress: boolean): DaySums {
-  const { days, categorySums, squares } = tally(logs, today);
-  const dateScale = progress ? 1 : 0;
-  const ofLogs = zeros(WIDTH * WIDTH);
-  const dayCounts = new Map<number, number>();
-  const sums: DaySums = { today, dateScale, days, dayCounts, ofLogs, ofDays: new Map() };
-  categorySums.forEach((sum, column) => (ofLogs[SCORE_ROW + column] = sum));
-  ofLogs[SCORE_ROW + SCORE] = squares;
-
-  days.forEach(({ size, sum, counts, columns }, age) => {
-    const date = age * dateScale;
-    const dates = size * date;
-    const products = productsFor(sums, size);
-    dayCounts.set(size, (dayCounts.get(size) ?? 0) + 1);
-    ofLogs[DATE_ROW + DATE]! += dates * date;
-    ofLogs[SCORE_ROW + DATE]! += sum * date;
-    products[DATE_ROW + DATE]! += dates * dates;
-    products[SCORE_ROW + DATE]! += sum * dates;
-    products[SCORE_ROW + SCORE]! += sum * sum;
-    for (let index = 0, { length } = columns; index < length; index++) {
-      const column = columns[index]!;
-      const count = counts[column]!;
-      ofLogs[column * WIDTH + column]! += count;
-      ofLogs[DATE_ROW + column]! += count * date;
-      products[DATE_ROW + column]! += count * dates;
-      products[SCORE_ROW + column]! += count * sum;
-      for (let before = 0; before <= index; before++) {
-        const other = columns[before]!;
-        const cell = other < column ? column * WIDTH + other : other * WIDTH + column;
-        products[cell]! += count * counts[other]!;
-      }
-    }
-  });
-  return sums;
+  const groups = [...byName.values()];
+  const meansOf = (totals: number[]) => totals.map((total, index) => total / sizes[index]!);
+  const groupMeans = groups.map(({ counts }) => meansOf(counts));
+  const scoreMeans = meansOf(scores);
+  const dates = progress ? [days.map((day) => day - today)] : [];
+  const withinDays = [
+    ...groups.map(({ column, counts, count }) =>
+      groupMeans
+        .slice(0, column + 1)
+        .map((means, other) => (other === column ? count : 0) - dot(counts, means)),
+    ),
+    // The date is the same all day, so nothing of it is left within a day.
+    ...dates.map(() => zeros(groups.length + 1)),
+    [
+      ...groups.map(({ counts, sum }) => sum - dot(counts, scoreMeans)),
+      ...zeros(dates.length),
+      squares - dot(scores, scoreMeans),
+    ],
+  ];
+  return {
+    count: logs.length,
+    days,
+    sizes,
+    means: [...groupMeans, ...dates, scoreMeans],
+    withinDays,
+    dayIndexes,
+    columnOf: (log) => byName.get(groupOf(log))!.column,
+  };
 }
 
 /** Costs only as much as `inside` is long, however many logs `sums` holds. */
 export function insideSums(sums: DaySums, inside: readonly Log[]): InsideSums {
-  const { days } = tally(inside, sums.today);
-  const ofLogs = zeros(WIDTH + 1);
-  const result = { ofLogs, ofDays: new Map(), daysInside: days.size, daysOutside: sums.days.size };
-  ofLogs[WIDTH] = inside.length;
-
-  days.forEach((part, age) => {
-    const { size, sum, counts, columns } = sums.days.get(age)!;
-    const count = part.size;
-    const dates = count * age * sums.dateScale;
-    const products = productsFor(result, size);
-    if (count === size) result.daysOutside--;
-    ofLogs[DATE]! += dates;
-    ofLogs[SCORE]! += part.sum;
-    products[DATE]! += dates * size;
-    products[SCORE]! += count * sum;
-    products[WIDTH]! += count * count;
-    for (let index = 0, { length } = columns; index < length; index++) {
-      const column = columns[index]!;
-      ofLogs[column]! += part.counts[column]!;
-      products[column]! += count * counts[column]!;
-    }
+  const width = sums.means.length;
+  const totals = zeros(width);
+  const countsByDay = new Map<number, number>();
+  inside.forEach((log) => {
+    const index = sums.dayIndexes.get(log.day)!;
+    countsByDay.set(index, (countsByDay.get(index) ?? 0) + 1);
+    totals[sums.columnOf(log)]!++;
+    totals[width - 1]! += log.score;
   });
-  return result;
+
+  const indexes = [...countsByDay.keys()].sort((a, b) => a - b);
+  const counts = indexes.map((index) => countsByDay.get(index)!);
+  const means = indexes.map((index, at) => counts[at]! / sums.sizes[index]!);
+  const withinDays = sums.means.map((column, at) =>
+    // A column with no spread within any day has no product there either.
+    sums.withinDays[at]![at] === 0
+      ? 0
+      : totals[at]! -
+        dot(
+          counts,
+          indexes.map((index) => column[index]!),
+        ),
+  );
+  return {
+    indexes,
+    means,
+    withinDays: [...withinDays, inside.length - dot(counts, means)],
+    daysOutside: sums.days.length - means.filter((mean) => mean === 1).length,
+  };
 }

@@ -1,4 +1,5 @@
-import { type DaySums, type Products, SCORE, WIDTH } from './day-sums';
+import { type DaySums, dot, type InsideSums } from './day-sums';
+import { type Moods, spellFilter } from './spells';
 
 /** A column with less than this share of itself left says only what earlier columns say. */
 const NOTHING = 1e-9;
@@ -10,85 +11,68 @@ export interface Estimate {
   gap: number;
   t: number;
   degreesOfFreedom: number;
-  /** The restricted log-likelihood, which says how well the assumed day share fits. */
+  /** The restricted log-likelihood, which says how well the assumed moods fit. */
   fit: number;
 }
 
-/** Generalised least squares: takes out of the products what the logs of one day have in common. */
-function discounted({ ofLogs, ofDays }: Products, ratio: number): number[] {
-  const result = ofLogs.slice();
-  const { length } = result;
-  ofDays.forEach((products, size) => {
-    const weight = ratio / (1 + size * ratio);
-    for (let index = 0; index < length; index++) result[index]! -= weight * products[index]!;
-  });
-  return result;
+/** A row of a Cholesky factor, for a column that says something new. */
+interface Pivot {
+  column: number;
+  row: number[];
+  size: number;
 }
 
-/** One step of a Cholesky factorisation, in place: takes `columns` out of the row at `start`. */
-function eliminate(row: number[], start: number, factor: number[], columns: number[]) {
-  let explained = 0;
-  for (let step = 0; step < columns.length; step++) {
-    const column = columns[step]!;
-    let value = row[start + column]!;
-    for (let done = 0; done < step; done++) {
-      value -= row[start + columns[done]!]! * factor[column * WIDTH + columns[done]!]!;
-    }
-    value /= factor[column * WIDTH + column]!;
-    row[start + column] = value;
-    explained += value * value;
-  }
-  return explained;
+/** Takes the pivots' columns out of a column, given its products with them and with itself. */
+function eliminate(products: readonly number[], pivots: readonly Pivot[]) {
+  const row: number[] = [];
+  pivots.forEach((pivot) => row.push((products[pivot.column]! - dot(row, pivot.row)) / pivot.size));
+  const whole = products[products.length - 1]!;
+  const left = whole - dot(row, row);
+  return { row, left, isNew: left > NOTHING * whole };
 }
 
 /**
- * Regresses the scores on category and date, given the share of their variance that belongs to the
- * day. The result adds one more column and estimates its gap, or gives null where it cannot be told
- * from the other terms.
+ * Regresses the scores on their terms by generalised least squares, given how much days and spells
+ * vary. The result adds one more column and estimates its gap, or gives null where it cannot be
+ * told from the other terms.
  */
-export function regression(
-  sums: DaySums,
-  count: number,
-  dayShare: number,
-): (inside: Products) => Estimate | null {
-  const ratio = dayShare / (1 - dayShare);
-  const factor = discounted(sums, ratio);
-  const columns: number[] = [];
-  let logDeterminants = 0;
-  sums.dayCounts.forEach((days, size) => (logDeterminants += days * Math.log(1 + size * ratio)));
+export function regression(sums: DaySums, moods: Moods): (inside: InsideSums) => Estimate | null {
+  const filter = spellFilter(sums, moods);
+  const surprises = sums.means.map(filter.surprises);
+  const productsOf = (column: number) =>
+    sums.withinDays[column]!.map(
+      (within, other) => within + dot(surprises[column]!, surprises[other]!),
+    );
 
-  const leftOf = (column: number) =>
-    factor[column * WIDTH + column]! - eliminate(factor, column * WIDTH, factor, columns);
-  for (let column = 0; column < SCORE; column++) {
-    const whole = factor[column * WIDTH + column]!;
-    if (whole === 0) continue;
-    const left = leftOf(column);
-    if (left < NOTHING * whole) continue;
-    factor[column * WIDTH + column] = Math.sqrt(left);
-    logDeterminants += Math.log(left);
-    columns.push(column);
+  const scoreColumn = surprises.length - 1;
+  const pivots: Pivot[] = [];
+  let { logDeterminant } = filter;
+  for (let column = 0; column < scoreColumn; column++) {
+    const { row, left, isNew } = eliminate(productsOf(column), pivots);
+    if (!isNew) continue;
+    pivots.push({ column, row, size: Math.sqrt(left) });
+    logDeterminant += Math.log(left);
   }
-  const scoreSquares = leftOf(SCORE);
-  const degreesOfFreedom = count - columns.length - 1;
+  const score = eliminate(productsOf(scoreColumn), pivots);
+  const degreesOfFreedom = sums.count - pivots.length - 1;
 
   return (inside) => {
-    const row = discounted(inside, ratio);
-    const information = row[WIDTH]! - eliminate(row, 0, factor, columns);
-    if (information < NOTHING * row[WIDTH]! || degreesOfFreedom < 1) return null;
-    const product = columns.reduce(
-      (left, column) => left - row[column]! * factor[SCORE * WIDTH + column]!,
-      row[SCORE]!,
-    );
+    const products = filter
+      .products(inside, surprises)
+      .map((between, column) => between + inside.withinDays[column]!);
+    const { row, left: information, isNew } = eliminate(products, pivots);
+    if (!isNew || degreesOfFreedom < 1) return null;
+    const product = products[scoreColumn]! - dot(row, score.row);
     const gap = product / information;
     const variance = Math.max(
-      (scoreSquares - gap * product) / degreesOfFreedom,
-      LEAST_VARIANCE * (1 - dayShare),
+      (score.left - gap * product) / degreesOfFreedom,
+      LEAST_VARIANCE / (1 + moods.day + moods.spell),
     );
     return {
       gap,
       t: gap * Math.sqrt(information / variance),
       degreesOfFreedom,
-      fit: -(logDeterminants + Math.log(information) + degreesOfFreedom * Math.log(variance)) / 2,
+      fit: -(logDeterminant + Math.log(information) + degreesOfFreedom * Math.log(variance)) / 2,
     };
   };
 }

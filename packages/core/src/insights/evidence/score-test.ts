@@ -2,32 +2,36 @@ import tCdf from '@stdlib/stats-base-dists-t-cdf';
 
 import type { Day } from '../../stamp';
 import type { Log } from '../../timeline';
-import { daySums, insideSums } from './day-sums';
+import { daySums, insideSums, type Terms } from './day-sums';
 import { type Estimate, regression } from './regression';
+import type { Moods } from './spells';
 
 /**
- * How much of a score is down to a good or bad day is unknown, and a short log cannot settle it.
- * So the test runs for each of these shares, and weighs the results by how well each fits.
+ * How much of a score is down to a good or bad day or spell is unknown, and a few months cannot
+ * settle it. So the test runs for each of these, the likeliest first, and weighs the results by how
+ * well each fits. None is without spells: a short log often looks as if it had none.
  */
-const DAY_SHARES = [0.05, 0.2, 0.4, 0.6, 0.8];
+const MOODS: readonly Moods[] = [
+  { day: 0.15, spell: 0.17 },
+  { day: 1, spell: 0.17 },
+  { day: 0.15, spell: 0.5 },
+  { day: 1, spell: 0.5 },
+];
+/** Where the likeliest moods give a t outside these, the others would not change the answer. */
+const HOPELESS_T = 1.2;
+const OVERWHELMING_T = 7;
 /** Each side needs logs from this many days: one or two days are an episode. */
 const FEWEST_DAYS = 3;
-/** Below this, no risk in use is met, and the costly t distribution is not needed. */
-const HOPELESS_T = 1.6;
-const NEGLIGIBLE_WEIGHT = 1e-7;
-const ROUNDING = 1e-9;
 
 export interface Evidence {
+  /** How many points higher the logs inside score, other things being equal. */
   gap: number;
   t: number;
+  /** How likely chance alone is to make them this much higher. */
+  chance: number;
 }
 
-/** Gives evidence if the logs inside score higher, with at most `risk` that chance did it. */
-export type ScoreTest = (
-  inside: readonly Log[],
-  risk: number,
-  smallestGap?: number,
-) => Evidence | null;
+export const categoryOf = (log: Log): string => log.category;
 
 /**
  * The scores that count as evidence. Presets say nothing, owners tap "Stayed calm" on some walks
@@ -36,41 +40,41 @@ export type ScoreTest = (
 export const chosenOnly = (logs: readonly Log[]): Log[] =>
   logs.filter((log) => log.source === 'chosen' && !log.isPractice);
 
-function weighedMean(estimates: Estimate[]): (valueOf: (estimate: Estimate) => number) => number {
+function weigh(estimates: readonly Estimate[]): Evidence {
   const best = Math.max(...estimates.map(({ fit }) => fit));
-  const weighed = estimates
-    .map((estimate) => ({ estimate, weight: Math.exp(estimate.fit - best) }))
-    .filter(({ weight }) => weight > NEGLIGIBLE_WEIGHT);
-  const weights = weighed.reduce((sum, { weight }) => sum + weight, 0);
-  return (valueOf) =>
-    weighed.reduce((sum, { estimate, weight }) => sum + weight * valueOf(estimate), 0) / weights;
+  const total = (valueOf: (estimate: Estimate) => number) =>
+    estimates.reduce((sum, estimate) => sum + Math.exp(estimate.fit - best) * valueOf(estimate), 0);
+  const weights = total(() => 1);
+  const t = total((estimate) => estimate.t) / weights;
+  const chance = tCdf(-t, estimates[0]!.degreesOfFreedom);
+  return { gap: total(({ gap }) => gap) / weights, t, chance };
 }
 
 /**
- * Tests subsets of `logs` against the rest, allowing for their categories, for good and bad days
- * and, if asked, for steady progress. The logs are summed once, when the first subset is tested.
+ * Tests whether subsets of `logs` score higher than the rest, allowing for the terms and for good
+ * and bad days and spells. Null is no evidence at all. Nothing is summed until a subset is tested.
  */
 export function scoreTest(
   logs: readonly Log[],
   today: Day,
-  { progress }: { progress: boolean },
-): ScoreTest {
-  const prepare = () => {
-    const sums = daySums(logs, today, progress);
-    return { sums, regressions: DAY_SHARES.map((share) => regression(sums, logs.length, share)) };
-  };
-  let prepared: ReturnType<typeof prepare> | undefined;
+  terms: Terms,
+): (inside: readonly Log[]) => Evidence | null {
+  let sums: ReturnType<typeof daySums> | undefined;
+  const regressions: ReturnType<typeof regression>[] = [];
 
-  return (inside, risk, smallestGap = 0) => {
-    prepared ??= prepare();
-    const products = insideSums(prepared.sums, inside);
-    if (Math.min(products.daysInside, products.daysOutside) < FEWEST_DAYS) return null;
-    const estimates = prepared.regressions.flatMap((estimate) => estimate(products) ?? []);
-    if (estimates.length < DAY_SHARES.length) return null;
+  return (inside) => {
+    sums ??= daySums(logs, today, terms);
+    const situation = insideSums(sums, inside);
+    if (Math.min(situation.indexes.length, situation.daysOutside) < FEWEST_DAYS) return null;
 
-    const mean = weighedMean(estimates);
-    const evidence = { gap: mean(({ gap }) => gap), t: mean(({ t }) => t) };
-    if (evidence.gap < smallestGap - ROUNDING || evidence.t < HOPELESS_T) return null;
-    return mean(({ t, degreesOfFreedom }) => tCdf(-t, degreesOfFreedom)) <= risk ? evidence : null;
+    const estimates: Estimate[] = [];
+    for (const [index, moods] of MOODS.entries()) {
+      const estimate = (regressions[index] ??= regression(sums, moods))(situation);
+      if (!estimate) return null;
+      estimates.push(estimate);
+      if (estimates[0]!.t < HOPELESS_T) return null;
+      if (estimates[0]!.t > OVERWHELMING_T) break;
+    }
+    return weigh(estimates);
   };
 }

@@ -384,7 +384,10 @@ async function scrollTo(page: Page, number: number): Promise<number[]> {
   await expect
     .poll(
       async () => {
-        const texts = await page.getByText(/No\. \d+$/).allTextContents();
+        const texts = await page
+          .getByText(/No\. \d+$/)
+          .filter({ visible: true })
+          .allTextContents();
         for (const text of texts) seen.add(Number(/No\. (\d+)/.exec(text)?.[1]));
         if (!seen.has(number)) await page.mouse.wheel(0, 600);
         return seen.has(number);

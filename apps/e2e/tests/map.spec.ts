@@ -127,9 +127,11 @@ test('a replayed route keeps a point every 15 m or 10 s, and the map follows it'
   await standAt(context, 30, 40);
   await expectPoints(4);
 
-  const { width, height } = (await map(page).boundingBox())!;
+  const { width, height, y: top } = (await map(page).boundingBox())!;
+  // The ground reaches up under what lies over the map.
+  const ground = (await map(page).getByRole('img', { name: 'Route' }).boundingBox())!;
   const [x, y] = (await routeOn(page))[3]!;
-  expect(Math.hypot(x - width / 2, y - height / 2)).toBeLessThan(1);
+  expect(Math.hypot(x - width / 2, ground.y + y - top - height / 2)).toBeLessThan(1);
 
   await owner.tap('End walk');
   await expect(owner.text('Walk summary')).toBeVisible();

@@ -102,7 +102,8 @@ test('a second tab is told so, and never shows an empty log', async ({
   await expect(second.getByRole('button', { name: 'Biscuit, switch dog' })).toBeVisible();
 });
 
-async function askForCode(owner, service, email = owner.email) {
+async function askForCode(owner, service) {
+  const { email } = owner;
   await owner.page.goto(service.url);
   await owner.tap('Get started');
   await owner.field('E-mail').fill(email);
@@ -112,14 +113,29 @@ async function askForCode(owner, service, email = owner.email) {
   return { code, wrong: code === '000000' ? '111111' : '000000' };
 }
 
+test('an address may have an ampersand and an international domain', async ({
+  owner,
+  page,
+  service,
+}) => {
+  await page.goto(service.url);
+  await owner.tap('Get started');
+  await owner.field('E-mail').pressSequentially('r&d@bücher.example');
+  await owner.tap('Send code');
+  // A browser's e-mail field gives the domain in its ASCII spelling.
+  await owner.field('6-digit code').fill(await service.takeCode('r&d@xn--bcher-kva.example'));
+  await owner.tap('Sign in');
+  await expect(owner.text('Meet your dog')).toBeVisible();
+});
+
 test('a restart keeps the code step, for as long as the code works', async ({
   owner,
   page,
   service,
 }) => {
-  const email = `r&d-${Date.now()}@bücher.example`;
+  const { email } = owner;
   await page.clock.install();
-  await askForCode(owner, service, email);
+  await askForCode(owner, service);
   await page.clock.fastForward('10:00');
   await page.reload();
   await expect(owner.field('E-mail')).toHaveValue(email);

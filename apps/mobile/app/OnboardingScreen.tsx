@@ -5,7 +5,7 @@ import { Welcome } from '@/components/auth/Welcome';
 import { useSignInSteps } from '@/hooks/auth/use-sign-in-steps';
 
 /** The first two of the three steps. The third, the first dog, comes once there is an account. */
-export function OnboardingScreen(_: { deletionOwed?: boolean }) {
+export function OnboardingScreen() {
   const { step, goTo, sendCode, tryCode, deletion } = useSignInSteps();
   if (!step) return null;
   const { email } = step;

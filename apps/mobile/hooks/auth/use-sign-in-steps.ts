@@ -55,7 +55,7 @@ export function useSignInSteps() {
   async function tryCode(code: string) {
     if (step?.name !== 'code') return;
     const { signal } = visit.current;
-    await unlockWithCode(step.email, code).catch((error: unknown) => {
+    await unlockWithCode(step.email, code, signal).catch((error: unknown) => {
       if (signal.aborted) return;
       const isWrong = error instanceof Failure && error.code === 'invalidCode';
       if (isWrong) goTo({ ...step, tries: step.tries + 1 });

@@ -28,12 +28,6 @@ export async function settleOwedDeletion(api: AuthApi): Promise<DeletionReply | 
   return reply;
 }
 
-export async function requestCode(api: AuthApi, email: string): Promise<void> {
-  // First, or the deletion could later remove the account that this sign-in opens.
-  await settleOwedDeletion(api);
-  await api.requestCode(email);
-}
-
 /** Signs nobody in if `signal` is aborted by the time that the server answers. */
 export async function unlockWithCode(
   api: AuthApi,
@@ -43,7 +37,7 @@ export async function unlockWithCode(
 ): Promise<Locker> {
   const { token, user } = await api.verify(email, code);
   if (signal?.aborted) throw new Error('The sign-in was given up');
-  // First, so that a log which cannot be opened is rescued as a signed-in owner's.
+  // First, so that a log which cannot be opened is repaired as a signed-in owner's.
   await storedSession.write({ email, token });
   await awaitedCode.write(null);
   const locker = await openLocker(email);

@@ -12,7 +12,9 @@ import {
 import fc from 'fast-check';
 
 import { aDog, anEvent, aReaction, NOW, openTestDb } from '@/testing/records';
+import { installRelease1, RELEASE_1 } from '@/testing/release-1';
 
+import { closeLocker, openLocker } from '../auth/locker';
 import { hasLogs, readHistoryPage } from './history-pages';
 import { PAGE_SIZE } from './pages';
 import { readPins } from './pins';
@@ -242,6 +244,20 @@ describe('a search', () => {
       }),
       { seed: 7, numRuns: 80 },
     );
+  });
+
+  test('finds what release 1 stored', async () => {
+    installRelease1();
+    const { db } = await openLocker(RELEASE_1.user.email);
+    for (const [text, field] of [
+      ['HUSKY', 'note'],
+      ['postman', 'triggerDetail'],
+    ]) {
+      const { id, dogId } = RELEASE_1.reactions.find((it) => new RegExp(text, 'i').test(it[field]));
+      const { entries } = await readHistoryPage(db, { ...searchFor({ text }), dogId });
+      expect(names(entries)).toEqual([`reaction ${id}`]);
+    }
+    await closeLocker(RELEASE_1.user.email);
   });
 
   test('reads details and the words of walks and events, and narrows the pins too', async () => {

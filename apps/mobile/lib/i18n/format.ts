@@ -20,15 +20,17 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { t, type PlainKey } from '.';
 import { useDistanceUnit } from './distance-unit';
 
-export const uses24HourClock = getCalendars()[0].uses24hourClock ?? true;
+/** Half past one on the afternoon of 22 November, as the phone's language and region write it. */
+const localSample = (parts: Intl.DateTimeFormatOptions): string =>
+  new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...parts, timeZone: 'UTC' }).format(
+    Date.parse('2000-11-22T13:30Z'),
+  );
 
-const monthComesFirst = /11.*22/.test(
-  new Intl.DateTimeFormat(getLocales()[0].languageTag, {
-    month: 'numeric',
-    day: 'numeric',
-    timeZone: 'UTC',
-  }).format(Date.parse('2000-11-22')),
-);
+// A browser does not tell the owner's own choice.
+export const uses24HourClock =
+  getCalendars()[0].uses24hourClock ?? localSample({ hour: 'numeric' }).includes('13');
+
+const monthComesFirst = /11.*22/.test(localSample({ month: 'numeric', day: 'numeric' }));
 
 const inPhoneOrder = (pattern: string): string =>
   monthComesFirst

@@ -28,3 +28,10 @@ export function csvRows(
   );
   return Papa.unparse(cells, { escapeFormulae: STARTS_A_FORMULA, newline: LINE_END }) + LINE_END;
 }
+
+/** Without its header. */
+export function countCsvRows(csv: Uint8Array): number {
+  let rows = -1;
+  Papa.parse(new TextDecoder().decode(csv), { skipEmptyLines: 'greedy', step: () => rows++ });
+  return rows;
+}

@@ -16,8 +16,6 @@ export interface Part {
   json: Uint8Array;
 }
 
-export const partName = (number: number): string => `log-${String(number).padStart(3, '0')}.json`;
-
 // jszip's own encoder breaks an emoji that falls on the edge of one of its blocks.
 export const encode = (text: string): Uint8Array => new TextEncoder().encode(text);
 

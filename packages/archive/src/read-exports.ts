@@ -1,17 +1,11 @@
-import {
-  type Dog,
-  RECORD_KINDS,
-  type RecordKind,
-  type RecordOf,
-  type Records,
-  recordsPerKind,
-  schemaOfKind,
-} from '@rdt/core';
+import { type Dog, type Records, recordsPerKind } from '@rdt/core';
 
 import { ArchiveError } from './archive-error';
-import { asCompleted } from './merge';
-import { describeFirstIssue, parseFile } from './parse-file';
-import { type JsonSource, unpack } from './unpack';
+import { startChecking } from './check-records';
+import { parseFile } from './parse-file';
+import { holdRunningWalks } from './running-walks';
+import { type Shortfall, startTally } from './shortfall';
+import { unpack } from './unpack';
 import type { Source } from './zip-reader';
 
 /** Some checked records of one file. */
@@ -22,87 +16,64 @@ export interface Batch extends Records {
   progress: number;
 }
 
+export interface Findings {
+  shortfall: Shortfall | null;
+  /** The names of files that are no part of an export. */
+  ignored: string[];
+}
+
 export interface ReadOptions {
   /** Dogs that records may belong to although no file has them. */
   knownDogIds?: readonly string[];
-}
-
-// Walks bring their routes, and so go in smaller batches.
-const BATCH_SIZES: Record<RecordKind, number> = {
-  dogs: 50,
-  walks: 25,
-  reactions: 500,
-  events: 500,
-};
-
-interface Reading {
-  dogIds: Set<string>;
-  /** For each dog that has not turned up yet, the first record that needs it. */
-  strays: Map<string, ArchiveError>;
-}
-
-async function* readFile(file: JsonSource, reading: Reading): AsyncGenerator<Batch> {
-  const lists = parseFile(file.name, await file.read());
-  const total = RECORD_KINDS.reduce((sum, kind) => sum + lists[kind].length, 0);
-  let done = 0;
-
-  function* checked<Kind extends RecordKind>(kind: Kind): Generator<RecordOf<Kind>[]> {
-    const list = lists[kind];
-    const schema = schemaOfKind(kind);
-    for (let start = 0; start < list.length; start += BATCH_SIZES[kind]) {
-      const raws = list.slice(start, start + BATCH_SIZES[kind]);
-      // Frees a large file's memory as it is read.
-      list.fill(null, start, start + raws.length);
-      yield raws.map((raw, index) => {
-        const fault = (problem: ArchiveError['problem'], detail: string) => {
-          const { id } = Object(raw) as { id?: unknown };
-          const shownId = typeof id === 'string' ? id.slice(0, 100) : null;
-          const place = { kind, position: start + index + 1, id: shownId };
-          return new ArchiveError(problem, file.name, detail, place);
-        };
-        const { data, error } = schema.safeParse(raw);
-        if (error) throw fault('invalid', describeFirstIssue(error));
-        const { dogId } = data as { dogId?: string };
-        if (dogId && !reading.dogIds.has(dogId) && !reading.strays.has(dogId)) {
-          reading.strays.set(dogId, fault('missingDog', `dogId: ${dogId}`));
-        }
-        done++;
-        return data;
-      });
-    }
-  }
-
-  for (const kind of RECORD_KINDS) {
-    for (const list of checked(kind)) {
-      const records: Records = { ...recordsPerKind(() => []), [kind]: list };
-      for (const { id } of records.dogs) reading.dogIds.add(id);
-      yield {
-        ...records,
-        walks: records.walks.map(asCompleted),
-        readPhoto: async ({ photoUri }) => (photoUri === null ? null : file.readBeside(photoUri)),
-        progress: done / total,
-      };
-    }
-  }
+  /** Called after the last batch. It may throw, to refuse an export that is not whole. */
+  onFindings(this: void, findings: Findings): void;
 }
 
 /**
- * Reads zips and JSON files, one JSON file in memory at a time. It can throw an `ArchiveError` up
- * to its very end, so nothing that it has given may be kept until then.
+ * Reads zips and JSON files, one JSON file in memory at a time. A file that cannot be read is a
+ * finding, unless none can. It can throw an `ArchiveError` up to its very end, so nothing that it has
+ * given may be kept until then.
  */
 export async function* readExports(
   sources: readonly Source[],
-  { knownDogIds = [] }: ReadOptions = {},
+  { knownDogIds = [], onFindings }: ReadOptions,
 ): AsyncGenerator<Batch> {
-  const reading: Reading = { dogIds: new Set(knownDogIds), strays: new Map() };
+  const { batchesOf, checkDogsTurnedUp } = startChecking(knownDogIds);
+  const tally = startTally();
+  const running = holdRunningWalks();
+  const damaged: ArchiveError[] = [];
+  const unrelated: ArchiveError[] = [];
+  let hasExport = false;
+
+  function setAside(error: unknown): null {
+    if (!(error instanceof ArchiveError) || error.problem === 'newer') throw error;
+    (error.isUnrelated ? unrelated : damaged).push(error);
+    return null;
+  }
+
   for (const [sourcesDone, source] of sources.entries()) {
-    const files = await unpack(source);
+    const files = (await unpack(source).catch(setAside)) ?? [];
     for (const [filesDone, file] of files.entries()) {
-      for await (const batch of readFile(file, reading)) {
-        const ofSource = (filesDone + batch.progress) / files.length;
-        yield { ...batch, progress: (sourcesDone + ofSource) / sources.length };
+      const parsed = await parseFile(file).catch(setAside);
+      if (!parsed) continue;
+      hasExport = true;
+      await tally.add(file, parsed);
+      const readPhoto = async ({ photoUri }: Dog) =>
+        photoUri === null ? null : file.readBeside(photoUri).catch(setAside);
+      for (const { records, progress } of batchesOf(file.name, parsed)) {
+        const ofSource = (filesDone + progress) / files.length;
+        const ofAll = (sourcesDone + ofSource) / sources.length;
+        yield { ...running.sift(records), readPhoto, progress: ofAll };
       }
     }
   }
-  for (const [dogId, error] of reading.strays) if (!reading.dogIds.has(dogId)) throw error;
+  const [refusal] = [...damaged, ...unrelated];
+  if (refusal && !hasExport) throw refusal;
+  checkDogsTurnedUp();
+
+  const walks = running.release();
+  if (walks.length > 0) {
+    yield { ...recordsPerKind(() => []), walks, readPhoto: async () => null, progress: 1 };
+  }
+  onFindings({ shortfall: tally.shortfall(damaged), ignored: unrelated.map(({ file }) => file) });
 }

@@ -2,8 +2,9 @@ import { perKind } from '@rdt/core';
 import JSZip from 'jszip';
 
 import { columnsOf, csvHeader, csvRows } from './csv';
-import { encode, type Part, partName, SHARED_OUT } from './parts';
-import { addCompressed, joinBytes, type OnProgress, type Sink, streamZip } from './zip-writer';
+import { partName } from './file-names';
+import { encode, type Part, SHARED_OUT } from './parts';
+import { addCompressed, joinBytes, type Sink, streamZip } from './zip-writer';
 
 const sizeOf = (files: Iterable<Uint8Array>) =>
   [...files].reduce((size, bytes) => size + bytes.length, 0);
@@ -17,7 +18,7 @@ export function startVolume(shared: ReadonlyMap<string, Uint8Array>, limit: numb
 
   return {
     /** Returns false if the zip has no room for the part. */
-    async add({ number, records, json }: Part, onProgress: OnProgress): Promise<boolean> {
+    async add({ number, records, json }: Part): Promise<boolean> {
       const rows = new Map(
         SHARED_OUT.map((kind) => [kind, encode(csvRows(columnsOf(kind), records[kind]))]),
       );
@@ -25,14 +26,14 @@ export function startVolume(shared: ReadonlyMap<string, Uint8Array>, limit: numb
       if (size > limit && !isEmpty) return false;
       isEmpty = false;
       for (const [kind, bytes] of rows) tables[kind].push(bytes);
-      await addCompressed(zip, partName(number), json, onProgress);
+      await addCompressed(zip, partName(number), json);
       return true;
     },
 
-    async finish(sink: Sink, onProgress: OnProgress) {
+    async finish(sink: Sink) {
       for (const [name, bytes] of shared) await addCompressed(zip, name, bytes);
       for (const kind of SHARED_OUT) {
-        await addCompressed(zip, `${kind}.csv`, joinBytes(tables[kind].splice(0)), onProgress);
+        await addCompressed(zip, `${kind}.csv`, joinBytes(tables[kind].splice(0)));
       }
       await streamZip(zip, sink);
     },

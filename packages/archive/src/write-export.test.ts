@@ -1,40 +1,8 @@
 import fc from 'fast-check';
-import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 
-import { dog, reaction, readAll, sourceOf, TIME, walk } from './testing/files';
-import { writeExport } from './write-export';
-
-async function zipsOf({ walks = [], reactions = [], limits, onProgress = () => {}, ...contents }) {
-  async function* pages() {
-    yield { walks, reactions, events: [] };
-  }
-  const totals = { dogs: 1, walks: walks.length, reactions: reactions.length, events: 0 };
-  const zips = [];
-  await writeExport(
-    {
-      dogs: [dog()],
-      readPhoto: async () => null,
-      errors: null,
-      pages: pages(),
-      totals,
-      ...contents,
-    },
-    (number) => (chunk) => (zips[number - 1] ??= []).push(chunk),
-    onProgress,
-    limits,
-  );
-  return zips.map((chunks) => Buffer.concat(chunks));
-}
-
-async function filesOf(bytes) {
-  const files = {};
-  for (const entry of Object.values((await JSZip.loadAsync(bytes)).files)) {
-    files[entry.name] = await entry.async('nodebuffer');
-  }
-  return files;
-}
+import { dog, filesOf, reaction, readAll, sourceOf, TIME, walk, zipsOf } from './testing/files';
 
 const exported = async (contents) => filesOf((await zipsOf(contents))[0]);
 const rowsOf = (csv) => Papa.parse(csv.toString(), { header: true, skipEmptyLines: true }).data;
@@ -130,8 +98,35 @@ test('no file and no zip is over its limit, and together they hold every record 
       expect(await readAll(zips.map((zip) => sourceOf('export.zip', zip)))).toMatchObject({
         walks,
         reactions,
+        shortfall: null,
       });
     }),
     { seed: 1, numRuns: 20 },
   );
+});
+
+test('version 2 adds its columns after those of version 1, and a table of events', async () => {
+  const event = {
+    id: 'e',
+    dogId: 'dog',
+    date: '2026-06-01',
+    kind: 'home',
+    label: '=Moved',
+    note: null,
+    updatedAt: TIME,
+  };
+  const files = await exported({
+    reactions: [reaction('a', { isPractice: true })],
+    events: [event],
+  });
+  expect(files['reactions.csv'].toString()).toMatch(
+    /^\uFEFFid,dogId,walkId,occurredAt,triggerCategory,triggerDetail,distanceBand,score,scoreSource,behaviours,recoveryMinutes,lat,lng,note,detailPending,updatedAt,isPractice\r\n.*,true\r\n$/,
+  );
+  expect(rowsOf(files['events.csv'])).toEqual([{ ...event, label: "'=Moved", note: '' }]);
+  expect(JSON.parse(files['log-001.json'])).toMatchObject({
+    version: 2,
+    part: 1,
+    totals: { dogs: 1, walks: 0, reactions: 1, events: 1 },
+    events: [event],
+  });
 });

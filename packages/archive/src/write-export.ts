@@ -4,7 +4,9 @@ import { columnsOf, csvHeader, csvRows } from './csv';
 import { LIMITS, type Limits, MEGABYTE } from './limits';
 import { encode, numberedParts, SHARED_OUT, sharedOutCount, weightOf } from './parts';
 import { startVolume } from './volume';
-import type { OnProgress, Sink } from './zip-writer';
+import type { Sink } from './zip-writer';
+
+export type OnProgress = (progress: number) => void;
 
 export type StoredError = { occurredAt: Stamp; message: string };
 
@@ -60,15 +62,14 @@ export async function writeExport(
   let pending: Records[] = [];
   let weight = 0;
   let done = 0;
-  const report = () => onProgress((PAGES_SHARE * done) / Math.max(1, total));
 
   async function writePending() {
     const records = recordsPerKind((kind) => pending.flatMap((page) => page[kind]));
     pending = [];
     weight = 0;
     for (const part of partsOf({ ...records, dogs })) {
-      while (!(await volume.add(part, report))) {
-        await volume.finish(openZip(++volumes), report);
+      while (!(await volume.add(part))) {
+        await volume.finish(openZip(++volumes));
         volume = startVolume(files, limits.zip);
       }
     }
@@ -80,8 +81,8 @@ export async function writeExport(
     pending.push(records);
     weight += weightOf(records);
     done += sharedOutCount(records);
-    report();
+    onProgress((PAGES_SHARE * done) / Math.max(1, total));
   }
   await writePending();
-  await volume.finish(openZip(++volumes), report);
+  await volume.finish(openZip(++volumes));
 }

@@ -1,10 +1,10 @@
+import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 
-export type Sink = (chunk: Uint8Array) => void;
-export type OnProgress = (progress: number) => void;
+import { deflate } from './deflate';
+import { packedOf } from './zip-entry';
 
-/** On a phone jszip never lets the screen draw by itself, so it is paused this often. */
-const BUSY_MS = 200;
+export type Sink = (chunk: Uint8Array) => void;
 
 export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
@@ -16,48 +16,40 @@ export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
   return joined;
 }
 
-/** Gives the zip to `sink` piece by piece. A throw from either callback stops it. */
-export function streamZip(zip: JSZip, sink: Sink, onProgress?: OnProgress): Promise<void> {
-  const stream = zip.generateInternalStream({
-    type: 'uint8array',
-    streamFiles: true,
-    compression: 'DEFLATE',
-    compressionOptions: { level: 3 },
-  });
-  let busySince = Date.now();
+const OPTIONS = { type: 'uint8array', compression: 'DEFLATE' } as const;
+
+/** Gives the zip to `sink` piece by piece. A throw from there stops it. */
+export function streamZip(zip: JSZip, sink: Sink): Promise<void> {
+  const stream = zip.generateInternalStream({ ...OPTIONS, streamFiles: true });
   return new Promise((resolve, reject) => {
     let failed = false;
-    function take(chunk: Uint8Array, { percent }: { percent: number }) {
-      if (failed) return;
+    function take(chunk: Uint8Array) {
       try {
-        sink(chunk);
-        onProgress?.(percent / 100);
+        if (!failed) sink(chunk);
       } catch (error) {
         failed = true;
         stream.pause();
-        return reject(error);
+        reject(error);
       }
-      if (Date.now() - busySince < BUSY_MS) return;
-      busySince = Date.now();
-      stream.pause();
-      setTimeout(() => stream.resume());
     }
     stream.on('data', take).on('error', reject).on('end', resolve).resume();
   });
 }
 
 /**
- * jszip would hold every file uncompressed until the end. A file that it loads from another zip
- * stays compressed, so each is zipped by itself first.
+ * jszip would hold every file uncompressed until the end, and then compress it slowly. A file that
+ * it loads from another zip is copied as it is, so one is loaded, and given the contents.
  */
-export async function addCompressed(
-  zip: JSZip,
-  name: string,
-  bytes: Uint8Array,
-  onProgress?: OnProgress,
-): Promise<void> {
-  const chunks: Uint8Array[] = [];
-  const alone = new JSZip().file(name, bytes, { createFolders: false });
-  await streamZip(alone, (chunk) => chunks.push(chunk), onProgress);
-  await zip.loadAsync(joinBytes(chunks));
+export async function addCompressed(zip: JSZip, name: string, bytes: Uint8Array): Promise<void> {
+  const standIn = new JSZip().file(name, ' ', { createFolders: false });
+  await zip.loadAsync(await standIn.generateAsync(OPTIONS));
+  const compressedContent = deflate(bytes);
+  Object.assign(packedOf(zip.files[name]!), {
+    compressedContent,
+    compressedSize: compressedContent.length,
+    uncompressedSize: bytes.length,
+    crc32: CRC32.buf(bytes),
+  });
+  // On a phone, the screen draws and takes a tap on Cancel only between timers.
+  await new Promise((resolve) => setTimeout(resolve));
 }

@@ -1,7 +1,16 @@
-import { dogSchema, reactionSchema, routedWalkSchema } from '@rdt/core';
+import {
+  dogSchema,
+  perKind,
+  reactionSchema,
+  type Records,
+  recordsPerKind,
+  routedWalkSchema,
+} from '@rdt/core';
 import JSZip from 'jszip';
 
-import { readExports, type ReadOptions } from '../read-exports';
+import { readExports, type Findings } from '../read-exports';
+import type { Limits } from '../limits';
+import { type ExportContents, writeExport } from '../write-export';
 import type { Source } from '../zip-reader';
 
 export const TIME = '2026-06-15T12:00:00+02:00';
@@ -71,13 +80,43 @@ export async function zipOf(
   return zip.generateAsync({ type: 'nodebuffer', compression });
 }
 
-export async function readAll(sources: Source[], options?: ReadOptions) {
+export async function readAll(sources: Source[], knownDogIds: string[] = []) {
+  let findings: Findings | undefined;
+  const onFindings = (found: Findings) => void (findings = found);
   const batches = [];
-  for await (const batch of readExports(sources, options)) batches.push(batch);
+  for await (const batch of readExports(sources, { knownDogIds, onFindings })) batches.push(batch);
   return {
+    ...findings,
     batches,
     dogs: batches.flatMap((batch) => batch.dogs),
     walks: batches.flatMap((batch) => batch.walks),
     reactions: batches.flatMap((batch) => batch.reactions),
+    events: batches.flatMap((batch) => batch.events),
   };
+}
+
+type Written = Partial<Records & ExportContents> & { limits?: Limits; onProgress?: () => void };
+
+/** The zips of an export of these records, with Zoë as their dog. */
+export async function zipsOf({ limits, onProgress = () => undefined, ...given }: Written) {
+  const records = { ...recordsPerKind(() => []), dogs: [dog()], ...given };
+  async function* pages() {
+    yield records;
+  }
+  const totals = perKind((kind) => records[kind].length);
+  const zips: Uint8Array[][] = [];
+  await writeExport(
+    { readPhoto: async () => null, errors: null, pages: pages(), totals, ...records },
+    (number) => (chunk) => void (zips[number - 1] ??= []).push(chunk),
+    onProgress,
+    limits,
+  );
+  return zips.map((chunks) => Buffer.concat(chunks));
+}
+
+export async function filesOf(zip: Uint8Array): Promise<Record<string, Buffer>> {
+  const entries = Object.values((await JSZip.loadAsync(zip, { checkCRC32: true })).files);
+  return Object.fromEntries(
+    await Promise.all(entries.map(async (entry) => [entry.name, await entry.async('nodebuffer')])),
+  );
 }

@@ -6,7 +6,6 @@ import { useSignOut } from '@/hooks/account/use-sign-out';
 import { useDogRemoval } from '@/hooks/dogs/use-dog-removal';
 import { useDogs } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
-import { ask } from '@/stores/question-store';
 
 import { EraseDialog } from './EraseDialog';
 
@@ -19,14 +18,6 @@ export function AccountSection() {
   const signOut = useSignOut();
   const [erasing, setErasing] = useState(false);
 
-  async function chooseDogToDelete() {
-    const choices = dogs.map(({ id, name }) => ({ answer: id, label: name, destructive: true }));
-    const id =
-      dogs.length > 1 ? await ask({ title: t('settings.whichDog'), choices }) : dogs[0]?.id;
-    const dog = dogs.find((each) => each.id === id);
-    if (dog) await deleteDog(dog);
-  }
-
   return (
     <Section title={t('settings.account')} footnote={t('settings.signedInAs', { email })}>
       <RowGroup>
@@ -35,7 +26,7 @@ export function AccountSection() {
           {...DESTRUCTIVE}
           icon="paw-off"
           title={t('settings.deleteDog')}
-          onPress={chooseDogToDelete}
+          onPress={() => deleteDog(...dogs)}
         />
         <Row
           {...DESTRUCTIVE}

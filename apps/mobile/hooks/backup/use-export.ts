@@ -1,17 +1,34 @@
 import { useLocker } from '@/hooks/account/use-locker';
 import { useDbWrite } from '@/hooks/data/use-db';
 import { useAction } from '@/hooks/ui/use-action';
-import { prepareExport, shareExport } from '@/lib/export/share-export';
+import { listDrafts } from '@/lib/db/drafts';
+import { prepareExport, saveExport, shareExport } from '@/lib/export/share-export';
+import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
+import { showNotice } from '@/stores/notice-store';
+import { ask } from '@/stores/question-store';
 import { withProgress } from '@/stores/transfer-store';
 
-/** Makes the export, with progress, and offers it to the share sheet. */
-export function useExport() {
+const agreesToLeaveOut = (count: number) =>
+  ask({
+    title: t('settings.export.drafts.title', { count }),
+    message: t('settings.export.drafts.message', { count }),
+    choices: [{ answer: 'export', label: t('settings.export.drafts.confirm', { count }) }],
+  });
+
+/** Makes the export, with progress, and sends it on its way. */
+export function useExport(to: 'shareSheet' | 'folder' = 'shareSheet') {
   const locker = useLocker();
   const write = useDbWrite();
   return useAction(async () => {
+    const drafts = await listDrafts(locker.db);
+    if (drafts.length > 0 && !(await agreesToLeaveOut(drafts.length))) return;
     const now = phoneStamp();
     const zips = await withProgress('export', (report) => prepareExport(locker, now, report));
-    if (zips) await write(() => shareExport(locker, zips, now));
+    if (!zips) return;
+    if (to === 'shareSheet') await write(() => shareExport(locker, zips, now));
+    else if (await write(() => saveExport(locker, zips, now))) {
+      showNotice({ message: t('settings.export.saved') });
+    }
   }).run;
 }

@@ -8,30 +8,39 @@ const VALUES_PER_STATEMENT = 5000;
 
 export const placeholders = (count: number): string => `(${Array(count).fill('?').join()})`;
 
-/** Inserts rows that have every column, many to a statement. Each replaces any row with its key. */
-export async function upsertRows<T extends Table>(
+/**
+ * Inserts rows, many to a statement. Each replaces any row with its key. `values` has them one after
+ * another, as the driver takes them.
+ */
+export async function upsertValues(
   tx: Tx,
-  table: T,
-  rows: readonly T['$inferSelect'][],
+  table: Table,
+  columns: readonly string[],
+  values: readonly SqlValue[],
 ): Promise<void> {
-  const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([name]) => name);
-  const replace = names.map((name) => `${name} = excluded.${name}`).join();
-  const perStatement = Math.floor(VALUES_PER_STATEMENT / columns.length);
-
-  for (let start = 0; start < rows.length; start += perStatement) {
-    const batch = rows.slice(start, start + perStatement);
-    const values: SqlValue[] = [];
-    for (const row of batch) {
-      for (const [name, column] of columns) {
-        values.push(column.mapToDriverValue(row[name]) as SqlValue);
-      }
-    }
-    const tuples = Array(batch.length).fill(placeholders(columns.length)).join();
+  const replace = columns.map((name) => `${name} = excluded.${name}`).join();
+  const perStatement = VALUES_PER_STATEMENT - (VALUES_PER_STATEMENT % columns.length);
+  for (let start = 0; start < values.length; start += perStatement) {
+    const batch = values.slice(start, start + perStatement);
+    const tuples = Array(batch.length / columns.length)
+      .fill(placeholders(columns.length))
+      .join();
     await tx.plain(
-      `INSERT INTO ${getTableName(table)} (${names.join()}) VALUES ${tuples}
+      `INSERT INTO ${getTableName(table)} (${columns.join()}) VALUES ${tuples}
        ON CONFLICT DO UPDATE SET ${replace}`,
-      values,
+      batch,
     );
   }
+}
+
+/** `upsertValues` for rows that have every column. */
+export function upsertRows<T extends Table>(tx: Tx, table: T, rows: readonly T['$inferSelect'][]) {
+  const columns = getTableColumns(table);
+  const entries = Object.entries(columns);
+  const values: SqlValue[] = [];
+  for (const row of rows) {
+    for (const [name, column] of entries)
+      values.push(column.mapToDriverValue(row[name]) as SqlValue);
+  }
+  return upsertValues(tx, table, Object.keys(columns), values);
 }

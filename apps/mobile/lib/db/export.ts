@@ -15,9 +15,6 @@ import { findUser } from './users';
 const WALKS_PER_PAGE = 25;
 const REACTIONS_PER_PAGE = 2000;
 
-/** The reminder on Home waits for this many reactions. */
-const WORTH_EXPORTING = 100;
-
 /** Continues a list that is ordered by instant and id. */
 const after = (last?: { id: string; stamp: string }) =>
   last && sql`(at, id) > (${instantOf(last.stamp)}, ${last.id})`;
@@ -95,14 +92,4 @@ export const readAllRecords = (
       totals: await countRecords(tx),
       errors,
     });
-  });
-
-/** Whether there is much to lose and no export yet. It looks at no more than 100 rows. */
-export const isExportOverdue = (db: Database): Promise<boolean> =>
-  db.read(async (tx) => {
-    const rows = await tx.plain(
-      `SELECT 1 FROM users WHERE lastExportAt IS NULL AND NOT exportReminderDismissed
-       AND EXISTS (SELECT 1 FROM reactions LIMIT 1 OFFSET ${WORTH_EXPORTING - 1})`,
-    );
-    return rows.length > 0;
   });

@@ -3,6 +3,7 @@ import {
   DISTANCES,
   EVENT_KINDS,
   MINUTE,
+  RECORD_KINDS,
   SCORE_SOURCES,
   SEXES,
   stampAt,
@@ -10,36 +11,23 @@ import {
 import { simulateRecords } from '@rdt/simulator';
 import fc from 'fast-check';
 
-import { aWalk, exportBytes, jsonFile, restore, sourceOf, unzip } from '@/testing/archives';
-import { aDog, anEvent, aReaction, NOW, openTestDb } from '@/testing/records';
+import {
+  aWalk,
+  contentsOf,
+  exportBytes,
+  jsonFile,
+  openTestLocker,
+  restore,
+  sourceOf,
+  unzip,
+} from '@/testing/archives';
+import { aDog, anEvent, aReaction, NOW } from '@/testing/records';
 
-import { listDogs, saveDog } from '../db/dogs';
+import { saveDog } from '../db/dogs';
 import { saveEvent } from '../db/events';
 import { addReaction } from '../db/reactions';
 import { walkRow } from '../db/rows';
 import { routePoints, walks } from '../db/tables';
-import { openPhotoStore } from '../photos/photo-store';
-
-const lockerAt = async (key) => ({
-  ...(await openTestDb({ dogs: [] })),
-  photos: openPhotoStore(key),
-});
-
-/** Every column of every record, with each photo's bytes in place of its name. */
-async function contentsOf({ db, raw, photos }) {
-  const dogs = [];
-  for (const dog of await listDogs(db)) {
-    dogs.push({ ...dog, photoUri: dog.photoUri && [...(await photos.read(dog.photoUri))] });
-  }
-  const all = (table) => raw.prepare(`SELECT * FROM ${table}`).all();
-  return {
-    dogs,
-    walks: all('walks ORDER BY id'),
-    points: all('routePoints'),
-    reactions: all('reactions ORDER BY id'),
-    events: all('events ORDER BY id'),
-  };
-}
 
 const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const text = fc.oneof(
@@ -127,7 +115,7 @@ async function addDog({ db, photos }, dogId, { profile, photo, outings, reaction
 test('export, then restore on a clean phone, gives back every field and photo', () =>
   fc.assert(
     fc.asyncProperty(fc.array(arbitraryDog, { maxLength: 3 }), async (dogs) => {
-      const [old, clean] = [await lockerAt('old'), await lockerAt('clean')];
+      const [old, clean] = [await openTestLocker('old'), await openTestLocker('clean')];
       for (const [index, dog] of dogs.entries()) await addDog(old, `dog${index}`, dog);
       await restore(clean, sourceOf(await exportBytes(old)));
       expect(await contentsOf(clean)).toEqual(await contentsOf(old));
@@ -142,7 +130,7 @@ test.each([
   'the long history of a dog that is %s comes in files that each stand alone',
   async (_, count) => {
     const records = simulateRecords({ reactions: 8000, walks: count, days: 400, now: NOW });
-    const locker = await lockerAt('old');
+    const locker = await openTestLocker('old');
     await restore(locker, jsonFile(records));
 
     const files = Object.entries(await unzip(await exportBytes(locker)))
@@ -160,3 +148,10 @@ test.each([
     }
   },
 );
+
+test('every table is in the export, or is left out on purpose', async () => {
+  const { raw } = await openTestLocker();
+  const tables = raw.prepare(`SELECT name FROM sqlite_schema WHERE type = 'table'`).pluck().all();
+  const leftOut = ['users', 'drafts', 'errorLog'];
+  expect(tables.sort()).toEqual([...RECORD_KINDS, 'routePoints', ...leftOut].sort());
+});

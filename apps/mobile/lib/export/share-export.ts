@@ -1,37 +1,40 @@
-import type { OnProgress } from '@rdt/archive';
+import { type OnProgress, zipName } from '@rdt/archive';
 import type { Stamp } from '@rdt/core';
 
 import type { Locker } from '../auth/locker';
-import { updateSettings } from '../db/users';
+import { noteExport } from '../db/backup-reminder';
+import { reportError } from '../diagnostics/report-error';
 import { exportAll } from './export-all';
-import { createZip, discardTransferFiles } from './transfer-files';
-import type { OutgoingZip } from './types';
+import { startZips } from './transfer-files';
+import type { OutgoingZips } from './types';
 
-/** Makes the export. It returns one zip, or more for a history that one cannot hold. */
+/** Makes the export: one zip, or more for a history that one cannot hold. */
 export async function prepareExport(
   locker: Locker,
   now: Stamp,
   onProgress?: OnProgress,
-): Promise<OutgoingZip[]> {
-  const zips: OutgoingZip[] = [];
-  function openZip(number: number) {
-    const part = number > 1 ? `-part-${number}` : '';
-    const zip = createZip(`reactive-dog-tracker-${now.slice(0, 10)}${part}.zip`);
-    zips.push(zip);
-    return zip.append;
-  }
-  discardTransferFiles();
+): Promise<OutgoingZips> {
+  const zips = startZips();
   try {
-    await exportAll(locker, openZip, onProgress);
+    await exportAll(locker, (number) => zips.open(zipName(now.slice(0, 10), number)), onProgress);
   } catch (error) {
-    discardTransferFiles();
+    zips.discard();
     throw error;
   }
   return zips;
 }
 
-/** The zips stay afterwards, because the app that was chosen may still be reading them. */
-export async function shareExport({ db }: Locker, zips: readonly OutgoingZip[], now: Stamp) {
-  for (const zip of zips) await zip.offer();
-  await updateSettings(db, { lastExportAt: now });
+/** The export has been made, whether or not the disk has room to say so. */
+const noteMade = ({ db }: Locker, now: Stamp) => noteExport(db, now).catch(reportError);
+
+export async function shareExport(locker: Locker, zips: OutgoingZips, now: Stamp): Promise<void> {
+  await zips.offer();
+  await noteMade(locker, now);
+}
+
+/** False if the owner chose no folder. */
+export async function saveExport(locker: Locker, zips: OutgoingZips, now: Stamp): Promise<boolean> {
+  const saved = await zips.saveToFolder();
+  if (saved) await noteMade(locker, now);
+  return saved;
 }

@@ -1,8 +1,12 @@
 import type { Sink } from '@rdt/archive';
 
-/** A zip on its way out of the app. */
-export interface OutgoingZip {
-  append: Sink;
-  /** Hands it to the owner. It resolves also if they turn it down. */
+/** The zips of one export, on their way out of the app. Either way out removes the app's copy. */
+export interface OutgoingZips {
+  /** Starts the next zip. */
+  open(name: string): Sink;
+  /** Hands them to the owner. It resolves also if they turn them down. */
   offer(): Promise<void>;
+  /** Into a folder that the owner chooses. False if they choose none. */
+  saveToFolder(): Promise<boolean>;
+  discard(): void;
 }

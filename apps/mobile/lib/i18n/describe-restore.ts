@@ -1,29 +1,49 @@
-import { type ArchiveError, LIMITS, MEGABYTE } from '@rdt/archive';
-import { RECORD_KINDS } from '@rdt/core';
+import { type ArchiveError, LIMITS, MEGABYTE, type Shortfall } from '@rdt/archive';
 
-import type { Restored } from '../db/restore';
+import type { Restored } from '../export/restore-export';
 import { t } from '.';
+import { describeCounts, joinAll } from './describe-counts';
 
-export function describeRestored({ counts, dogId }: Restored): string {
-  const parts = RECORD_KINDS.filter((kind) => counts[kind] > 0).map((kind) =>
-    t(`settings.restore.${kind}`, { count: counts[kind] }),
-  );
-  const last = parts.pop();
-  if (!last) return t(dogId === null ? 'settings.restore.empty' : 'settings.restore.nothingNew');
-  const what = parts.length ? t('settings.restore.and', { most: parts.join(', '), last }) : last;
-  return t('settings.restore.done', { what });
+const MOST_NAMED = 3;
+
+const sentences = (...all: (string | false)[]) => all.filter(Boolean).join(' ');
+
+function nameFiles(files: readonly string[]): string[] {
+  const count = files.length - MOST_NAMED;
+  const others = count > 0 ? [t('settings.restore.moreFiles', { count })] : [];
+  return [...files.slice(0, MOST_NAMED), ...others];
 }
 
-export function describeRefusal({ problem, file, detail, record }: ArchiveError): string {
+export function describeRestored({ counts, dogId, shortfall, ignored }: Restored): string {
+  const what = describeCounts(counts);
+  const nothing = dogId === null ? 'empty' : 'nothingNew';
+  return sentences(
+    what ? t('settings.restore.done', { what }) : t(`settings.restore.${nothing}`),
+    shortfall !== null && t('settings.restore.stillMissing'),
+    ignored.length > 0 && t('settings.restore.ignored', { files: joinAll(nameFiles(ignored)) }),
+  );
+}
+
+export function describeShortfall({ records, files, damaged }: Shortfall): string {
+  const what = joinAll([describeCounts(records), ...nameFiles(files)].filter(Boolean));
+  const unread = joinAll(nameFiles([...new Set(damaged.map(({ file }) => file))]));
+  return sentences(
+    what !== '' && t('settings.restore.incomplete.missing', { what }),
+    unread !== '' && t('settings.restore.incomplete.unread', { files: unread }),
+    t('settings.restore.incomplete.hint'),
+  );
+}
+
+export function describeRefusal({ problem, file, record }: ArchiveError): string {
   const cause = t(`settings.restore.problem.${problem}`, {
     file,
-    detail,
     record: record
       ? t(`settings.restore.record.${record.kind}`, {
           position: record.position,
           id: record.id ?? t('common.none'),
         })
       : '',
+    field: record?.field ?? 'id',
     fileLimit: LIMITS.file / MEGABYTE,
     zipLimit: LIMITS.zip / MEGABYTE,
   });

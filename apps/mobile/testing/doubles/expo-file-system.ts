@@ -3,13 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { Platform } from 'react-native';
+
 /** The app's folder on a phone, as a real temporary one. The space is there to catch bad URIs. */
 export const sandbox = fs.mkdtempSync(path.join(tmpdir(), 'tracker phone-'));
 
 type Part = string | { uri: string };
 
 abstract class Entry {
-  readonly path: string;
+  path: string;
 
   /** Like the real ones, it takes a file URI and never a bare path. */
   constructor(first: Part, ...rest: string[]) {
@@ -47,9 +49,34 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
+  open() {
+    const handle = fs.openSync(this.path, 'r');
+    return {
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(handle, bytes));
+      },
+      close: () => fs.closeSync(handle),
+    };
+  }
+  rename(name: string) {
+    const renamed = path.join(this.path, '..', name);
+    fs.renameSync(this.path, renamed);
+    this.path = renamed;
+  }
+  /** Throws if the folder has a file of this name. */
+  async copy(folder: Directory) {
+    fs.copyFileSync(this.path, path.join(folder.path, this.name), fs.constants.COPYFILE_EXCL);
+  }
 }
 
 export class Directory extends Entry {
+  /** The owner backs out, unless a test has them choose. */
+  static async pickDirectoryAsync(): Promise<Directory> {
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    throw Object.assign(new Error('Cancelled by the user'), { code });
+  }
+
   create({ intermediates = false, idempotent = false } = {}) {
     if (this.exists && !idempotent) throw new Error('Destination already exists');
     if (!this.exists) fs.mkdirSync(this.path, { recursive: intermediates });

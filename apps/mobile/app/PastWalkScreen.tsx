@@ -18,7 +18,7 @@ export function PastWalkScreen() {
       {hasSeveralDogs && <Text tone="secondary">{t('walks.withDog', { name: dog.name })}</Text>}
       <StartAndLength form={form} />
       <WalkReactions reactions={reactions} addsTo={form.values} />
-      <RatingFields value={form.values} onChange={form.set} />
+      <RatingFields title={t('walks.howItWent')} value={form.values} onChange={form.set} />
       <NoteFields form={form} />
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import { t } from '@/lib/i18n';
 import { formatDay, formatWalkLength } from '@/lib/i18n/format';
 import { withWallClock } from '@/lib/time/phone-clock';
 
-const USUAL_LENGTHS = [10, 20, 30, 40, 60, 90];
+const USUAL_LENGTHS = [20, 30, 40, 60, 90];
 
 interface Props {
   form: Form<WalkEntry>;

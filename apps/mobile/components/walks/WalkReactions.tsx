@@ -23,11 +23,11 @@ interface Props {
   reactions: Reaction[];
   /** The finished walk to which more can be added. */
   addsTo?: Walk;
-  /** Without the caption, which would not read over a map. */
-  bare?: boolean;
+  /** Null over a map, where a caption would not read. */
+  title?: string | null;
 }
 
-export function WalkReactions({ reactions, addsTo, bare }: Props) {
+export function WalkReactions({ reactions, addsTo, title = t('walks.onThisWalk') }: Props) {
   if (reactions.length === 0 && !addsTo) return null;
   const rows = (
     <RowGroup>
@@ -37,5 +37,5 @@ export function WalkReactions({ reactions, addsTo, bare }: Props) {
       {addsTo && <AddReaction walk={addsTo} last={reactions.at(-1)} />}
     </RowGroup>
   );
-  return bare ? rows : <Section title={t('walks.onThisWalk')}>{rows}</Section>;
+  return title ? <Section title={title}>{rows}</Section> : rows;
 }

@@ -21,7 +21,9 @@ export function describeOutcome(logs: readonly Reaction[]): string {
   const lead = formatCount({ count: calmTaps || logs.length, calmTaps });
   if (calmTaps === logs.length) return t('walks.outcome.onlyCalm', { logs: lead });
   const score = Math.max(...logs.map((log) => log.score));
-  return t(`walks.outcome.${scoreBand(score) === 'high' ? 'hard' : 'mild'}`, { logs: lead, score });
+  if (scoreBand(score) !== 'high') return t('walks.outcome.mild', { logs: lead, score });
+  const hard = t('walks.outcome.hard', { count: logs.length - calmTaps, score });
+  return calmTaps > 0 ? t('walks.outcome.mixed', { logs: lead, hard }) : hard;
 }
 
 export const describeOverlap = ({ startedAt, endedAt }: Walk, name: string, today: Day): string =>

@@ -27,15 +27,15 @@ export function CalmButtons({ dog }: { dog: Dog }) {
             onPress={() => void saveCalm(category)}
             style={[styles.calm, { backgroundColor }]}
           >
-            <Stack gap="none" fill>
-              <Text variant="caption" tone="calm">
-                {t('reactions.stayedCalm')}
-              </Text>
-              <Text variant="detailStrong" tone="calm">
-                {trigger}
-              </Text>
-            </Stack>
-            <Icon name={categoryIcons[category]} tone="calm" size={size.smallIcon} />
+            {likeliest.length === 1 && (
+              <Icon name={categoryIcons[category]} tone="calm" size={size.tile} />
+            )}
+            <Text variant="caption" tone="calm">
+              {t('reactions.stayedCalm')}
+            </Text>
+            <Text variant="detailStrong" tone="calm">
+              {trigger}
+            </Text>
           </Tappable>
         );
       })}
@@ -66,10 +66,9 @@ const styles = StyleSheet.create({
   calmButtons: { flexGrow: 1, flexShrink: 1 },
   calm: {
     flexGrow: 1,
-    flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.md,
-    borderRadius: radius.field,
+    justifyContent: 'center',
+    borderRadius: radius.card,
   },
   reaction: {
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { Dog } from '@rdt/core';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DogAvatar } from '@/components/dogs/DogAvatar';
 import { Card, Stack, Text } from '@/components/ui';
@@ -8,6 +8,8 @@ import { t } from '@/lib/i18n';
 import { radius, space, usePalette } from '@/theme';
 
 const AVATAR = 72;
+/** On a shorter screen the picture would push the notes out of sight. */
+const TALL_SCREEN = 700;
 
 /** Over the map: why the route is not growing. With `all`, also that it needs the app open. */
 export function RouteNote({ all }: { all: boolean }) {
@@ -22,14 +24,15 @@ export function RouteNote({ all }: { all: boolean }) {
   );
 }
 
-/** In the map's place: the dog, and why there is no map. `bare` leaves the room to the logs. */
-export function NoRoute({ dog, bare }: { dog: Dog; bare: boolean }) {
+/** In the map's place: why there is none, under a picture of the dog while there is room for one. */
+export function NoRoute({ dog, hasLogs }: { dog: Dog; hasLogs: boolean }) {
+  const hasRoom = useWindowDimensions().height >= TALL_SCREEN && !hasLogs;
   const ring = [styles.ring, { borderColor: usePalette().tintGround }];
   const obstacle = useRouteObstacle();
   const reason = obstacle === null || obstacle === 'foreground' ? 'searching' : obstacle;
   return (
-    <Stack gap="md" style={[styles.place, !bare && styles.filling]}>
-      {!bare && (
+    <Stack gap="md" style={[styles.place, hasRoom && styles.filling]}>
+      {hasRoom && (
         <View style={ring}>
           <View style={ring}>
             <DogAvatar dog={dog} size={AVATAR} />

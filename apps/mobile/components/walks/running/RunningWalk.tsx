@@ -3,19 +3,18 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ForNextTime } from '@/components/home/ForNextTime';
 import { PinMap } from '@/components/map/PinMap';
-import { Button, Card, Stack, Text } from '@/components/ui';
+import { Card } from '@/components/ui';
 import { NoticeBar } from '@/components/ui/NoticeBar';
 import { useDogById } from '@/hooks/dogs/use-dogs';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { useWalkRoute } from '@/hooks/walks/use-walk-route';
 import { useActiveWalks, useWalkRecord } from '@/hooks/walks/use-walks';
-import { t } from '@/lib/i18n';
 import { pinsOf } from '@/lib/map/markers';
 import { radius, shadow, size, space, usePalette } from '@/theme';
 
 import { WalkReactions } from '../WalkReactions';
+import { Briefing } from './Briefing';
 import { CalmButtons, ReactionButton } from './LogButtons';
 import { NoRoute, RouteNote } from './RouteNote';
 import { WalkBar } from './WalkBar';
@@ -38,8 +37,10 @@ export function RunningWalk({ opened }: { opened: Walk }) {
   const largeText = useLargeText();
   const [wantsNotes, setWantsNotes] = useState<boolean | null>(null);
   const showsNotes = !hasMap || (wantsNotes ?? (largeText || reactions.length === 0));
+  const notes = { shown: showsNotes, toggle: () => setWantsNotes(!showsNotes) };
   const readings = <WalkReadings {...{ walks, walk, reactions }} onChoose={choose} />;
 
+  // How much of the map is covered.
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
 
@@ -48,7 +49,7 @@ export function RunningWalk({ opened }: { opened: Walk }) {
       <PinMap follows pins={pins} route={route} inset={{ top, bottom }} />
       <View style={styles.column}>
         <View style={[styles.stage, { paddingTop: insets.top }]}>
-          <WalkBar walks={walks} walk={walk} />
+          <WalkBar walks={walks} walk={walk} notes={hasMap ? notes : undefined} />
           <ScrollView
             tabIndex={0}
             style={hasMap && styles.overMap}
@@ -63,22 +64,12 @@ export function RunningWalk({ opened }: { opened: Walk }) {
             {hasMap ? (
               <RouteNote all={showsNotes} />
             ) : (
-              <NoRoute dog={dog} bare={reactions.length > 0} />
+              <NoRoute dog={dog} hasLogs={reactions.length > 0} />
             )}
             {showsNotes && (
               <>
-                <WalkReactions reactions={[...reactions].reverse()} bare />
-                <Card>
-                  {dog.thresholdNotes && (
-                    <Stack gap="xs">
-                      <Text variant="bodyStrong" heading={2}>
-                        {t('dogs.thresholdNotes')}
-                      </Text>
-                      <Text variant="detail">{dog.thresholdNotes}</Text>
-                    </Stack>
-                  )}
-                  <ForNextTime dogId={dog.id} bare />
-                </Card>
+                <WalkReactions reactions={[...reactions].reverse()} title={null} />
+                <Briefing dog={dog} />
               </>
             )}
           </ScrollView>
@@ -86,16 +77,7 @@ export function RunningWalk({ opened }: { opened: Walk }) {
             <View
               style={styles.window}
               onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
-            >
-              <Button
-                variant="plain"
-                small
-                icon={showsNotes ? 'map-outline' : 'format-list-bulleted'}
-                label={t(showsNotes ? 'walks.showMap' : 'walks.showNotes')}
-                onPress={() => setWantsNotes(!showsNotes)}
-                style={[styles.toggle, { backgroundColor: colors.card }]}
-              />
-            </View>
+            />
           )}
           <View style={[styles.notice, { top: insets.top }]}>
             <NoticeBar />
@@ -105,7 +87,11 @@ export function RunningWalk({ opened }: { opened: Walk }) {
           onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
           style={[
             styles.panel,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom + space.md },
+            {
+              backgroundColor: colors.card,
+              borderColor: colors.hairline,
+              paddingBottom: insets.bottom + space.md,
+            },
           ]}
         >
           {!largeText && readings}
@@ -124,17 +110,9 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.column, pointerEvents: 'box-none' },
   stage: { flex: 1, pointerEvents: 'box-none' },
   overMap: { flexGrow: 0 },
-  notes: { paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md },
-  withoutMap: { flexGrow: 1 },
-  window: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'flex-end',
-    paddingHorizontal: space.md,
-    paddingBottom: space.md,
-    pointerEvents: 'box-none',
-  },
-  toggle: { borderRadius: radius.round, ...shadow.raised },
+  notes: { paddingHorizontal: space.md, gap: space.md },
+  withoutMap: { flexGrow: 1, paddingBottom: space.md },
+  window: { flexGrow: 1, minHeight: size.target, pointerEvents: 'none' },
   notice: {
     position: 'absolute',
     left: space.md,
@@ -144,7 +122,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   panel: {
-    padding: space.lg,
+    padding: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
     gap: space.md,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -17,7 +17,14 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-  useBottomSheetGestureHandlers: () => ({ handlePanGestureHandler: {} }),
+  useBottomSheetGestureHandlers: () => ({
+    handlePanGestureHandler: {
+      handleOnStart() {},
+      handleOnChange() {},
+      handleOnEnd() {},
+      handleOnFinalize() {},
+    },
+  }),
 }));
 jest.mock(
   'react-native-safe-area-context',

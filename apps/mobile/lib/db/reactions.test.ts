@@ -142,7 +142,7 @@ test('Practice lasts from a log to the end of that dog’s walk', async () => {
   expect(await practising('12:20:00')).toBe(true);
   expect(await practising('12:20:00', 'other')).toBe(false);
 
-  await endWalk(db, 'dog', at('12:30:10'));
+  await endWalk(db, { id: 'dog' }, at('12:30:10'));
   expect(await practising('12:30:20')).toBe(false);
 });
 

@@ -8,13 +8,11 @@ import { createInterface } from 'node:readline';
 import { expect } from '@playwright/test';
 import getPort from 'get-port';
 
-const BUILT_SERVICE = path.join(__dirname, '../../../dist/api/main.mjs');
-
-/** Starts the built service, with the built web app, on a database of its own. */
-export async function startService() {
+/** Starts a checkout's built service, with the built web app, on a database of its own. */
+export async function startService(root = path.join(__dirname, '../../..')) {
   const port = await getPort({ host: '127.0.0.1' });
   const dataDir = mkdtempSync(path.join(tmpdir(), 'tracker-e2e-'));
-  const child = spawn(process.execPath, [BUILT_SERVICE], {
+  const child = spawn(process.execPath, [path.join(root, 'dist/api/main.mjs')], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       PATH: process.env.PATH,

@@ -33,13 +33,19 @@ export function GridGround({
     ),
   ];
   const points = route.map(projection(camera, view)).map(({ x, y }) => `${x},${y + inset.top}`);
+  // Behind a whole screen it keeps the page's colour, so that the cards on it stand out.
+  const isBackdrop = height > view.height;
   const hasRoute = points.length > 0;
   return (
     <View
       style={[reachingUnder(inset), { backgroundColor: colors.page }]}
       {...(hasRoute && { accessible: true, role: 'img', 'aria-label': t('map.route') })}
     >
-      <Svg width={view.width} height={height} style={{ backgroundColor: colors.fill }}>
+      <Svg
+        width={view.width}
+        height={height}
+        style={isBackdrop ? null : { backgroundColor: colors.fill }}
+      >
         <Path d={lines.join('')} stroke={colors.hairline} strokeWidth={0.75} />
         {hasRoute && (
           <Polyline

@@ -3,6 +3,7 @@ import {
   CATEGORIES,
   type Day,
   dayOfDate,
+  earliestInstantOf,
   horizonOf,
   type LogFilter,
   SCORES,
@@ -10,7 +11,6 @@ import {
 import { type SQL, sql } from 'drizzle-orm';
 
 import { hasWords } from './text-search';
-import { earliestInstantOf } from './timeline';
 
 /** Whose records to find, and which. */
 export interface Search {

@@ -17,6 +17,8 @@ interface Props {
 /** A form with Save at its foot. Going back with unsaved input asks first. */
 export function FormScreen({ title, editor: { draft, save, errors }, children }: Props) {
   useLeaveCheck(async () => {
+    // A save that is under way leaves the screen by itself.
+    if (save.busy) return false;
     if (!draft.hasInput) return true;
     const discards = await ask({
       title: t('common.discard.title'),

@@ -1,40 +1,52 @@
 import { reportError } from '../diagnostics/report-error';
-import type { Database } from './database';
-import { discardDraft, type DraftSlot, keepDraft } from './drafts';
+import type { Database, Tx } from './database';
+import { deleteDraft, type DraftSlot, putDraft } from './drafts';
+
+type Change = (tx: Tx) => PromiseLike<unknown>;
 
 /**
- * Writes one open form's draft. While a write is under way, only the latest change waits for it, so
- * fast typing builds no queue. `onLeft` is called once the form has closed and all is written.
+ * Writes one open form's draft. A change takes its place in the database's queue at once, so it never
+ * lands after the form's save, and later ones share that place, so fast typing builds no backlog.
+ * `onLeft` is called once the form has closed and all is written.
  */
 export function openDraftWriter(db: Database, onLeft: () => void) {
   let stored: DraftSlot | null = null;
   let dropped = false;
-  let latest: (() => Promise<unknown>) | null = null;
-  let written: Promise<unknown> = Promise.resolve();
+  let waiting: Change | null = null;
+  let written: Promise<unknown> | null = null;
 
-  function write(job: () => Promise<unknown>) {
-    latest = job;
-    const run = () => (latest === job ? job() : undefined);
-    written = written.then(run, run);
+  function write(change: Change) {
+    const isQueued = waiting !== null;
+    waiting = change;
+    if (isQueued) return;
+    let started = false;
+    written = db.erase((tx) => {
+      const latest = waiting ?? change;
+      [started, waiting] = [true, null];
+      return latest(tx);
+    });
     // A failing disk is shown when the owner saves or closes, not at each letter.
-    written.catch(reportError);
+    written.catch((error) => {
+      if (!started) waiting = null;
+      reportError(error);
+    });
   }
 
   function clear() {
     const slot = stored;
     stored = null;
-    if (slot) write(() => discardDraft(db, slot));
+    if (slot) write((tx) => deleteDraft(tx, slot));
   }
 
   function leave() {
-    if (latest) written.then(onLeft, onLeft);
+    written?.then(onLeft, onLeft);
   }
 
   return {
     keep(slot: DraftSlot, form: object) {
       if (dropped) return;
       stored = slot;
-      write(() => keepDraft(db, slot, form));
+      write((tx) => putDraft(tx, slot, form));
     },
     clear,
     drop() {
@@ -42,7 +54,7 @@ export function openDraftWriter(db: Database, onLeft: () => void) {
       clear();
       leave();
     },
-    settled: () => written,
+    settled: async () => written,
     leave,
   };
 }

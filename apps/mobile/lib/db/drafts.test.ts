@@ -47,6 +47,19 @@ test('a new record’s draft goes in the same transaction as its save', async ()
   expect(await forms(db)).toEqual([]);
 });
 
+test('input just before a save is not written after it', async () => {
+  const { db } = await openTestDb();
+  const writer = openDraftWriter(db, () => undefined);
+  writer.keep(SLOT, anEvent({ label: 'New' }));
+  await Promise.resolve();
+  writer.keep(SLOT, anEvent());
+
+  await saveEvent(db, anEvent(), NOW);
+  await writer.settled();
+
+  expect(await forms(db)).toEqual([]);
+});
+
 test('a draft goes with the record that it edits, and with its dog', async () => {
   const { db } = await openTestDb();
   const [reaction, event] = [aReaction(), anEvent()];

@@ -48,14 +48,15 @@ export const listDrafts = (db: Database) =>
 export const readDraft = (db: Database, key: DraftKey): Promise<object | undefined> =>
   db.read(async (tx) => (await tx.select().from(drafts).where(withKey(key)).get())?.form);
 
+export const putDraft = (tx: Tx, slot: DraftSlot, form: object) =>
+  tx
+    .insert(drafts)
+    .values({ ...slot, form })
+    .onConflictDoUpdate({ target: [drafts.kind, drafts.id], set: { ...slot, form } });
+
 /** As an erase, because what the owner took out of the form must not stay on the disk. */
 export const keepDraft = (db: Database, slot: DraftSlot, form: object) =>
-  db.erase((tx) =>
-    tx
-      .insert(drafts)
-      .values({ ...slot, form })
-      .onConflictDoUpdate({ target: [drafts.kind, drafts.id], set: { ...slot, form } }),
-  );
+  db.erase((tx) => putDraft(tx, slot, form));
 
 export const deleteDraft = (tx: Tx, key: DraftKey) => tx.delete(drafts).where(withKey(key));
 

@@ -20,6 +20,9 @@ export const dailyWalks = (from: number, count: number) =>
     aWalk(daysAgo(from + index, 8.5), daysAgo(from + index, 9.5)),
   );
 
+/** The date of that many days ago, for an event. */
+export const dateAgo = (days: number) => daysAgo(days).slice(0, 10);
+
 export const cycle = (count: number, values: number[]) =>
   Array.from({ length: count }, (_, index) => values[index % values.length]!);
 
@@ -29,6 +32,9 @@ export async function openInsights(owner: Owner, file: ExportFile, now = NOW) {
   await owner.restore(file);
   await owner.open('Insights');
 }
+
+/** The rows of the list behind a figure. */
+export const listed = (owner: Owner) => owner.button(/\d:\d\d.* Score \d+$/);
 
 /** The part of the screen on show that scrolls. */
 export const scroller = (page: Page) => page.getByRole('main').locator('div[tabindex="0"]').first();

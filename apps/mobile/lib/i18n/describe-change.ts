@@ -26,7 +26,7 @@ export interface VerdictText {
   note: string;
 }
 
-export const VERDICT_LOOKS = {
+const VERDICT_LOOKS = {
   improving: { icon: 'trending-down', accent: 'calm' },
   worsening: { icon: 'trending-up', accent: 'moderate' },
   steady: { icon: 'trending-neutral', accent: 'tint' },
@@ -56,7 +56,7 @@ export const explainNoVerdict = (verdict: NoVerdict, change: Change): string =>
   joinSentences(whyNoVerdict(verdict, change), verdict.reason.moreLogsHelp && t('change.logsHelp'));
 
 /** The same, after what is known so far. */
-export function describeNoVerdict(verdict: NoVerdict, change: Change): string {
+function describeNoVerdict(verdict: NoVerdict, change: Change): string {
   const { soFar, reason } = verdict;
   const known = t(soFar.count > 1 ? 'change.soFar' : 'change.soFarFew', {
     logs: formatLogs(soFar),
@@ -65,16 +65,20 @@ export function describeNoVerdict(verdict: NoVerdict, change: Change): string {
   return joinSentences(reason.kind !== 'fewLately' && known, explainNoVerdict(verdict, change));
 }
 
-export const isStillCalm = ({ stillCalm }: Comparison): boolean => stillCalm;
-
 /** What accounts for a change other than the dog, if anything does. */
 const describeOnlyFrom = ({ kind, onlyFrom }: ChangeVerdict): string | null =>
   onlyFrom && t(`change.onlyFrom.${kind}.${onlyFrom}`);
 
 /** That, or else a kind word about a worse month. */
-export function describeCaveat(verdict: ChangeVerdict, { stillCalm }: Comparison): string | null {
+function describeCaveat(verdict: ChangeVerdict, { stillCalm }: Comparison): string | null {
   if (verdict.kind === 'improving') return describeOnlyFrom(verdict);
-  return stillCalm ? t('change.stillCalm') : (describeOnlyFrom(verdict) ?? t('change.setbacks'));
+  if (stillCalm) return t('change.stillCalm');
+  // An early sign has said already that it may be an ordinary up or down.
+  const kindWord = joinSentences(
+    verdict.strength === 'clear' && t('change.setbacks'),
+    t('change.askVet'),
+  );
+  return describeOnlyFrom(verdict) ?? kindWord;
 }
 
 /** Steady scores can hide that reactions became much rarer, or more frequent. */

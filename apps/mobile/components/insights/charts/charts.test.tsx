@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Path, Text as SvgText } from 'react-native-svg';
 
 import { fonts } from '@/theme';
 
@@ -29,9 +29,13 @@ function touch(locationX, locationY) {
   fireEvent(surface, 'responderRelease', event);
 }
 
-function drawWeeks(values, onSelect = jest.fn()) {
-  const points = values.map((value, index) => ({ label: `Week ${index}`, value }));
-  render(<WeekChart {...{ points, onSelect }} axis={[1, 10]} selected={-1} spoken="In words" />);
+function drawWeeks(values, onSelect = jest.fn(), flagged = -1) {
+  const points = values.map((value, index) => ({
+    label: 'Nov',
+    value,
+    flagged: index === flagged,
+  }));
+  render(<WeekChart {...{ points, onSelect }} axis={[1, 10]} height={160} spoken="In words" />);
   return screen.getAllByTestId('week-dot').map(({ props }) => props);
 }
 
@@ -51,6 +55,12 @@ test('an empty week is a gap, and the weeks on either side still show', () => {
   expect(lines).toEqual([]);
 });
 
+test('an event is flagged at its week, even an empty one', () => {
+  const [first, last] = drawWeeks([7, null, 5], jest.fn(), 1);
+  const [, x] = /^M([\d.]+)/.exec(screen.getByTestId('event-flag').props.d);
+  expect(Number(x)).toBeCloseTo((first.cx + last.cx) / 2);
+});
+
 test('a touch near a week selects it', () => {
   const onSelect = jest.fn();
   const dots = drawWeeks([7, 6, 5, 4], onSelect);
@@ -62,9 +72,9 @@ test('a touch above a short bar selects its hour', () => {
   const counts = Array.from({ length: 24 }, (_, hour) => ({ 8: 1, 18: 30 })[hour] ?? 0);
   const onSelect = jest.fn();
   render(<HourChart {...{ counts, onSelect }} selected={18} spoken="In words" />);
-  const bars = screen.UNSAFE_getAllByType(Rect).filter(({ props }) => props.rx === 2);
-  // Each hour has a bar and a track.
-  touch(bars[2 * 8].props.x + 1, 25);
+  const bars = screen.getAllByTestId('hour-bar');
+  expect(bars).toHaveLength(2);
+  touch(bars[0].props.x + 1, 25);
   expect(onSelect.mock.calls).toEqual([[8]]);
 });
 

@@ -30,7 +30,8 @@ export const change = {
     'Reactions are rarer: {{count}} in {{walks}} walks, or {{recent}} a walk, down from {{earlier}}.',
   commoner:
     'Reactions come more often: {{count}} in {{walks}} walks, or {{recent}} a walk, up from {{earlier}}.',
-  setbacks: 'Ups and downs are normal. If the change was sudden, ask a vet.',
+  setbacks: 'Setbacks are normal.',
+  askVet: 'If the change was sudden, ask a vet.',
   stillCalm: 'Every recent log is still calm.',
   soFar: 'So far: {{logs}}, with an average score of {{average}}.',
   soFarFew: 'So far: {{logs}}.',

@@ -70,7 +70,7 @@ test('the page for other triggers leads with details, a few at a time', async ({
 
 test('a known trigger has its guidance before any log', async ({ owner }) => {
   await openCategory(owner, 'Vehicle', { dogs: [aDog({ knownTriggers: ['vehicle:trams'] })] });
-  await expect(owner.text(/quieter road/)).toBeInViewport();
+  await expect(owner.text(/Watch wheels/)).toBeInViewport();
   await expect(owner.text('Log a few more reactions to see trends.')).toBeVisible();
 });
 
@@ -112,7 +112,7 @@ test("a detail's page has its advice, its trend and every log that names it", as
   await expect(owner.button('Large, 4 reactions, average score 5.0')).toBeVisible();
   await owner.tap('Off lead, 3 reactions, average score 7.0');
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Off lead');
-  await expect(owner.text(/dogs are on leads/)).toBeInViewport();
+  await expect(owner.text(/on-lead places/)).toBeInViewport();
   await expect(page.getByRole('img', { name: /^Average score/ })).toHaveAccessibleName(
     /Week of 16 Nov: 5\.0\. Week of 23 Nov: 8\.0\.$/,
   );

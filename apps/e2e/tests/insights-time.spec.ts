@@ -80,6 +80,10 @@ test.describe('on a phone set to US English', () => {
       await expectLabelsApart(page);
     }
 
+    // The calendar library reads `weekInfo`, which Chromium has replaced with a method.
+    await page.addInitScript(
+      `Object.defineProperty(Intl.Locale.prototype, 'weekInfo', { get: Intl.Locale.prototype.getWeekInfo })`,
+    );
     await openInsights(owner, exportOf({ reactions }));
     await expectCharts('Insights');
     await owner.tap(/^Usually 4 min/);

@@ -2,11 +2,11 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { askToSignOut } from '@/hooks/account/use-sign-out';
 import { useAction } from '@/hooks/ui/use-action';
 import { t } from '@/lib/i18n';
-import { repairLog } from '@/stores/session-store';
+import { repairAccount } from '@/stores/session-store';
 
 /** Takes the place of every screen once the log's file turns out to be damaged. */
 export function DamagedScreen({ email }: { email: string }) {
-  const repair = useAction(() => repairLog(email));
+  const repair = useAction(() => repairAccount(email));
   const signOut = useAction(() => askToSignOut(email));
   return (
     <Screen

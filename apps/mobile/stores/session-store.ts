@@ -62,7 +62,7 @@ export async function launch(): Promise<void> {
   }
 }
 
-export async function repairLog(email: string): Promise<void> {
+export async function repairAccount(email: string): Promise<void> {
   const { locker, salvaged } = await repairLocker(email);
   moveOn();
   await enter(locker, salvaged);

@@ -1,7 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 import type { Database } from '../db/database';
-import { deleteLogFiles, openLogFile, repairLogFile } from '../db/log-file';
+import {
+  deleteAccountDatabases,
+  openAccountDatabase,
+  repairAccountDatabase,
+} from '../db/account-database';
 import { reportError } from '../diagnostics/report-error';
 import { discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
@@ -31,7 +35,7 @@ export function discardCopies(): void {
 
 async function open(email: string): Promise<Locker> {
   const key = await keyOf(email);
-  return { email, db: await openLogFile(key), photos: openPhotoStore(key) };
+  return { email, db: await openAccountDatabase(key), photos: openPhotoStore(key) };
 }
 
 function keepOpen(email: string, locker: Promise<Locker>): Promise<Locker> {
@@ -55,7 +59,9 @@ export async function closeLocker(email: string): Promise<void> {
 
 /** Swaps a damaged log for what can be read of it. Whoever asks for the log meanwhile waits. */
 export async function repairLocker(email: string) {
-  const repair = closeLocker(email).then(async () => repairLogFile(await keyOf(email), email));
+  const repair = closeLocker(email).then(async () =>
+    repairAccountDatabase(await keyOf(email), email),
+  );
   const locker = await keepOpen(
     email,
     repair.then(() => open(email)),
@@ -67,5 +73,5 @@ export async function eraseLocker(email: string): Promise<void> {
   const key = await keyOf(email);
   await closeLocker(email);
   await openPhotoStore(key).keepOnly([]);
-  await deleteLogFiles(key);
+  await deleteAccountDatabases(key);
 }

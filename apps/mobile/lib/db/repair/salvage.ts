@@ -22,6 +22,9 @@ export interface Salvaged {
   lostDrafts: boolean;
 }
 
+/** Each table's columns, separated by commas. */
+type Tables = Map<string, string>;
+
 const TABLES = `
   SELECT tables.name, group_concat(columns.name)
   FROM sqlite_schema AS tables, pragma_table_info(tables.name) AS columns
@@ -37,7 +40,7 @@ const forgiving =
     });
 
 /**
- * Gives the fresh file the tables that the damaged one has, and returns them with their columns.
+ * Gives the fresh file the tables that the damaged one has, and returns them.
  * A file without its header no longer states its version, which then shows in those columns.
  */
 async function matchVersion(attempt: Attempt, fresh: Connection, query: Query) {
@@ -45,7 +48,7 @@ async function matchVersion(attempt: Attempt, fresh: Connection, query: Query) {
   const theirs = (await attempt(TABLES)) ?? [];
   for (let version = 1; ; version++) {
     await migrate(fresh, MIGRATIONS.slice(0, version));
-    const ours = new Map((await query(TABLES)) as [string, string][]);
+    const ours: Tables = new Map((await query(TABLES)) as [string, string][]);
     const matches = theirs.every(([table, columns]) => ours.get(String(table)) === columns);
     if (version === MIGRATIONS.length || (stated ? version >= stated : matches)) return ours;
   }
@@ -87,7 +90,21 @@ async function copyRoutes(attempt: Attempt, query: Query, columns: string): Prom
   return whole;
 }
 
-/** Copies every row that can still be read into an empty file, of the damaged one's version. */
+async function copyRows(attempt: Attempt, query: Query, tables: Tables): Promise<Salvaged> {
+  const shares = new Map<string, Share>();
+  for (const [table, columns] of tables) {
+    if (table !== 'routePoints') shares.set(table, await copyTable(attempt, query, table, columns));
+  }
+  const shareOf = (table: string) => shares.get(table) ?? { read: 0, of: 0 };
+  return {
+    records: perKind(shareOf),
+    lostRoutes: !(await copyRoutes(attempt, query, String(tables.get('routePoints')))),
+    lostSettings: shareOf('users').read === 0,
+    lostDrafts: shareOf('drafts').read !== shareOf('drafts').of,
+  };
+}
+
+/** Copies every row that can still be read into an empty file, and brings that up to date. */
 export async function salvage(damaged: Connection, fresh: Connection, email: string) {
   const [source, target] = [openStatements(damaged), openStatements(fresh)];
   const [attempt, query] = [forgiving(source.query), target.query];
@@ -96,23 +113,13 @@ export async function salvage(damaged: Connection, fresh: Connection, email: str
     await attempt('PRAGMA writable_schema = ON');
     const tables = await matchVersion(attempt, fresh, query);
     await fresh.execAsync('PRAGMA foreign_keys = OFF');
-    return await inTransaction(fresh, async (): Promise<Salvaged> => {
-      const shares = new Map<string, Share>();
-      for (const [table, columns] of tables) {
-        if (table === 'routePoints') continue;
-        shares.set(table, await copyTable(attempt, query, table, columns));
-      }
-      const wholeRoutes = await copyRoutes(attempt, query, String(tables.get('routePoints')));
+    const salvaged = await inTransaction(fresh, async () => {
+      const copied = await copyRows(attempt, query, tables);
       await mendReferences(query, email);
-
-      const shareOf = (table: string) => shares.get(table) ?? { read: 0, of: 0 };
-      return {
-        records: perKind(shareOf),
-        lostRoutes: !wholeRoutes,
-        lostSettings: shareOf('users').read === 0,
-        lostDrafts: shareOf('drafts').read !== shareOf('drafts').of,
-      };
+      return copied;
     });
+    await migrate(fresh, MIGRATIONS);
+    return salvaged;
   } finally {
     await source.release();
     await target.release();

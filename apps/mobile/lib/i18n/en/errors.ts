@@ -18,8 +18,7 @@ export const errors = {
       'This build of the app has no secure (https) address to sign in at. Tell whoever made it.',
   },
   disk: {
-    damaged:
-      'That did not finish, because the log’s file is damaged. Repair the log, then try again.',
+    damaged: 'The log’s file is damaged. Repair the log, then do that again.',
     full: 'This phone’s storage is full. Free up some space, then try again.',
     failing:
       'This phone’s storage did not respond, and may be full. Free up some space, then try again.',
@@ -41,7 +40,7 @@ export const errors = {
   repair: {
     title: 'Your log needs a repair',
     cause: 'Its file on this phone is damaged.',
-    plan: 'A repair copies all that can still be read into a new file, and tells you how much that is. The damaged file is set aside, not deleted.',
+    plan: 'A repair copies all that can still be read into a new file, and sets the damaged one aside. If you were saving something, check it afterwards.',
     action: 'Repair the log',
     outcome: {
       all: { title: 'Nothing was lost', next: 'Export now, so that you have a fresh backup.' },

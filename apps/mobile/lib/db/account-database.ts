@@ -4,8 +4,8 @@ import { connectToDamaged } from './repair/connect-to-damaged';
 import { salvage, type Salvaged } from './repair/salvage';
 import { openStatements } from './statements';
 
-// An account's log is the first of `key.db`, `key-1.db`, … that has not been set aside as damaged.
-// No file is ever moved, so a repair that is cut short leaves the log as it was.
+// An account's database is the first of `key.db`, `key-1.db`, … that has not been set aside as damaged.
+// No file is ever moved, so a repair that is cut short leaves everything as it was.
 
 const nameOf = (key: string, repairs: number) => (repairs ? `${key}-${repairs}.db` : `${key}.db`);
 
@@ -15,7 +15,7 @@ async function countRepairs(key: string): Promise<number> {
   return repairs;
 }
 
-export const openLogFile = async (key: string): Promise<Database> =>
+export const openAccountDatabase = async (key: string): Promise<Database> =>
   openDatabase(await connectTo(nameOf(key, await countRepairs(key))));
 
 async function copyWhatIsLeft(from: string, to: string, email: string): Promise<Salvaged> {
@@ -30,8 +30,8 @@ async function copyWhatIsLeft(from: string, to: string, email: string): Promise<
   }
 }
 
-/** Sets the closed log aside, for a new one that has all of it that can still be read. */
-export async function repairLogFile(key: string, email: string): Promise<Salvaged> {
+/** Sets the closed database aside, for a new one that has all of it that can still be read. */
+export async function repairAccountDatabase(key: string, email: string): Promise<Salvaged> {
   const repairs = await countRepairs(key);
   const [damaged, fresh] = [nameOf(key, repairs), nameOf(key, repairs + 1)];
   // An earlier try may have been cut short.
@@ -46,8 +46,8 @@ export async function repairLogFile(key: string, email: string): Promise<Salvage
   }
 }
 
-/** Deletes the closed log, those set aside before it, and what an unfinished repair left. */
-export async function deleteLogFiles(key: string): Promise<void> {
+/** Deletes the closed database, those set aside before it, and what an unfinished repair left. */
+export async function deleteAccountDatabases(key: string): Promise<void> {
   for (let repairs = (await countRepairs(key)) + 1; repairs >= 0; repairs--) {
     await deleteDatabaseFiles(nameOf(key, repairs));
   }

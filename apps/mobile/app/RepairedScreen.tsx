@@ -9,6 +9,7 @@ import { leaveRepair } from '@/stores/session-store';
 export function RepairedScreen({ salvaged }: { salvaged: Salvaged }) {
   const { anyRead, title, next, shares, losses } = describeRepair(salvaged);
   const exportAll = useExport();
+  const saveToFolder = useExport('folder');
   const restore = useRestore(leaveRepair);
   return (
     <Screen
@@ -34,6 +35,9 @@ export function RepairedScreen({ salvaged }: { salvaged: Salvaged }) {
         <Row icon="tray-arrow-down" title={t('settings.restore.action')} onPress={restore} />
         {anyRead && (
           <Row icon="tray-arrow-up" title={t('settings.export.action')} onPress={exportAll} />
+        )}
+        {anyRead && (
+          <Row icon="folder" title={t('settings.export.toFolder')} onPress={saveToFolder} />
         )}
       </RowGroup>
       <AccountLinks />

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { authApi } from '@/lib/auth/auth-api';
-import { discardCopies, type Locker, repairLocker } from '@/lib/auth/locker';
+import { type Locker, repairLocker } from '@/lib/auth/locker';
 import * as session from '@/lib/auth/session';
 import { storedSession } from '@/lib/auth/stored-tokens';
 import type { Salvaged } from '@/lib/db/repair/salvage';
@@ -9,6 +9,7 @@ import { readUser } from '@/lib/db/users';
 import { keepErrors } from '@/lib/diagnostics/keep-errors';
 import { noteErrorsWith, reportError } from '@/lib/diagnostics/report-error';
 import { isDamage } from '@/lib/errors';
+import { discardTransferFiles } from '@/lib/export/transfer-files';
 import { showDistancesIn } from '@/lib/i18n/distance-unit';
 import { stopTracking } from '@/lib/location/tracking';
 import { sweepPhotos } from '@/lib/photos/sweep-photos';
@@ -49,7 +50,7 @@ async function enter(locker: Locker, salvaged?: Salvaged) {
 }
 
 export async function launch(): Promise<void> {
-  discardCopies();
+  discardTransferFiles();
   try {
     const locker = await session.resumeSession();
     if (locker) return await enter(locker);

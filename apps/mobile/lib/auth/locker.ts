@@ -6,7 +6,6 @@ import {
   openAccountDatabase,
   repairAccountDatabase,
 } from '../db/account-database';
-import { reportError } from '../diagnostics/report-error';
 import { discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
 import type { PhotoStore } from '../photos/types';
@@ -23,15 +22,6 @@ const openLockers = new Map<string, Promise<Locker>>();
 
 const keyOf = async (email: string) =>
   (await digestStringAsync(CryptoDigestAlgorithm.SHA256, email)).slice(0, 32);
-
-/** Removes exported and picked files. A failure is no reason to stop: the next launch tries again. */
-export function discardCopies(): void {
-  try {
-    discardTransferFiles();
-  } catch (error) {
-    reportError(error);
-  }
-}
 
 async function open(email: string): Promise<Locker> {
   const key = await keyOf(email);
@@ -54,10 +44,10 @@ export async function closeLocker(email: string): Promise<void> {
   const locker = openLockers.get(email);
   openLockers.delete(email);
   await (await locker)?.db.close();
-  discardCopies();
+  discardTransferFiles();
 }
 
-/** Swaps a damaged log for what can be read of it. Whoever asks for the log meanwhile waits. */
+/** Swaps a damaged database for what can be read of it. Whoever asks for it meanwhile waits. */
 export async function repairLocker(email: string) {
   const repair = closeLocker(email).then(async () =>
     repairAccountDatabase(await keyOf(email), email),

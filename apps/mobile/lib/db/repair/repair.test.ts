@@ -180,7 +180,8 @@ test('a route loses only the points of the damaged page', async () => {
   const { locker, salvaged } = await repairLocker(email);
   const { routePoints } = await rowsOf(locker);
   expect(salvaged.lostRoutes).toBe(true);
-  expect(before.routePoints).toEqual(expect.arrayContaining(routePoints));
+  const original = new Set(before.routePoints.map(String));
+  expect(routePoints.filter((point) => !original.has(String(point)))).toEqual([]);
   // A page's two neighbours in the page above are reached only through it.
   expect(before.routePoints.length - routePoints.length - page.rows).toBeLessThanOrEqual(2);
 });

@@ -3,6 +3,13 @@ import { expect, test } from '../support/fixtures';
 
 const EMPTY_HOME = 'No logs yet – start a walk or log a reaction.';
 
+/** Signs in with the latest code, as far as the first dog. */
+async function enterCode(owner, service, email = owner.email) {
+  await owner.field('6-digit code').fill(await service.takeCode(email));
+  await owner.tap('Sign in');
+  await expect(owner.text('Meet your dog')).toBeVisible();
+}
+
 test('acceptance 1: fresh install', async ({ owner, page, service }) => {
   await page.goto(service.url);
   await expect(owner.text('Step 1 of 3')).toBeVisible();
@@ -39,9 +46,7 @@ test('a bad address and a wrong code are refused inline, and a resent code works
 
   await owner.tap('Resend code');
   await expect(owner.text('A new code is on its way.')).toBeVisible();
-  await owner.field('6-digit code').fill(await service.takeCode(owner.email));
-  await owner.tap('Sign in');
-  await expect(owner.text('Meet your dog')).toBeVisible();
+  await enterCode(owner, service);
 });
 
 test('an address in another case and a spaced code open the same log', async ({
@@ -123,9 +128,7 @@ test('an address may have an ampersand and an international domain', async ({
   await owner.field('E-mail').pressSequentially('r&d@bücher.example');
   await owner.tap('Send code');
   // A browser's e-mail field gives the domain in its ASCII spelling.
-  await owner.field('6-digit code').fill(await service.takeCode('r&d@xn--bcher-kva.example'));
-  await owner.tap('Sign in');
-  await expect(owner.text('Meet your dog')).toBeVisible();
+  await enterCode(owner, service, 'r&d@xn--bcher-kva.example');
 });
 
 test('a restart keeps the code step, for as long as the code works', async ({
@@ -143,9 +146,7 @@ test('a restart keeps the code step, for as long as the code works', async ({
   await owner.tap('Send code');
   await expect(owner.field('6-digit code')).toBeVisible();
   await page.reload();
-  await owner.field('6-digit code').fill(await service.takeCode(email));
-  await owner.tap('Sign in');
-  await expect(owner.text('Meet your dog')).toBeVisible();
+  await enterCode(owner, service);
 });
 
 test('after a wrong code the owner just types, and after five a new one is needed', async ({
@@ -166,9 +167,7 @@ test('after a wrong code the owner just types, and after five a new one is neede
   await expectAccessible(page);
 
   await owner.tap('Resend code');
-  await owner.field('6-digit code').fill(await service.takeCode(owner.email));
-  await owner.tap('Sign in');
-  await expect(owner.text('Meet your dog')).toBeVisible();
+  await enterCode(owner, service);
 });
 
 test('"Use another address" during a slow request does not sign in as the first', async ({
@@ -187,8 +186,7 @@ test('"Use another address" during a slow request does not sign in as the first'
   const second = `second-${owner.email}`;
   await owner.field('E-mail').fill(second);
   await owner.tap('Send code');
-  await owner.field('6-digit code').fill(await service.takeCode(second));
-  await owner.tap('Sign in');
+  await enterCode(owner, service, second);
   await expect(owner.text(`Signed in as ${second}`)).toBeVisible();
 });
 

@@ -39,7 +39,7 @@ const thaw = {
   },
 };
 
-async function withService(env, use) {
+async function withService(env, check) {
   const mail = await startMailServer();
   onTestFinished(mail.close);
   const server = await startServer(
@@ -50,7 +50,7 @@ async function withService(env, use) {
     await api.requestCode(email);
     return (await api.verify(email, mail.codeFor(email))).body.user;
   }
-  await use({ api, signIn, db: server.db }).finally(server.close);
+  await check({ api, signIn, db: server.db }).finally(server.close);
 }
 
 async function expectSameUsers({ signIn }) {

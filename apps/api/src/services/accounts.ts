@@ -1,6 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, CODE_MINUTES, CODE_TRIES, type Account } from '@rdt/core';
+import { type Account, CODE_LENGTH, CODE_MINUTES, CODE_TRIES } from '@rdt/core';
 import { and, eq, gt, inArray, lt, not, sql } from 'drizzle-orm';
 
 import type { Store } from '../db/database';

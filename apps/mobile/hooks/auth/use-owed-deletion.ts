@@ -16,19 +16,17 @@ export function useOwedDeletion() {
   async function ask() {
     if ((await owedDeletion.read()) === null) return;
     setState('asking');
-    setState(await settleOwedDeletion(authApi));
+    try {
+      setState(await settleOwedDeletion(authApi));
+    } catch (error) {
+      setState('unreached');
+      throw error;
+    }
   }
 
   // One request at a time: a second would find the token gone, and could not know why.
   function settle(): Promise<void> {
-    const request =
-      underWay.current ??
-      ask()
-        .catch((error: unknown) => {
-          setState('unreached');
-          throw error;
-        })
-        .finally(() => (underWay.current = null));
+    const request = underWay.current ?? ask().finally(() => (underWay.current = null));
     underWay.current = request;
     return request;
   }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
 import { NOW } from '@/testing/records';
 
@@ -8,7 +9,7 @@ import { serviceAddress } from './service-address';
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 
 function build({ apiUrl, release = false }) {
-  Constants.expoConfig = { hostUri: 'laptop.test:8081', extra: { apiUrl, apiPort: '3000' } };
+  Constants.expoConfig = { extra: { apiUrl, apiPort: '3000' } };
   globalThis.__DEV__ = !release;
 }
 
@@ -29,6 +30,8 @@ afterEach(() => {
 describe('the service address', () => {
   test('is Metro’s host in development', () => {
     build({});
+    const scriptURL = 'http://laptop.test:8081/index.bundle';
+    jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL });
     expect(serviceAddress()).toBe('http://laptop.test:3000');
   });
 

@@ -17,7 +17,7 @@ import {
 import { format } from 'date-fns/format';
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { t, type PlainKey } from '.';
+import { type PlainKey, t } from '.';
 import { useDistanceUnit } from './distance-unit';
 
 /** Half past one on the afternoon of 22 November, as the phone's language and region write it. */

@@ -38,7 +38,9 @@ test('a late entry is asked how long it took, and not timed', async ({ owner, pa
 });
 
 test('"Still recovering" starts the timer from the reaction’s time', async ({ owner, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
   await owner.log({ when: '30 min ago' });
+  await expect(owner.button('Still recovering')).toBeInViewport({ ratio: 0.99 });
   await owner.tap('Still recovering');
   await expect(owner.text('Timer started')).toBeVisible();
   await page.reload();

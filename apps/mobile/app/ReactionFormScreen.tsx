@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { PracticeToggle } from '@/components/reactions/PracticeToggle';
 import { MainFields, OptionalFields } from '@/components/reactions/ReactionFields';
-import { WhenField } from '@/components/reactions/WhenField';
+import { WhenField, wholeMinute } from '@/components/reactions/WhenField';
 import { WhoseField } from '@/components/reactions/WhoseField';
 import { FormScreen } from '@/components/shell/FormScreen';
 import { RecordScreen } from '@/components/shell/RecordScreen';
@@ -15,7 +15,6 @@ import { useReaction } from '@/hooks/reactions/use-reaction';
 import { NOWHERE, useReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { useReactionWrites } from '@/hooks/reactions/use-reaction-writes';
 import { t } from '@/lib/i18n';
-import { phoneStamp } from '@/lib/time/phone-clock';
 
 import type { ScreenProps } from './screens';
 
@@ -24,7 +23,7 @@ function ReactionEditor({ reaction }: { reaction: Reaction }) {
   const dogs = useDogs();
   const form = useReactionForm(reaction);
   const { values, errors, set, wasAhead, losesPosition } = form;
-  const [openedAt] = useState(() => phoneStamp());
+  const [openedAt] = useState(() => wholeMinute(Date.now()));
   const { change } = useReactionWrites();
   const editor = useEditor(form, editSlot('reaction', reaction), async () => {
     const changes = { ...form.changes, ...finished(values), ...(losesPosition && NOWHERE) };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import type { ReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { t } from '@/lib/i18n';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 /** A tick box and not a chip, so that it is not taken for a trigger. */
 export function PracticeToggle({ form }: { form: ReactionForm }) {
@@ -16,7 +16,11 @@ export function PracticeToggle({ form }: { form: ReactionForm }) {
       onPress={() => form.set({ isPractice: !isPractice })}
       style={styles.toggle}
     >
-      <Icon name={isPractice ? 'checkbox-marked' : 'checkbox-blank-outline'} tone={tone} />
+      <Icon
+        name={isPractice ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        tone={tone}
+        size={size.smallIcon}
+      />
       <Text variant="detailStrong" tone={tone}>
         {t('reactions.practice')}
       </Text>

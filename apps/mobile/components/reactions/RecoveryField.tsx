@@ -1,24 +1,35 @@
 import { MAX_RECOVERY_MINUTES } from '@rdt/core';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { Choice, Field } from '@/components/ui';
+import { Chip, ChipGroup, Field } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { formatRecovery } from '@/lib/i18n/format';
 
 const PRESETS = [0, 5, 10, 20, 30, 60, 120, MAX_RECOVERY_MINUTES];
 
-export function RecoveryPresets(props: {
+interface PresetsProps {
   value: number | null;
   onChange: (minutes: number) => void;
-}) {
+  /** Other answers, on the same lines. */
+  before?: ReactNode;
+  after?: ReactNode;
+}
+
+export function RecoveryPresets({ value, onChange, before, after }: PresetsProps) {
   return (
-    <Choice
-      grow
-      label={t('reactions.recovery.presets')}
-      options={PRESETS}
-      labelOf={formatRecovery}
-      {...props}
-    />
+    <ChipGroup label={t('reactions.recovery.presets')}>
+      {before}
+      {PRESETS.map((minutes) => (
+        <Chip
+          key={minutes}
+          grow
+          label={formatRecovery(minutes)}
+          selected={minutes === value}
+          onPress={() => onChange(minutes)}
+        />
+      ))}
+      {after}
+    </ChipGroup>
   );
 }
 

@@ -18,19 +18,16 @@ export function LateEntryQuestion({ reaction }: { reaction: Reaction }) {
   return (
     <Stack>
       <Text variant="detail">{t('reactions.recovery.question', { name })}</Text>
-      <RecoveryPresets value={null} onChange={answer} />
-      <Inline wrap>
-        <RecoveryButton reaction={reaction} label={t('reactions.timer.other')} />
-        {startTimer && (
-          <Button
-            variant="soft"
-            accent="moderate"
-            small
-            label={t('reactions.timer.still')}
-            onPress={startTimer}
-          />
-        )}
-      </Inline>
+      <RecoveryPresets
+        value={null}
+        onChange={answer}
+        before={
+          startTimer && (
+            <Button variant="soft" small label={t('reactions.timer.still')} onPress={startTimer} />
+          )
+        }
+        after={<RecoveryButton reaction={reaction} label={t('reactions.timer.other')} />}
+      />
     </Stack>
   );
 }

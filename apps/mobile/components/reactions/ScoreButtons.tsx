@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { groundOf, radius, space, usePalette } from '@/theme';
 
+import { useChosenLook } from './use-chosen-look';
+
 interface Props {
   label: string;
   value: number | null;
@@ -18,19 +20,21 @@ const ROWS = [SCORES.slice(0, 5), SCORES.slice(5)];
 /** Two rows of five, so that each number is wide enough for a thumb on the smallest phone. */
 export function ScoreButtons({ label, value, upTo, spokenLabel, onPress }: Props) {
   const colors = usePalette();
+  const lookOf = useChosenLook();
 
   function button(score: Score) {
     const band = scoreBand(score);
     const selected = value !== null && score >= value && score <= (upTo ?? value);
+    const { fill, ink } = selected ? lookOf(band) : { fill: colors[groundOf(band)], ink: band };
     return (
       <Tappable
         key={score}
         label={spokenLabel(score)}
         selected={selected}
         onPress={() => onPress(score)}
-        style={[styles.button, { backgroundColor: colors[selected ? band : groundOf(band)] }]}
+        style={[styles.button, { backgroundColor: fill }]}
       >
-        <Text variant="bodyStrong" tone={selected ? 'onSolid' : band}>
+        <Text variant="bodyStrong" tone={ink}>
           {score}
         </Text>
       </Tappable>

@@ -8,6 +8,8 @@ import { t } from '@/lib/i18n';
 import { formatScoreMeaning } from '@/lib/i18n/format';
 import { groundOf, radius, size, space, usePalette } from '@/theme';
 
+import { useChosenLook } from './use-chosen-look';
+
 /** How far a thumb may roll before a tap becomes a slide. */
 const SLOP = 10;
 const ONE_TRACK = [SCORES];
@@ -72,15 +74,17 @@ export function ScoreSlider({ score, suggested, onChange }: Props) {
   const colors = usePalette();
   const tracks = useLargeText() ? TWO_TRACKS : ONE_TRACK;
   const band = scoreBand(score);
+  const lookOf = useChosenLook();
+  const { fill, ink } = lookOf(band);
 
   const thumb = suggested
     ? [styles.suggestion, { backgroundColor: colors.card, borderColor: colors.secondary }]
-    : { backgroundColor: colors[band] };
+    : { backgroundColor: fill };
 
   function stop(each: Score) {
     const isThumb = each === score;
     const isReached = !suggested && each <= score;
-    const reachedTone = isThumb ? 'onSolid' : band;
+    const reachedTone = isThumb ? ink : band;
     return (
       <Tappable
         key={each}

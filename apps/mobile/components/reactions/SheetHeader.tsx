@@ -104,8 +104,8 @@ export function SheetHeader({ form, pressedAt, onClose }: Props) {
 
 const styles = StyleSheet.create({
   bar: { marginRight: -space.md, alignItems: 'flex-start' },
-  facts: { columnGap: space.roomy },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  facts: { columnGap: space.sm },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.hair },
   time: { marginRight: 'auto' },
   shrinks: { flexShrink: 1, minWidth: 0 },
   panel: { marginBottom: space.sm },

@@ -12,8 +12,9 @@ const ROOM_FOR_ICONS = 360;
 
 /** Always in the same places, so that a thumb can learn them. */
 export function TriggerChips(props: { value: Category; onChange: (category: Category) => void }) {
-  const showIcons = useWindowDimensions().width >= ROOM_FOR_ICONS;
-  const rows = useLargeText() ? [CATEGORIES] : ROWS;
+  const largeText = useLargeText();
+  const showIcons = useWindowDimensions().width >= ROOM_FOR_ICONS && !largeText;
+  const rows = largeText ? [CATEGORIES] : ROWS;
   return (
     <View role="group" aria-label={t('reactions.trigger')} style={styles.gap}>
       {rows.map((row) => (

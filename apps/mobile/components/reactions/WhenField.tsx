@@ -16,8 +16,10 @@ interface Props {
   onDone?: () => void;
 }
 
-const wholeMinutesBefore = (now: Stamp, minutes: number): Stamp =>
-  minutes === 0 ? now : phoneStamp((Math.floor(instantOf(now) / MINUTE) - minutes) * MINUTE);
+export const wholeMinute = (at: number): Stamp => phoneStamp(at - (at % MINUTE));
+
+const minutesBefore = (now: Stamp, minutes: number): Stamp =>
+  minutes === 0 ? now : wholeMinute(instantOf(now) - minutes * MINUTE);
 
 export function WhenField({ value, now, error, onChange, onDone }: Props) {
   const label = t('reactions.when.label');
@@ -28,12 +30,12 @@ export function WhenField({ value, now, error, onChange, onDone }: Props) {
           grow
           label={label}
           options={MINUTES_AGO}
-          value={MINUTES_AGO.find((each) => wholeMinutesBefore(now, each) === value) ?? null}
+          value={MINUTES_AGO.find((each) => minutesBefore(now, each) === value) ?? null}
           labelOf={(minutes) =>
             minutes ? t('reactions.when.ago', { minutes }) : t('reactions.when.now')
           }
           onChange={(minutes) => {
-            onChange(wholeMinutesBefore(now, minutes));
+            onChange(minutesBefore(now, minutes));
             onDone?.();
           }}
         />

@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     ...shadow.raised,
   },
   line: { justifyContent: 'flex-end', paddingLeft: space.lg, paddingVertical: space.hair },
-  wholeLine: { flexBasis: '100%', paddingBottom: 0 },
+  wholeLine: { flexBasis: '100%', paddingBottom: 0, paddingRight: space.lg },
   text: { flexGrow: 1, flexBasis: 0, paddingVertical: space.sm },
 });

@@ -54,9 +54,7 @@ export function reportOf(dogId: string, timeline: Timeline, clock: Clock) {
       distance: practice.usualDistance?.distance ?? null,
     },
     medianRecovery: home.recovery?.median ?? null,
-    tips: home.tips
-      .map(({ kind }) => kind)
-      .filter((kind) => ['rest', 'aboveMedian'].includes(kind)),
+    tips: home.tips.map(({ kind }) => kind),
     patterns: insights.patterns.map(({ situation, inside, outside }) => ({
       ...situation,
       inside: sideOf(inside),

@@ -3,7 +3,6 @@ import {
   type Clock,
   computeCategoryInsights,
   computeDetailInsights,
-  computeInsights,
   type DatedEvent,
   drilldownOf,
   eventCard,
@@ -14,6 +13,8 @@ import {
   type Overview,
   progressOf,
   progressSpans,
+  rangeInsights,
+  rangeSpans,
   type Selection,
   selectionSpans,
   selectionToday,
@@ -52,7 +53,7 @@ export async function loadProgress(db: Database, dogId: string, clock: Clock) {
 
 export type ProgressData = Awaited<ReturnType<typeof loadProgress>>;
 
-/** What Insights shows of one dog. With `weeks` null, the range suits the age of the log. */
+/** What Insights shows of a range. With `weeks` null, it suits the age of the log. */
 export async function loadInsights(
   db: Database,
   dogId: string,
@@ -61,10 +62,10 @@ export async function loadInsights(
 ) {
   const weeksFor = (outline: Outline) => chosenWeeks ?? openingRange(outline, clock);
   const timeline = await readTimeline(db, dogId, clock, (outline) =>
-    insightsSpans(outline, clock, weeksFor(outline)),
+    rangeSpans(outline, clock, weeksFor(outline)),
   );
   const weeks = weeksFor(timeline);
-  return { ...computeInsights(timeline, clock, weeks), weeks };
+  return { ...rangeInsights(timeline, clock, weeks), weeks };
 }
 
 export type InsightsData = Awaited<ReturnType<typeof loadInsights>>;

@@ -5,7 +5,6 @@ import {
   CHANGE_WINDOW_DAYS,
   type Clock,
   datedEvents,
-  DAY,
   type Day,
   type Distance,
   earliestInstantOf,
@@ -64,8 +63,6 @@ const rowToLog = (row: LogRow): Log => ({
   onWalk: row[11] === 1,
   isPractice: row[12] === 1,
 });
-
-export { earliestInstantOf };
 
 const selectLogs = async (tx: Tx, condition: SQL): Promise<Log[]> =>
   (await tx.values<LogRow>(sql`SELECT ${LOG_COLUMNS} FROM reactions WHERE ${condition}`)).map(
@@ -159,9 +156,3 @@ export const readTimeline = (
     );
     return { ...outline, logs, walks, recoveries: recoveries.reverse() };
   });
-
-/** Replaced by `readTimeline`. */
-export const loadTimeline = (db: Database, dogId: string, from: Day) =>
-  readTimeline(db, dogId, { at: 1e6 * DAY, today: 1e6, firstWeekday: 1 }, () => [
-    { from, to: 1e6 },
-  ]);

@@ -43,10 +43,12 @@ export function figuresOf(logs: readonly Log[], selection: Selection): Figures {
   return { count, sum, average, calm, calmShare, presets, calmTaps, reactions, selection };
 }
 
-export const totalOf = (logs: readonly Log[]): Total => ({
-  count: logs.length,
-  sum: logs.reduce((sum, log) => sum + log.score, 0),
-});
+export function totalOf(logs: readonly Log[]): Total {
+  const count = logs.length;
+  let sum = 0;
+  for (let index = 0; index < count; index++) sum += logs[index]!.score;
+  return { count, sum };
+}
 
 /** Positive when `a` has the higher average, and 0 for an exact tie. */
 export const compareAverages = (a: Total, b: Total): number => a.sum * b.count - b.sum * a.count;

@@ -15,7 +15,8 @@ import { type Span, within } from './span';
 
 export type RankedCategory = CategoryFigures & Ranked;
 
-export interface Insights extends Overview, Progress, Findings {
+/** What the main page shows of the chosen range. */
+export interface RangeInsights extends Overview, Findings {
   /** The categories with logs in the range, most challenging first. */
   categories: RankedCategory[];
   mostChallenging: Category | null;
@@ -24,23 +25,26 @@ export interface Insights extends Overview, Progress, Findings {
   worthLogging: WorthLogging[];
 }
 
-/** The days that the main page, a category's page and a detail's page read. */
-export const insightsSpans = (outline: Outline, clock: Clock, weeks: number): Span[] => [
+export type Insights = RangeInsights & Progress;
+
+/** The days that `rangeInsights` reads. */
+export const rangeSpans = (outline: Outline, clock: Clock, weeks: number): Span[] => [
   withLookBack(rangeSpan(outline, clock, weeks)),
+];
+
+/** The days that the whole main page, a category's page and a detail's page read. */
+export const insightsSpans = (outline: Outline, clock: Clock, weeks: number): Span[] => [
+  ...rangeSpans(outline, clock, weeks),
   ...progressSpans(outline, clock),
 ];
 
-/** Replaced by `insightsSpans`. */
-export const insightsStart = (clock: Clock, weeks: number) => clock.today - 7 * weeks - 2;
-
-export function computeInsights(timeline: Timeline, clock: Clock, weeks: number): Insights {
+export function rangeInsights(timeline: Timeline, clock: Clock, weeks: number): RangeInsights {
   const range = selectDays(rangeSpan(timeline, clock, weeks));
   const logs = within(timeline.logs, range, clock);
   const categories = rankByAverage(categoryFigures(logs, range));
   const findings = findingsOf(timeline, clock, weeks);
   return {
     ...overviewOf(timeline, clock, logs, range),
-    ...progressOf(timeline, clock),
     ...findings,
     categories,
     mostChallenging: categories.find(({ tooFewToRank }) => !tooFewToRank)?.category ?? null,
@@ -48,3 +52,8 @@ export function computeInsights(timeline: Timeline, clock: Clock, weeks: number)
     worthLogging: findings.patterns.length > 0 ? [] : worthLogging(logs),
   };
 }
+
+export const computeInsights = (timeline: Timeline, clock: Clock, weeks: number): Insights => ({
+  ...progressOf(timeline, clock),
+  ...rangeInsights(timeline, clock, weeks),
+});

@@ -3,6 +3,7 @@ import { splitDetails } from '../details';
 import { latestRecoveries } from '../recovery/median-recovery';
 import { isCalm, scoreBand } from '../scores';
 import type { Log, Timeline } from '../timeline';
+import { chosenOnly } from './evidence/score-test';
 import { listComparisons } from './patterns/comparisons';
 import { situationKey } from './patterns/situation';
 import { precedingLogs, withLookBack } from './preceding';
@@ -24,7 +25,7 @@ export function selectLogs(timeline: Timeline, clock: Clock, selection: Selectio
   }
 
   const key = situationKey(selection.situation);
-  const comparison = listComparisons(logs, preceding).find(
+  const comparison = listComparisons(chosenOnly(logs), preceding).find(
     ({ situation }) => situationKey(situation) === key,
   );
   if (!comparison) return [];

@@ -68,10 +68,3 @@ export function loadedFor(timeline, clock, spans) {
   };
   return { ...timeline, logs: read(timeline.logs), walks: read(timeline.walks) };
 }
-
-/** What a loader supplies when asked for the records from a day on. */
-export const loadedFrom = (timeline, start) => ({
-  ...timeline,
-  logs: timeline.logs.filter(({ day }) => day >= start),
-  walks: timeline.walks.filter(({ day }) => day >= start),
-});

@@ -15,7 +15,3 @@ export const changeOf = (windows: Windows, outline: Outline, risk: number): Chan
   ...comparisonOf(windows),
   verdict: allowsVerdict(windows) ? judge(windows, risk) : noVerdict(windows, outline),
 });
-
-export { type WindowFigures, windowFigures } from './comparison';
-export const overallChange = (windows: Windows & { timeline: Outline }) =>
-  changeOf(windows, windows.timeline, 0.002);

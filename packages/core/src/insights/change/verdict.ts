@@ -34,19 +34,19 @@ export function directionOf(earlier: readonly Log[], recent: readonly Log[]): Ju
 
 /** Whether the chosen scores fell, or else rose, by more than chance, at that risk. */
 function isBeyondChance({ earlier, recent, clock }: Windows, fell: boolean, risk: number): boolean {
-  const chanceOf = (logsOf: (window: Window) => Log[]) => {
+  const testOf = (logsOf: (window: Window) => Log[]) => {
     const [before, now] = [chosenOnly(logsOf(earlier)), chosenOnly(logsOf(recent))];
     const test = scoreTest(before.concat(now), clock.today, {
       groupOf: categoryOf,
       progress: false,
     });
-    // Either direction could have been reported.
-    return 2 * (test(fell ? before : now)?.chance ?? 1);
+    // Either direction could have been reported, so each gets half the risk.
+    return (both: number) => test(fell ? before : now, both / 2)?.isBeyondChance ?? false;
   };
-  const chance = chanceOf(({ logs }) => logs);
+  const passesAt = testOf(({ logs }) => logs);
   return (
-    chance <= SHARE_OF_RISK_ALONE * risk ||
-    (chance <= SUGGESTIVE && chanceOf(({ wider }) => wider()) <= risk)
+    passesAt(SHARE_OF_RISK_ALONE * risk) ||
+    (testOf(({ wider }) => wider())(risk) && passesAt(SUGGESTIVE))
   );
 }
 

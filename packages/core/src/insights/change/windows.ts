@@ -52,12 +52,11 @@ export const categoryWindow = (window: Window, category: Category): Window =>
 export const changeSpan = (clock: Clock): Span => lastDays(clock, CHANGE_WINDOW_DAYS + WIDER_DAYS);
 
 /** The last 28 days and the 28 before them. */
-export function changeWindows(timeline: Timeline, clock: Clock): Windows & { timeline: Timeline } {
+export function changeWindows(timeline: Timeline, clock: Clock): Windows {
   const recent = lastDays(clock, CHANGE_WINDOW_DAYS);
   const wider = lastDays(clock, WIDER_DAYS, CHANGE_WINDOW_DAYS);
   return {
     clock,
-    timeline,
     earlier: windowOf(timeline, clock, spanBefore(recent), wider),
     recent: windowOf(timeline, clock, recent),
   };

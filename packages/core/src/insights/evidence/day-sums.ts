@@ -23,7 +23,8 @@ export interface DaySums {
   /** A lower triangle: the products of the columns, once each day's means are taken out. */
   withinDays: number[][];
   dayIndexes: Map<Day, number>;
-  columnOf: (log: Log) => number;
+  groupOf: Terms['groupOf'];
+  columns: Map<string | undefined, { column: number }>;
 }
 
 /** The same for one more column, which is 1 for the logs inside a situation. */
@@ -50,6 +51,14 @@ const zeros = (length: number) => new Array<number>(length).fill(0);
 export function dot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
   for (let index = 0, { length } = a; index < length; index++) sum += a[index]! * b[index]!;
+  return sum;
+}
+
+/** The same for a short list, each of whose values belongs at its index in `column`. */
+function dotAt(values: number[], indexes: number[], column: number[]): number {
+  let sum = 0;
+  for (let at = 0, { length } = values; at < length; at++)
+    sum += values[at]! * column[indexes[at]!]!;
   return sum;
 }
 
@@ -115,7 +124,8 @@ export function daySums(logs: readonly Log[], today: Day, { groupOf, progress }:
     means: [...groupMeans, ...dates, scoreMeans],
     withinDays,
     dayIndexes,
-    columnOf: (log) => byName.get(groupOf(log))!.column,
+    groupOf,
+    columns: byName,
   };
 }
 
@@ -124,25 +134,21 @@ export function insideSums(sums: DaySums, inside: readonly Log[]): InsideSums {
   const width = sums.means.length;
   const totals = zeros(width);
   const countsByDay = new Map<number, number>();
-  inside.forEach((log) => {
-    const index = sums.dayIndexes.get(log.day)!;
+  const { dayIndexes, columns, groupOf } = sums;
+  for (let at = 0, { length } = inside; at < length; at++) {
+    const log = inside[at]!;
+    const index = dayIndexes.get(log.day)!;
     countsByDay.set(index, (countsByDay.get(index) ?? 0) + 1);
-    totals[sums.columnOf(log)]!++;
+    totals[columns.get(groupOf(log))!.column]!++;
     totals[width - 1]! += log.score;
-  });
+  }
 
-  const indexes = [...countsByDay.keys()].sort((a, b) => a - b);
+  const indexes = [...new Int32Array([...countsByDay.keys()]).sort()];
   const counts = indexes.map((index) => countsByDay.get(index)!);
   const means = indexes.map((index, at) => counts[at]! / sums.sizes[index]!);
   const withinDays = sums.means.map((column, at) =>
     // A column with no spread within any day has no product there either.
-    sums.withinDays[at]![at] === 0
-      ? 0
-      : totals[at]! -
-        dot(
-          counts,
-          indexes.map((index) => column[index]!),
-        ),
+    sums.withinDays[at]![at] === 0 ? 0 : totals[at]! - dotAt(counts, indexes, column),
   );
   return {
     indexes,

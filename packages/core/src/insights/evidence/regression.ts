@@ -1,5 +1,5 @@
 import { type DaySums, dot, type InsideSums } from './day-sums';
-import { type Moods, spellFilter } from './spells';
+import { insideProducts, type Moods, spellFilter, surprisesOf } from './spells';
 
 /** A column with less than this share of itself left says only what earlier columns say. */
 const NOTHING = 1e-9;
@@ -38,7 +38,7 @@ function eliminate(products: readonly number[], pivots: readonly Pivot[]) {
  */
 export function regression(sums: DaySums, moods: Moods): (inside: InsideSums) => Estimate | null {
   const filter = spellFilter(sums, moods);
-  const surprises = sums.means.map(filter.surprises);
+  const surprises = sums.means.map((means) => surprisesOf(filter, means));
   const productsOf = (column: number) =>
     sums.withinDays[column]!.map(
       (within, other) => within + dot(surprises[column]!, surprises[other]!),
@@ -57,9 +57,9 @@ export function regression(sums: DaySums, moods: Moods): (inside: InsideSums) =>
   const degreesOfFreedom = sums.count - pivots.length - 1;
 
   return (inside) => {
-    const products = filter
-      .products(inside, surprises)
-      .map((between, column) => between + inside.withinDays[column]!);
+    const products = insideProducts(filter, inside, surprises).map(
+      (between, column) => between + inside.withinDays[column]!,
+    );
     const { row, left: information, isNew } = eliminate(products, pivots);
     if (!isNew || degreesOfFreedom < 1) return null;
     const product = products[scoreColumn]! - dot(row, score.row);

@@ -2,7 +2,7 @@ import tCdf from '@stdlib/stats-base-dists-t-cdf';
 
 import type { Day } from '../../stamp';
 import type { Log } from '../../timeline';
-import { daySums, insideSums, type Terms } from './day-sums';
+import { type DaySums, daySums, insideSums, type Terms } from './day-sums';
 import { type Estimate, regression } from './regression';
 import type { Moods } from './spells';
 
@@ -17,9 +17,11 @@ const MOODS: readonly Moods[] = [
   { day: 0.15, spell: 0.5 },
   { day: 1, spell: 0.5 },
 ];
-/** Where the likeliest moods give a t outside these, the others would not change the answer. */
-const HOPELESS_T = 1.2;
-const OVERWHELMING_T = 7;
+/** The others are left untried where they could not move the likeliest's t far enough to matter. */
+const MOST_RAISED = 1.2;
+const MOST_LOWERED = 1.8;
+/** Below this, no risk in use is met, and the costly t distribution is not needed. */
+const HOPELESS_T = 1.6;
 /** Each side needs logs from this many days: one or two days are an episode. */
 const FEWEST_DAYS = 3;
 
@@ -27,9 +29,12 @@ export interface Evidence {
   /** How many points higher the logs inside score, other things being equal. */
   gap: number;
   t: number;
-  /** How likely chance alone is to make them this much higher. */
-  chance: number;
+  /** Chance alone makes them this much higher no more often than the risk allows. */
+  isBeyondChance: boolean;
 }
+
+/** Null where it cannot tell. */
+export type ScoreTest = (inside: readonly Log[], risk: number) => Evidence | null;
 
 export const categoryOf = (log: Log): string => log.category;
 
@@ -40,41 +45,37 @@ export const categoryOf = (log: Log): string => log.category;
 export const chosenOnly = (logs: readonly Log[]): Log[] =>
   logs.filter((log) => log.source === 'chosen' && !log.isPractice);
 
-function weigh(estimates: readonly Estimate[]): Evidence {
+function weigh(estimates: readonly Estimate[]): Pick<Estimate, 'gap' | 't'> {
   const best = Math.max(...estimates.map(({ fit }) => fit));
   const total = (valueOf: (estimate: Estimate) => number) =>
     estimates.reduce((sum, estimate) => sum + Math.exp(estimate.fit - best) * valueOf(estimate), 0);
   const weights = total(() => 1);
-  const t = total((estimate) => estimate.t) / weights;
-  const chance = tCdf(-t, estimates[0]!.degreesOfFreedom);
-  return { gap: total(({ gap }) => gap) / weights, t, chance };
+  return { gap: total(({ gap }) => gap) / weights, t: total(({ t }) => t) / weights };
 }
 
 /**
  * Tests whether subsets of `logs` score higher than the rest, allowing for the terms and for good
- * and bad days and spells. Null is no evidence at all. Nothing is summed until a subset is tested.
+ * and bad days and spells. Nothing is summed until a subset is tested.
  */
-export function scoreTest(
-  logs: readonly Log[],
-  today: Day,
-  terms: Terms,
-): (inside: readonly Log[]) => Evidence | null {
-  let sums: ReturnType<typeof daySums> | undefined;
+export function scoreTest(logs: readonly Log[], today: Day, terms: Terms): ScoreTest {
+  let prepared: DaySums | undefined;
   const regressions: ReturnType<typeof regression>[] = [];
 
-  return (inside) => {
-    sums ??= daySums(logs, today, terms);
+  return (inside, risk) => {
+    const sums = (prepared ??= daySums(logs, today, terms));
     const situation = insideSums(sums, inside);
     if (Math.min(situation.indexes.length, situation.daysOutside) < FEWEST_DAYS) return null;
+    const estimateAt = (index: number) =>
+      (regressions[index] ??= regression(sums, MOODS[index]!))(situation);
 
-    const estimates: Estimate[] = [];
-    for (const [index, moods] of MOODS.entries()) {
-      const estimate = (regressions[index] ??= regression(sums, moods))(situation);
-      if (!estimate) return null;
-      estimates.push(estimate);
-      if (estimates[0]!.t < HOPELESS_T) return null;
-      if (estimates[0]!.t > OVERWHELMING_T) break;
-    }
-    return weigh(estimates);
+    const likeliest = estimateAt(0);
+    if (!likeliest) return null;
+    const isEnough = (t: number) => t > HOPELESS_T && tCdf(-t, likeliest.degreesOfFreedom) <= risk;
+    if (isEnough(likeliest.t / MOST_LOWERED)) return { ...likeliest, isBeyondChance: true };
+    if (!isEnough(likeliest.t * MOST_RAISED)) return { ...likeliest, isBeyondChance: false };
+    const { gap, t } = weigh(
+      MOODS.flatMap((_, index) => (index ? estimateAt(index) : likeliest) ?? []),
+    );
+    return { gap, t, isBeyondChance: isEnough(t) };
   };
 }

@@ -1,7 +1,6 @@
 import type { Log } from '../../timeline';
 import { byCategory } from '../category-figures';
 import { byDetail } from '../detail-ranking';
-import { chosenOnly } from '../evidence/score-test';
 import { groupBy } from '../group';
 import { type Situation, timeOfDay, TIMES_OF_DAY } from './situation';
 
@@ -47,12 +46,11 @@ function timesOfDay(among: readonly Log[]): Comparison[] {
   }));
 }
 
-/** Every situation that could be a pattern, with the chosen scores that it compares. */
+/** Every situation that could be a pattern, among these chosen scores. */
 export function listComparisons(
-  logs: readonly Log[],
+  among: readonly Log[],
   preceding: ReadonlyMap<Log, Log>,
 ): Comparison[] {
-  const among = chosenOnly(logs);
   const stacked = among.filter((log) => preceding.has(log));
   return details(among).concat(distances(among), timesOfDay(among), {
     situation: { kind: 'stacking' },

@@ -1,7 +1,13 @@
 import type { Day } from '../../stamp';
 import type { Log } from '../../timeline';
 import { commonestSpelling } from '../detail-ranking';
-import { categoryOf, type Evidence, scoreTest } from '../evidence/score-test';
+import {
+  categoryOf,
+  chosenOnly,
+  type Evidence,
+  type ScoreTest,
+  scoreTest,
+} from '../evidence/score-test';
 import { isHigherBy, type Total, totalOf } from '../figures';
 import { groupBy } from '../group';
 import type { Selection } from '../selection';
@@ -14,7 +20,15 @@ const FEWEST_FOR_PATTERN = 5;
 const SMALLEST_GAP = 1;
 const ROUNDING = 1e-9;
 /** The chance of any false pattern at one look, shared among all the situations that are tried. */
-const RISK = 0.009;
+const RISK = 0.008;
+const DECISIVE_SIZE = 10;
+/**
+ * A detail is tested in its category's logs, which may vary more than the others. It passes there
+ * alone at this multiple of its risk…
+ */
+const ALONE = 0.1;
+/** …or at this one, if it also passes among all the logs, which show better how each day went. */
+const BORNE_OUT = 3;
 
 export interface PatternSide extends Total {
   average: number;
@@ -28,41 +42,92 @@ export interface Pattern {
   outside: PatternSide;
 }
 
-/** A situation whose scores are higher, and how sure that is. */
-interface Lead extends Comparison {
+/** A situation whose plain average is high enough. */
+interface Candidate extends Comparison {
   totals: Record<'inside' | 'outside', Total>;
+  risk: number;
+}
+
+interface Lead extends Candidate {
   evidence: Evidence;
 }
 
-/** The leads among comparisons of the same logs, surest first. */
-function leadsOf(comparisons: Comparison[], among: readonly Log[], today: Day): Lead[] {
-  const all = totalOf(among);
-  const test = scoreTest(among, today, { groupOf: categoryOf, progress: true });
-  return comparisons
-    .flatMap((comparison) => {
+/**
+ * A situation's part of the risk. Most goes where it decides the answer, at about 13 logs against
+ * 40: a much rarer situation seldom passes at any risk, and a much commoner one hardly needs it.
+ */
+function weightOf({ inside, among }: Comparison): number {
+  const size = (inside.length * (among.length - inside.length)) / among.length / DECISIVE_SIZE;
+  return Math.min(size, 1 / size) ** 2;
+}
+
+function candidatesOf(comparisons: readonly Comparison[]): Candidate[] {
+  const tried = comparisons.filter(
+    ({ inside, among }) =>
+      inside.length >= FEWEST_FOR_PATTERN && among.length - inside.length >= FEWEST_FOR_PATTERN,
+  );
+  const weights = tried.reduce((sum, comparison) => sum + weightOf(comparison), 0);
+  return [...groupBy(tried, ({ among }) => among)].flatMap(([among, group]) => {
+    const all = totalOf(among);
+    return group.flatMap((comparison) => {
       const inside = totalOf(comparison.inside);
       const outside = { count: all.count - inside.count, sum: all.sum - inside.sum };
-      const evidence = isHigherBy(inside, outside, SMALLEST_GAP) && test(comparison.inside);
-      return evidence ? [{ ...comparison, totals: { inside, outside }, evidence }] : [];
-    })
-    .sort((a, b) => b.evidence.t - a.evidence.t);
+      if (!isHigherBy(inside, outside, SMALLEST_GAP)) return [];
+      const risk = (RISK * weightOf(comparison)) / weights;
+      return [{ ...comparison, totals: { inside, outside }, risk }];
+    });
+  });
+}
+
+/** The test on some logs, which is prepared once for all the situations among them. */
+function testsUpTo(today: Day): (logs: readonly Log[]) => ScoreTest {
+  const tests = new Map<readonly Log[], ScoreTest>();
+  return (logs) => {
+    const test = tests.get(logs) ?? scoreTest(logs, today, { groupOf: categoryOf, progress: true });
+    tests.set(logs, test);
+    return test;
+  };
 }
 
 /**
- * The evidence for a detail once the surer details that share its logs are allowed for: large dogs
- * may be hard only because they are the ones off lead.
+ * The test of a detail apart from the surer details that share its logs: large dogs may be hard
+ * only for being the ones off lead. Null when it keeps no such company.
  */
-function apartFromCompany(lead: Lead, surer: readonly Lead[], today: Day): Evidence | null {
-  if (lead.situation.kind !== 'detail') return lead.evidence;
-  const own = new Set(lead.inside);
-  const company = surer.filter(({ inside }) => inside.some((log) => own.has(log)));
-  if (company.length === 0) return lead.evidence;
-  const groups = new Map<Log, string>();
-  for (const { inside, situation } of company.reverse()) {
-    inside.forEach((log) => groups.set(log, situationKey(situation)));
+function testApart({ inside, among }: Lead, surer: readonly Lead[], today: Day): ScoreTest | null {
+  const own = new Set(inside);
+  const company = new Map<Log, string>();
+  for (const other of [...surer].reverse()) {
+    if (other.among !== among || !other.inside.some((log) => own.has(log))) continue;
+    const name = situationKey(other.situation);
+    other.inside.forEach((log) => company.set(log, name));
   }
-  const terms = { groupOf: (log: Log) => groups.get(log), progress: true };
-  return scoreTest(lead.among, today, terms)(lead.inside);
+  const terms = { groupOf: (log: Log) => company.get(log), progress: true };
+  return company.size > 0 ? scoreTest(among, today, terms) : null;
+}
+
+const passes = (evidence: Evidence | null) =>
+  evidence !== null && evidence.isBeyondChance && evidence.gap >= SMALLEST_GAP - ROUNDING;
+
+/** The candidates that chance does not explain, surest first. */
+function confirmed(candidates: readonly Candidate[], chosen: readonly Log[], today: Day): Lead[] {
+  const testOn = testsUpTo(today);
+  const leads = candidates
+    .flatMap((candidate) => {
+      const { situation, among, inside, risk } = candidate;
+      const evidence = testOn(among)(inside, situation.kind === 'detail' ? ALONE * risk : risk);
+      return evidence ? [{ ...candidate, evidence }] : [];
+    })
+    .sort((a, b) => b.evidence.t - a.evidence.t);
+
+  return leads.filter((lead, rank) => {
+    const { situation, among, inside, risk, evidence } = lead;
+    if (situation.kind !== 'detail') return passes(evidence);
+    const holdsAt = (test: ScoreTest, times: number) => passes(test(inside, times * risk));
+    const isHarder =
+      passes(evidence) || (holdsAt(testOn(among), BORNE_OUT) && holdsAt(testOn(chosen), 1));
+    const apart = isHarder && testApart(lead, leads.slice(0, rank), today);
+    return apart ? holdsAt(apart, BORNE_OUT) : isHarder;
+  });
 }
 
 function patternOf({ situation: found, inside, totals }: Lead, span: Span): Pattern {
@@ -87,21 +152,8 @@ export function findPatterns(
   preceding: ReadonlyMap<Log, Log>,
   span: Span,
 ): Pattern[] {
-  const tried = listComparisons(logs, preceding).filter(
-    ({ inside, among }) =>
-      inside.length >= FEWEST_FOR_PATTERN && among.length - inside.length >= FEWEST_FOR_PATTERN,
-  );
-  const passes = (evidence: Evidence | null) =>
-    evidence !== null &&
-    evidence.gap >= SMALLEST_GAP - ROUNDING &&
-    evidence.chance <= RISK / tried.length;
-
-  const found = [...groupBy(tried, ({ among }) => among)].flatMap(([among, comparisons]) =>
-    leadsOf(comparisons, among, span.to).filter(
-      (lead, rank, leads) =>
-        passes(lead.evidence) && passes(apartFromCompany(lead, leads.slice(0, rank), span.to)),
-    ),
-  );
+  const chosen = chosenOnly(logs);
+  const found = confirmed(candidatesOf(listComparisons(chosen, preceding)), chosen, span.to);
   // The distance cuts overlap and tell one story, so only the surest is kept.
   const distance = found.find(({ situation }) => situation.kind === 'distance');
   return found

@@ -93,6 +93,19 @@ test('the exported zip brings the log back after everything was deleted', async 
   expect((await downloadExport(owner)).files).toEqual(first.files);
 });
 
+test('the owner is told that a draft is not in the export', async ({ owner, page }) => {
+  await owner.onboard();
+  await owner.tap('Log reaction');
+  await owner.fillSheet({ score: 5 });
+  await page.keyboard.press('Escape');
+  await expect(owner.text('Not saved yet')).toBeVisible();
+  await owner.open('Settings');
+  await owner.tap('Save to a folder');
+  await expect(owner.text('1 draft is not saved yet')).toBeVisible();
+  await downloadExport(owner, 'Export without it');
+  await expect(owner.text('Export saved.')).toBeVisible();
+});
+
 test('deleting offline wipes the log, says so, and tells the server later', async ({
   owner,
   page,
@@ -136,7 +149,7 @@ test('deleting one dog’s data leaves none of it, and all of the other’s', as
   await owner.arrive();
   await owner.restore({ ...withSecret, dogs: [aDog(), aDog({ id: 'fern', name: 'Fern' })] });
   await owner.open('Settings');
-  await owner.tap("Delete a dog's data", 'Biscuit', 'Delete Biscuit');
+  await owner.tap("Delete a dog's data", 'Biscuit · 1 log', 'Delete Biscuit');
   await expect(owner.text('Biscuit has been deleted')).toBeVisible();
   expect(await isStored(page, 'secret note')).toBe(false);
   await owner.open('Home');

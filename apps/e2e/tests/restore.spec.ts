@@ -115,7 +115,6 @@ test('two Biscuits that were kept are told apart by their counts, and can be joi
 
 test('a note edited after the clock was corrected outlasts an export of the one before', async ({
   owner,
-  page,
 }) => {
   async function editNote(note) {
     await owner.open('History');
@@ -123,7 +122,7 @@ test('a note edited after the clock was corrected outlasts an export of the one 
     await owner.field('Note').fill(note);
     await owner.tap('Save');
     await expect(owner.field('Note')).toBeHidden();
-    await page.reload();
+    await owner.tap('Back');
   }
   await owner.arrive();
   await owner.restore(exportOf({ reactions: [aReaction('2025-05-01T08:00:00+02:00')] }));

@@ -16,16 +16,21 @@ const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 const NO_FOLDER_CHOSEN = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 const cacheFolder = (...path: string[]) => new Directory(Paths.cache, ...path);
-const removals = new Set<ReturnType<typeof setTimeout>>();
+const outgoingFolders = () => [cacheFolder('export'), cacheFolder('Print')];
 
-function remove(entry: File | Directory) {
+/** The files and folders that are being shared or saved, by name, with the timer that ends that. */
+const inUse = new Map<string, ReturnType<typeof setTimeout> | undefined>();
+
+/** A copy that stays is no reason to call anything failed: the next launch tries again. */
+function quietly(tidy: () => void) {
   try {
-    if (entry.exists) entry.delete();
+    tidy();
   } catch (error) {
-    // No reason to stop, or to call a backup failed: the next launch tries again.
     reportError(error);
   }
 }
+
+const remove = (entry: File | Directory) => quietly(() => entry.exists && entry.delete());
 
 export function sourceOf({ name, uri }: DocumentPickerAsset): Source {
   const file = new File(uri);
@@ -41,14 +46,25 @@ export function sourceOf({ name, uri }: DocumentPickerAsset): Source {
   return { name, size: file.size, read };
 }
 
-/** Offers a file in the cache to the share sheet, and removes it a while later. */
-export async function shareFile(uri: string, options: SharingOptions): Promise<void> {
+/** Spares the entry during `work` and for `keptFor` milliseconds after, and then removes it. */
+async function handOver<T>(entry: File | Directory, keptFor: number, work: () => Promise<T>) {
+  clearTimeout(inUse.get(entry.name));
+  inUse.set(entry.name, undefined);
+  function release() {
+    inUse.delete(entry.name);
+    remove(entry);
+  }
   try {
-    await shareAsync(uri, options);
+    return await work();
   } finally {
-    removals.add(setTimeout(() => remove(new File(uri)), KEPT_AFTER_SHARING));
+    if (keptFor > 0) inUse.set(entry.name, setTimeout(release, keptFor));
+    else release();
   }
 }
+
+/** Offers a file in the cache to the share sheet, and removes it a while later. */
+export const shareFile = (uri: string, options: SharingOptions): Promise<void> =>
+  handOver(new File(uri), KEPT_AFTER_SHARING, () => shareAsync(uri, options));
 
 function pickFolder(): Promise<Directory | null> {
   return Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
@@ -68,11 +84,21 @@ function freeName(name: string, folder: Directory): string {
   return free;
 }
 
+async function saveInFolder(files: readonly File[]): Promise<boolean> {
+  const folder = await pickFolder();
+  if (!folder) return false;
+  for (const file of files) {
+    const name = freeName(file.name, folder);
+    if (name !== file.name) file.rename(name);
+    await file.copy(folder);
+  }
+  return true;
+}
+
 /** Each export has a folder of its own, since the last one may still be being read. */
 export function startZips(): OutgoingZips {
   const home = cacheFolder('export', randomUUID());
   const files: File[] = [];
-  const discard = () => remove(home);
   return {
     open(name) {
       home.create({ intermediates: true, idempotent: true });
@@ -81,24 +107,12 @@ export function startZips(): OutgoingZips {
       files.push(file);
       return (chunk) => file.write(chunk, { append: true });
     },
-    async offer() {
-      for (const { uri } of files) await shareFile(uri, ZIP);
-    },
-    async saveToFolder() {
-      try {
-        const folder = await pickFolder();
-        if (!folder) return false;
-        for (const file of files) {
-          const name = freeName(file.name, folder);
-          if (name !== file.name) file.rename(name);
-          await file.copy(folder);
-        }
-        return true;
-      } finally {
-        discard();
-      }
-    },
-    discard,
+    offer: () =>
+      handOver(home, KEPT_AFTER_SHARING, async () => {
+        for (const { uri } of files) await shareAsync(uri, ZIP);
+      }),
+    saveToFolder: () => handOver(home, 0, () => saveInFolder(files)),
+    discard: () => remove(home),
   };
 }
 
@@ -111,13 +125,21 @@ function pickerInboxes() {
 
 /** Removes the copies of files that were picked for a restore. */
 export function discardPickedFiles(): void {
-  [cacheFolder('DocumentPicker'), ...pickerInboxes()].forEach(remove);
+  quietly(() => [cacheFolder('DocumentPicker'), ...pickerInboxes()].forEach(remove));
+}
+
+/** Removes every export and printed summary but those that are still being shared or saved. */
+export function discardLeftovers(): void {
+  quietly(() => {
+    const entries = outgoingFolders().flatMap((folder) => (folder.exists ? folder.list() : []));
+    entries.filter(({ name }) => !inUse.has(name)).forEach(remove);
+  });
 }
 
 /** Removes every export, printed summary and picked file at once. */
 export function discardTransferFiles(): void {
-  removals.forEach(clearTimeout);
-  removals.clear();
-  [cacheFolder('export'), cacheFolder('Print')].forEach(remove);
+  inUse.forEach((timer) => clearTimeout(timer));
+  inUse.clear();
+  outgoingFolders().forEach(remove);
   discardPickedFiles();
 }

@@ -37,6 +37,8 @@ export function startZips(): OutgoingZips {
 /** A browser reads a picked file where it is, and makes no copy. */
 export const discardPickedFiles = (): void => undefined;
 
+export const discardLeftovers = (): void => discardTransferFiles();
+
 export function discardTransferFiles(): void {
   for (const href of downloads.splice(0)) URL.revokeObjectURL(href);
 }

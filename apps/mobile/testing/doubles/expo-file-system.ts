@@ -64,6 +64,11 @@ export class File extends Entry {
     fs.renameSync(this.path, renamed);
     this.path = renamed;
   }
+  async move(destination: File, { overwrite = false } = {}) {
+    if (destination.exists && !overwrite) throw new Error('Destination already exists');
+    fs.renameSync(this.path, destination.path);
+    this.path = destination.path;
+  }
   /** Throws if the folder has a file of this name. */
   async copy(folder: Directory) {
     fs.copyFileSync(this.path, path.join(folder.path, this.name), fs.constants.COPYFILE_EXCL);

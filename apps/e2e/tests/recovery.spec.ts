@@ -12,39 +12,69 @@ test.beforeEach(async ({ owner }) => {
 
 test('acceptance 8: recovery above median', async ({ owner, page }) => {
   await owner.log({ score: 5, recovery: 10 });
-  await expect(page.getByRole('status')).toContainText('First recovery time');
   await owner.log({ score: 5, recovery: 25 });
 
-  const tip = [
-    '25 min; before this, Biscuit usually took 10 min.',
-    'Increase the distance',
-    'next walk shorter',
-    'curve away',
-  ];
-  for (const part of tip) await expect(page.getByRole('status')).toContainText(part);
+  const advice = 'Increase the distance from triggers, and keep the next walk shorter.';
+  await expect(page.getByRole('status')).toContainText(`Slower than usual (10 min before). ${advice}`);
   await expectAccessible(page);
-  await owner.tap('Close');
-  await expect(owner.text(SLOWER)).toBeVisible();
-
-  await owner.open('History');
-  await owner.tap(/Settled in 25 min/);
-  await expect(owner.text(tip[0])).toBeVisible();
+  await owner.tap('Close', new RegExp(`^${SLOWER} Today: 25 min to settle.*${advice}`));
+  await expect(owner.button('Edit')).toBeVisible();
+  for (const part of ['Before this, Biscuit usually took 10 min.', advice, 'curve away']) {
+    await expect(owner.text(part)).toBeVisible();
+  }
 });
 
-test('an equal time is usual, a quicker one is acknowledged, and rest starts at 61 minutes', async ({
+test('a usual time gets advice, a quicker one is acknowledged, and rest starts at 61 minutes', async ({
   owner,
   page,
 }) => {
   const guidance = page.getByRole('status');
-  await owner.log({ recovery: 60 });
-  await expect(guidance).toContainText('First recovery time');
+  await owner.log({ score: 8, recovery: 60 });
+  await expect(guidance).toContainText('curve away');
   await expect(guidance).not.toContainText(REST);
-  await owner.log({ recovery: 60 });
-  await expect(guidance).toContainText('Settled in the usual time');
+  await owner.log({ trigger: 'Person', chips: ['Visitor'], score: 8, recovery: 60 });
+  await expect(guidance).toContainText('before visitors come in');
   await owner.log({ recovery: 5 });
   await expect(guidance).toContainText('Quicker to settle than usual');
   await owner.log({ recovery: 61 });
-  await expect(guidance).toContainText(new RegExp(`${REST}.*${SLOWER}`));
+  await expect(guidance).toContainText(new RegExp(`${REST}.*Slower than usual`));
+});
+
+test('the longest guidance leaves most of the screen, and Home states the time once', async ({ owner, page }) => {
+  await owner.log({ trigger: 'Noise', chips: ['Fireworks'], score: 8, recovery: 10 });
+  await owner.log({ chips: ['Fireworks'], score: 8, recovery: 70 });
+  const notice = page.getByRole('status');
+  await expect(notice).toContainText('an inner room, and keep the next outing shorter');
+  expect((await notice.boundingBox()).height).toBeLessThan(page.viewportSize().height / 4);
+  await expect(owner.text('70 min')).toHaveCount(1);
+});
+
+test('a bite has its guidance on saving, on the reaction, and on Home for three days', async ({ owner, page }) => {
+  const onHome = owner.text('Go gently with Biscuit for now');
+  await owner.log({ score: 9, chips: ['Bite'] });
+  await expect(page.getByRole('status')).toContainText('if skin is broken, wash it');
+  await expect(onHome).toBeInViewport();
+  await expect(page.getByRole('timer')).toBeVisible();
+  await expectAccessible(page);
+
+  await owner.tap(/More$/);
+  await expect(owner.button('Edit')).toBeVisible();
+  await expect(owner.text('Local rules may require a report.')).toBeVisible();
+
+  await owner.setTime(at('23:00', 17));
+  await page.reload();
+  await expect(onHome).toBeVisible();
+  await owner.setTime(at('00:05', 18));
+  await owner.returnToApp();
+  await expect(onHome).toBeHidden();
+});
+
+test('a snap has its guidance on saving and on the reaction', async ({ owner, page }) => {
+  await owner.log({ score: 3, chips: ['Snap'] });
+  await expect(page.getByRole('status')).toContainText('punish nothing, and ask a vet');
+  await owner.tap(/More$/);
+  await expect(owner.text('do not test it again')).toBeVisible();
+  await expect(owner.text('If skin is broken')).toBeHidden();
 });
 
 test('rest advice outlasts a quick recovery, for three days', async ({ owner }) => {
@@ -57,7 +87,7 @@ test('rest advice outlasts a quick recovery, for three days', async ({ owner }) 
 
   await owner.setTime(at('09:00', 18));
   await owner.returnToApp();
-  await expect(owner.text('usually settles in 47.5 min (median of the last 2)')).toBeVisible();
+  await expect(owner.text('Usual recovery: about 48 min')).toBeVisible();
   await expect(owner.text(REST)).toBeHidden();
 });
 
@@ -65,7 +95,7 @@ test('the timer runs from the reaction, survives a restart, and one tap stores i
   owner,
   page,
 }) => {
-  await owner.log({ score: 4, chips: ['15 min ago'] });
+  await owner.log({ score: 4, when: '15 min ago' });
   await expect(owner.text('Biscuit is recovering')).toBeVisible();
   await expect(page.getByRole('timer')).toContainText(/15:\d\d/);
   await expectAccessible(page);
@@ -76,7 +106,7 @@ test('the timer runs from the reaction, survives a restart, and one tap stores i
   await expect(owner.text(/^Settled in 25 min/)).toBeVisible();
   await expect(page.getByRole('timer')).toBeHidden();
 
-  await owner.tap('Change recovery time', '20 min');
+  await owner.tap(/More$/, 'Change recovery time', '20 min');
   await expectAccessible(page);
   await owner.tap('Save');
   await expect(owner.text(/^Settled in 20 min/)).toBeVisible();

@@ -54,7 +54,9 @@ const STATUSES = {
       reactions: [
         ...daily(28, around(8, 27)),
         ...daily(1, around(3, 27)),
-        ...Array.from({ length: 11 }, () => daily(1, around(2, 54), { triggerCategory: 'person' })).flat(),
+        ...Array.from({ length: 11 }, () =>
+          daily(1, around(2, 54), { triggerCategory: 'person' }),
+        ).flat(),
       ],
     },
     'Biscuit is doing better with dogs',
@@ -168,7 +170,10 @@ test('one calm tap is a calm moment, and no reaction', async ({ owner, page }) =
   await expect(owner.text(/1 reaction/i)).toBeHidden();
 });
 
-test('the three figures stay after quiet weeks, also for a dog that is never walked', async ({ owner, page }) => {
+test('the three figures stay after quiet weeks, also for a dog that is never walked', async ({
+  owner,
+  page,
+}) => {
   await owner.arrive();
   await owner.restore(exportOf({ reactions: daily(20, [5]) }));
   for (const name of ['Walks: 0', 'Reactions: 0', 'Average score: –']) {
@@ -189,7 +194,10 @@ test('a first week’s hard mornings are in "For next time", and open', async ({
 
 test('unfinished scores are one line, which opens them', async ({ owner, page }) => {
   await owner.arrive();
-  const reactions = [...daily(1, [7], { scoreSource: 'preset' }), ...daily(2, [3], { detailPending: true })];
+  const reactions = [
+    ...daily(1, [7], { scoreSource: 'preset' }),
+    ...daily(2, [3], { detailPending: true }),
+  ];
   await owner.restore(exportOf({ reactions }));
   await owner.tap('2 scores to confirm');
   await expectAccessible(page);
@@ -276,11 +284,18 @@ test('switching dogs never flashes the empty state, or one dog’s figures under
 });
 
 for (const name of SAMPLE_NAMES) {
-  test(`the ${name} sample’s first screenful says how it is going and what to try`, async ({ owner, page }) => {
+  test(`the ${name} sample’s first screenful says how it is going and what to try`, async ({
+    owner,
+    page,
+  }) => {
     await owner.arrive();
     await owner.restore(sampleDog(name, NOW));
     const nextTime = page.getByRole('heading', { name: 'For next time' }).locator('..');
-    for (const part of [owner.button(/: open the trend$/), nextTime, owner.button('Log reaction')]) {
+    for (const part of [
+      owner.button(/: open the trend$/),
+      nextTime,
+      owner.button('Log reaction'),
+    ]) {
       await expect(part).toBeInViewport({ ratio: 1 });
     }
     await expectAccessible(page);

@@ -15,7 +15,9 @@ test('acceptance 8: recovery above median', async ({ owner, page }) => {
   await owner.log({ score: 5, recovery: 25 });
 
   const advice = 'Increase the distance from triggers, and keep the next walk shorter.';
-  await expect(page.getByRole('status')).toContainText(`Slower than usual (10 min before). ${advice}`);
+  await expect(page.getByRole('status')).toContainText(
+    `Slower than usual (10 min before). ${advice}`,
+  );
   await expectAccessible(page);
   await owner.tap('Close', new RegExp(`^${SLOWER} Today: 25 min to settle.*${advice}`));
   await expect(owner.button('Edit')).toBeVisible();
@@ -40,7 +42,10 @@ test('a usual time gets advice, a quicker one is acknowledged, and rest starts a
   await expect(guidance).toContainText(new RegExp(`${REST}.*Slower than usual`));
 });
 
-test('the longest guidance leaves most of the screen, and Home states the time once', async ({ owner, page }) => {
+test('the longest guidance leaves most of the screen, and Home states the time once', async ({
+  owner,
+  page,
+}) => {
   await owner.log({ trigger: 'Noise', chips: ['Fireworks'], score: 8, recovery: 10 });
   await owner.log({ chips: ['Fireworks'], score: 8, recovery: 70 });
   const notice = page.getByRole('status');
@@ -49,7 +54,10 @@ test('the longest guidance leaves most of the screen, and Home states the time o
   await expect(owner.text('70 min')).toHaveCount(1);
 });
 
-test('a bite has its guidance on saving, on the reaction, and on Home for three days', async ({ owner, page }) => {
+test('a bite has its guidance on saving, on the reaction, and on Home for three days', async ({
+  owner,
+  page,
+}) => {
   const onHome = owner.text('Go gently with Biscuit for now');
   await owner.log({ score: 9, chips: ['Bite'] });
   await expect(page.getByRole('status')).toContainText('if skin is broken, wash it');

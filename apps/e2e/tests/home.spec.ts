@@ -94,10 +94,10 @@ const STATUSES = {
       reactions: onWalks([...earlierWalks, ...recentWalks.slice(0, 3)], 7),
     },
     'Biscuit is holding steady',
-    /fewer reactions/,
+    'Reactions are rarer: 3 in 20 walks',
   ],
   'quiet walks': [
-    { walks: recentWalks, reactions: daily(30, [7, 7, 7]) },
+    { walks: [...earlierWalks, ...recentWalks], reactions: onWalks(earlierWalks, 7) },
     'Few reactions lately for Biscuit',
     'which is good news',
   ],

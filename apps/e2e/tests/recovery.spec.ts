@@ -21,7 +21,7 @@ test('acceptance 8: recovery above median', async ({ owner, page }) => {
   await expectAccessible(page);
   await owner.tap('Close', new RegExp(`^${SLOWER} Today: 25 min to settle.*${advice}`));
   await expect(owner.button('Edit')).toBeVisible();
-  for (const part of ['Before this, Biscuit usually took 10 min.', advice, 'curve away']) {
+  for (const part of ['Before this, Biscuit usually took 10 min.', advice, 'Reward a calm look']) {
     await expect(owner.text(part)).toBeVisible();
   }
 });
@@ -32,7 +32,7 @@ test('a usual time gets advice, a quicker one is acknowledged, and rest starts a
 }) => {
   const guidance = page.getByRole('status');
   await owner.log({ score: 8, recovery: 60 });
-  await expect(guidance).toContainText('curve away');
+  await expect(guidance).toContainText('Reward a calm look');
   await expect(guidance).not.toContainText(REST);
   await owner.log({ trigger: 'Person', chips: ['Visitor'], score: 8, recovery: 60 });
   await expect(guidance).toContainText('before visitors come in');
@@ -47,7 +47,7 @@ test('the longest guidance leaves most of the screen, and Home states the time o
   page,
 }) => {
   await owner.log({ trigger: 'Noise', chips: ['Fireworks'], score: 8, recovery: 10 });
-  await owner.log({ chips: ['Fireworks'], score: 8, recovery: 70 });
+  await owner.log({ trigger: 'Noise', chips: ['Fireworks'], score: 8, recovery: 70 });
   const notice = page.getByRole('status');
   await expect(notice).toContainText('an inner room, and keep the next outing shorter');
   expect((await notice.boundingBox()).height).toBeLessThan(page.viewportSize().height / 4);
@@ -95,7 +95,7 @@ test('rest advice outlasts a quick recovery, for three days', async ({ owner }) 
 
   await owner.setTime(at('09:00', 18));
   await owner.returnToApp();
-  await expect(owner.text('Usual recovery: about 48 min')).toBeVisible();
+  await expect(owner.text('Usual recovery: 47.5 min')).toBeVisible();
   await expect(owner.text(REST)).toBeHidden();
 });
 

@@ -37,16 +37,12 @@ function describeUsualRecovery(
     };
   }
   const { median, count, selection } = recovery;
-  const time = formatRecovery(Math.round(median));
   // Another tip each day, so that it stays worth reading.
   const general = GENERAL_TIPS[today % GENERAL_TIPS.length] ?? 'quietSpot';
   return {
     ...look,
-    title: t('home.recovery.usual', {
-      count,
-      time: Number.isInteger(median) ? time : t('home.recovery.about', { time }),
-    }),
-    why: t('home.recovery.from', { count }),
+    title: t('home.recovery.usual', { count, time: formatRecovery(median) }),
+    why: count > 1 ? t('home.recovery.from', { count }) : undefined,
     advice: tips.length === 0 ? t(`guidance.general.tips.${general}`, { name }) : undefined,
     opens: { title: t('home.recovery.title'), selection },
   };

@@ -5,4 +5,3 @@ export * from './main-triggers';
 export type { Lesson } from './next-time';
 export { type News, weeksSoFar } from './news';
 export { type Bite, BITE_DAYS, type Status } from './status';
-export { homeTips } from './tips';

@@ -56,5 +56,5 @@ function aboveMedianTip({ recoveries }: Timeline, clock: Clock): AboveMedianTip 
 }
 
 /** Rest advice first, then the above-median tip. */
-export const homeTips = (timeline: Timeline, clock: Clock, _?: unknown): Tip[] =>
+export const homeTips = (timeline: Timeline, clock: Clock): Tip[] =>
   [restTip(timeline, clock), aboveMedianTip(timeline, clock)].filter((tip) => tip !== null);

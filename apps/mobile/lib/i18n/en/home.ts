@@ -104,11 +104,9 @@ export const home = {
   },
   recovery: {
     title: 'Latest recoveries',
-    usual_one: 'Settled in {{time}}',
+    usual_one: 'One recovery so far: {{time}}',
     usual_other: 'Usual recovery: {{time}}',
-    about: 'about {{time}}',
-    from_one: 'The only recovery time so far',
-    from_other: 'From the last {{count}} recovery times',
+    from: 'From the last {{count}} recovery times',
     took: '{{day}}: {{recovery}} to settle',
   },
   win: {

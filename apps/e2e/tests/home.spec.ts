@@ -5,6 +5,7 @@ import { doubleTextSize, expectAccessible, expectNothingClipped } from '../suppo
 import { expect, test } from '../support/fixtures';
 import { historyRows } from '../support/history';
 import { aDog, aReaction, aWalk, exportOf } from '../support/records';
+import { startWeeksOnSunday } from '../support/sunday-weeks';
 
 const NOW = '2026-06-15T18:00:00+02:00';
 const daysAgo = (days, minutesOn = 0) =>
@@ -233,6 +234,8 @@ test.describe('Saturday’s 8, Sunday’s 6 and Monday’s 2', () => {
     test.use({ locale: 'en-US' });
 
     test('fall into Sunday weeks, with the 12-hour clock', async ({ owner, page }) => {
+      await startWeeksOnSunday(page);
+      await page.reload();
       await expect(owner.button('Last week: average score 8.0')).toBeVisible();
       await expect(owner.button(/^Sat,? Jun 13: 1 high/)).toBeVisible();
       await expect(owner.button(/^Latest win · Yesterday, 3:50\spm/i)).toBeVisible();

@@ -9,7 +9,8 @@ import { mainTriggers } from './main-triggers';
 import { weeksSoFar } from './news';
 
 const AT_EASE = { recovering: false };
-const homeOf = (reactions, walks = []) => summariseHome(timeline(reactions, walks, [], clock), clock, AT_EASE);
+const homeOf = (reactions, walks = []) =>
+  summariseHome(timeline(reactions, walks, [], clock), clock, AT_EASE);
 const took = (when, recoveryMinutes) => reaction(when, 5, { recoveryMinutes });
 const today = (scores) => scores.map((score) => reaction(0, score));
 

@@ -11,11 +11,11 @@ test('an unexpected error shows a way back, with the log intact', async ({ owner
     use(null);
     return () => use(toISOString);
   });
-  await owner.tap(/^Today: highest score 2/);
+  await owner.tap('Today: 1 calm');
 
   await expect(owner.text('Something went wrong')).toBeVisible();
   await repair.evaluate((run) => run());
   await expectAccessible(page);
   await owner.tap('Back to Home');
-  await expect(owner.button('Today: highest score 2')).toBeVisible();
+  await expect(owner.button('Today: 1 calm')).toBeVisible();
 });

@@ -12,8 +12,8 @@ const RECORDS = simulateRecords({
   days: 700,
   now: new Date().toISOString(),
 });
-// Too long ago for Home to read.
-RECORDS.reactions[60].note = NOTE;
+// In the middle of the history, which Home does not read.
+RECORDS.reactions[200].note = NOTE;
 
 async function withHistory(owner) {
   await owner.arrive();
@@ -116,9 +116,10 @@ test('any number of addresses can share a browser, and the first can still save'
   await expect(owner.text('Reload it to go on.')).toBeVisible();
   await page.reload();
   await thirteenth;
+  await owner.signIn(`13-${owner.email}`);
   await owner.saveDog('Mochi');
   await owner.open('Settings');
   await changeTo(owner.email);
   await owner.log({ score: 2 });
-  await expect(owner.button(/^Today: highest score 2/)).toBeVisible();
+  await expect(owner.button('Today: 1 calm')).toBeVisible();
 });

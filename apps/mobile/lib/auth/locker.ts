@@ -1,11 +1,11 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
-import type { Database } from '../db/database';
 import {
   deleteAccountDatabases,
   openAccountDatabase,
   repairAccountDatabase,
 } from '../db/account-database';
+import type { Database } from '../db/database';
 import { discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
 import type { PhotoStore } from '../photos/types';
@@ -25,7 +25,14 @@ const keyOf = async (email: string) =>
 
 async function open(email: string): Promise<Locker> {
   const key = await keyOf(email);
-  return { email, db: await openAccountDatabase(key), photos: openPhotoStore(key) };
+  const db = await openAccountDatabase(key);
+  // What is erased must not live on in the last export. A refused restore may yet need its files.
+  const erase: Database['erase'] = async (work) => {
+    const result = await db.erase(work);
+    discardTransferFiles();
+    return result;
+  };
+  return { email, db: { ...db, erase }, photos: openPhotoStore(key) };
 }
 
 function keepOpen(email: string, locker: Promise<Locker>): Promise<Locker> {

@@ -23,7 +23,9 @@ export interface Database {
   read: Job;
   /** All or nothing, and on disk when the promise resolves. */
   write: Job;
-  /** A write that also clears what it removed out of the write-ahead log. */
+  /** A write that also clears what it removed out of the write-ahead log. For drafts. */
+  scrub: Job;
+  /** A scrub that edits or removes saved records. A locker then removes their copies too. */
   erase: Job;
   /** Resolves with the error of the first job that finds the file damaged. */
   damage: Promise<unknown>;
@@ -85,10 +87,13 @@ export async function openDatabase(connection: Connection): Promise<Database> {
     return result;
   }
 
+  const scrub: Job = (work) => enqueue(() => commit(work, true));
+
   return {
     read: (work) => enqueue(() => work(tx)),
     write: (work) => enqueue(() => commit(work, false)),
-    erase: (work) => enqueue(() => commit(work, true)),
+    scrub,
+    erase: scrub,
     damage,
     close: () => enqueue(() => release().then(() => connection.closeAsync())),
   };

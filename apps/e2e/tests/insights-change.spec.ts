@@ -71,7 +71,9 @@ test('holding steady has no arrow, and explains a gap that rounds to half a poin
 }) => {
   const reactions = [...daily(30, [5, 5, 6]), ...daily(1, [6, 6, 6, 6, 5])];
   await openInsights(owner, exportOf({ reactions }));
-  await expect(owner.button(/^Scores are holding steady .*just under half a point/)).toBeVisible();
+  await expect(
+    owner.button(/^Scores are holding steady .*A little higher, but by less than half a point/),
+  ).toBeVisible();
   await expect(owner.button('Dog Holding steady 5.8')).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText('→');
 });

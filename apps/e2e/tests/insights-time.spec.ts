@@ -9,6 +9,7 @@ import {
   scroller,
 } from '../support/insights';
 import { aReaction, exportOf } from '../support/records';
+import { startWeeksOnSunday } from '../support/sunday-weeks';
 
 const eightWeeks = () => exportOf({ reactions: daily(0, cycle(60, [5]), { recoveryMinutes: 5 }) });
 
@@ -80,10 +81,7 @@ test.describe('on a phone set to US English', () => {
       await expectLabelsApart(page);
     }
 
-    // The calendar library reads `weekInfo`, which Chromium has replaced with a method.
-    await page.addInitScript(
-      `Object.defineProperty(Intl.Locale.prototype, 'weekInfo', { get: Intl.Locale.prototype.getWeekInfo })`,
-    );
+    await startWeeksOnSunday(page);
     await openInsights(owner, exportOf({ reactions }));
     await expectCharts('Insights');
     await owner.tap(/^Usually 4 min/);

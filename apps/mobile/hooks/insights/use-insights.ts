@@ -1,6 +1,7 @@
 import { type Category, type DatedEvent, detailKey } from '@rdt/core';
 
 import { useDbQuery } from '@/hooks/data/use-db';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useToday } from '@/hooks/time/use-clock';
 import type { Database } from '@/lib/db/database';
 import {
@@ -19,16 +20,23 @@ function usePageQuery<Data extends object>(
   dogId: string,
   key: (string | number | null | undefined)[],
   read: (db: Database) => Promise<Data>,
+  options?: { subscribed: boolean },
 ) {
   // As text, because keys are compared as JSON, where the endless range is null.
   return useDbQuery(['insights', dogId, useToday(), ...key.map(String)], read, {
     placeholderData: (data, query) => (query?.queryKey.includes(dogId) ? data : undefined),
+    ...options,
   });
 }
 
 /** The verdicts, which no range affects. They are read first, and fill the first screenful. */
-export const useProgress = (dogId: string) =>
-  usePageQuery(dogId, ['progress'], (db) => loadProgress(db, dogId, phoneClock()));
+export const useProgress = (dogId: string, options?: { subscribed: boolean }) =>
+  usePageQuery(dogId, ['progress'], (db) => loadProgress(db, dogId, phoneClock()), options);
+
+/** Reads them while the drawer is open, so that Insights has them in its first frame. */
+export function useProgressAhead(drawerIsOpen: boolean): void {
+  useProgress(useActiveDog().id, { subscribed: drawerIsOpen });
+}
 
 /** With `weeks` null, the range suits the age of the log. */
 export const useInsights = (dogId: string, weeks: number | null) =>

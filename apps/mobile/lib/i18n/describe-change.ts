@@ -115,7 +115,9 @@ export function describeJudgement(
 ): Omit<VerdictText, 'answer'> {
   const real = describeRealShift(verdict, comparison);
   if (verdict.kind === 'steady') {
-    const rounding = comparison.justUnderHalf && t('change.justUnderHalf');
+    const { earlier, recent, justUnderHalf } = comparison;
+    const fell = recent.sum / recent.count < earlier.sum / earlier.count;
+    const rounding = justUnderHalf && t(fell ? 'change.littleLower' : 'change.littleHigher');
     const note = joinSentences(rounding, describeRateShift(comparison), real);
     return { ...VERDICT_LOOKS.steady, note };
   }

@@ -11,7 +11,8 @@ export const change = {
   },
   strength: { clear: 'Clear change', early: 'Early sign' },
   mayBeChance: 'It may be an ordinary up or down.',
-  justUnderHalf: 'Before rounding, the gap is just under half a point.',
+  littleLower: 'A little lower, but by less than half a point.',
+  littleHigher: 'A little higher, but by less than half a point.',
   onlyFrom: {
     improving: {
       calmTaps: 'This comes from more calm moments being logged, not from milder reactions.',

@@ -6,7 +6,7 @@ import {
   repairAccountDatabase,
 } from '../db/account-database';
 import type { Database } from '../db/database';
-import { discardTransferFiles } from '../export/transfer-files';
+import { discardLeftovers, discardTransferFiles } from '../export/transfer-files';
 import { openPhotoStore } from '../photos/photo-store';
 import type { PhotoStore } from '../photos/types';
 
@@ -26,12 +26,8 @@ const keyOf = async (email: string) =>
 async function open(email: string): Promise<Locker> {
   const key = await keyOf(email);
   const db = await openAccountDatabase(key);
-  // What is erased must not live on in the last export. A refused restore may yet need its files.
-  const erase: Database['erase'] = async (work) => {
-    const result = await db.erase(work);
-    discardTransferFiles();
-    return result;
-  };
+  // What is erased from the log must not live on in the last export.
+  const erase: Database['erase'] = (work) => db.erase(work).finally(discardLeftovers);
   return { email, db: { ...db, erase }, photos: openPhotoStore(key) };
 }
 

@@ -51,7 +51,7 @@ function parseJson(name: string, bytes: Uint8Array): unknown {
     if (text === undefined) throw unreadable(name, bytes, 'notUtf8');
     // Hermes parses by recursion, and runs out of stack.
     if (error instanceof RangeError) throw unreadable(name, bytes, 'tooDeep');
-    throw unreadable(name, bytes, 'damagedJson', String(error));
+    throw unreadable(name, bytes, 'damagedJson', 'it is not valid JSON');
   }
 }
 

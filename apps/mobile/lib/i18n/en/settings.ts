@@ -48,8 +48,7 @@ export const settings = {
   join: {
     action: 'Join the two dogs called {{name}}',
     title: 'Two dogs are called {{name}}',
-    message:
-      'One has {{older}}. The other has {{newer}}. If they are the same dog, join them into one log. It cannot be undone.',
+    message: 'One has {{older}}. The other has {{newer}}. Joining them cannot be undone.',
     confirm: 'Join them',
     cancel: 'Keep both',
     done: '{{name}} now has one log.',
@@ -94,7 +93,7 @@ export const settings = {
       title: 'Part of this export is missing',
       missing: 'It lacks {{what}}.',
       unread: '{{files}} could not be read.',
-      hint: 'You can restore the rest now, and a whole copy later. Nothing will be doubled.',
+      hint: 'You can still restore a whole copy later.',
       confirm: 'Restore the rest',
     },
     refused: 'Nothing was restored. {{cause}}',

@@ -3,11 +3,11 @@ import { instantOf, type RoutedWalk, stampAt, type Walk } from '@rdt/core';
 import { and, eq, lt, sql } from 'drizzle-orm';
 
 import { placeholders } from './bulk';
-import { countRecords } from './record-counts';
 import type { Database, Tx } from './database';
 import { selectDogs } from './dogs';
 import { selectErrors } from './error-log';
 import { selectEvents } from './events';
+import { countRecords } from './record-counts';
 import { reactionColumns, walkColumns } from './rows';
 import { reactions, walks } from './tables';
 import { findUser } from './users';

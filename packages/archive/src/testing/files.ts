@@ -8,8 +8,8 @@ import {
 } from '@rdt/core';
 import JSZip from 'jszip';
 
-import { readExports, type Findings } from '../read-exports';
 import type { Limits } from '../limits';
+import { type Findings,readExports } from '../read-exports';
 import { type ExportContents, writeExport } from '../write-export';
 import type { Source } from '../zip-reader';
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Covered, Inline, Row, Text } from '@/components/ui';
+import { useProgressAhead } from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
 import { type IconName, radius, space, usePalette } from '@/theme';
 
@@ -46,6 +47,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const colors = usePalette();
   const insets = useSafeAreaInsets();
   const closed = useDrawerStatus() === 'closed';
+  useProgressAhead(!closed);
   const current = state.routes[state.index]?.name;
   const padding = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
   return (

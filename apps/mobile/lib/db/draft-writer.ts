@@ -20,7 +20,7 @@ export function openDraftWriter(db: Database, onLeft: () => void) {
     waiting = change;
     if (isQueued) return;
     let started = false;
-    written = db.erase((tx) => {
+    written = db.scrub((tx) => {
       const latest = waiting ?? change;
       [started, waiting] = [true, null];
       return latest(tx);

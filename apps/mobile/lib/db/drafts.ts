@@ -54,10 +54,10 @@ export const putDraft = (tx: Tx, slot: DraftSlot, form: object) =>
     .values({ ...slot, form })
     .onConflictDoUpdate({ target: [drafts.kind, drafts.id], set: { ...slot, form } });
 
-/** As an erase, because what the owner took out of the form must not stay on the disk. */
+/** Scrubbed, because what the owner took out of the form must not stay on the disk. */
 export const keepDraft = (db: Database, slot: DraftSlot, form: object) =>
-  db.erase((tx) => putDraft(tx, slot, form));
+  db.scrub((tx) => putDraft(tx, slot, form));
 
 export const deleteDraft = (tx: Tx, key: DraftKey) => tx.delete(drafts).where(withKey(key));
 
-export const discardDraft = (db: Database, key: DraftKey) => db.erase((tx) => deleteDraft(tx, key));
+export const discardDraft = (db: Database, key: DraftKey) => db.scrub((tx) => deleteDraft(tx, key));

@@ -1,6 +1,48 @@
+import { ALL_WEEKS, DEFAULT_INSIGHT_RANGE, INSIGHT_RANGES } from '@rdt/core';
+import { useState } from 'react';
+
 import { BackButton } from '@/components/shell/BarButtons';
-import { Screen } from '@/components/ui';
+import { Button, Card, Choice, Labelled, RowGroup, Screen, SwitchRow, Text } from '@/components/ui';
+import { useActiveDog } from '@/hooks/dogs/use-dogs';
+import { useShareSummary } from '@/hooks/summary/use-share-summary';
+import { t } from '@/lib/i18n';
 
 export function SummaryScreen() {
-  return <Screen leading={<BackButton />}>{null}</Screen>;
+  const dog = useActiveDog();
+  const [weeks, setWeeks] = useState<number>(DEFAULT_INSIGHT_RANGE);
+  const [withNotes, setWithNotes] = useState(false);
+  const share = useShareSummary(dog, weeks, withNotes);
+  return (
+    <Screen
+      title={t('summary.title')}
+      leading={<BackButton />}
+      footer={
+        <Button
+          icon="file-pdf-box"
+          label={t('summary.make')}
+          busy={share.busy}
+          onPress={share.run}
+        />
+      }
+    >
+      <Text tone="secondary">{t('summary.intro', { name: dog.name })}</Text>
+      <Card>
+        <Labelled label={t('summary.period')}>
+          <Choice
+            grow
+            label={t('summary.period')}
+            options={INSIGHT_RANGES}
+            value={weeks}
+            labelOf={(each) =>
+              each === ALL_WEEKS ? t('insights.allWeeks') : t('insights.weeks', { weeks: each })
+            }
+            onChange={setWeeks}
+          />
+        </Labelled>
+      </Card>
+      <RowGroup>
+        <SwitchRow title={t('summary.withNotes')} value={withNotes} onChange={setWithNotes} />
+      </RowGroup>
+    </Screen>
+  );
 }

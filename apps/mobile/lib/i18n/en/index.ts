@@ -14,6 +14,7 @@ export { menu } from './menu';
 export { privacy } from './privacy';
 export { reactions } from './reactions';
 export { settings } from './settings';
+export { summary } from './summary';
 export { trainers } from './trainers';
 export { vocabulary } from './vocabulary';
 export { walks } from './walks';

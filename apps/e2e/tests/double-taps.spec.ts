@@ -85,7 +85,7 @@ test('a double tap on anything that opens or closes does what one tap does', asy
     await open('Settings');
     await twice(page.getByRole('switch', { name: /^Diagnostics/ }), 'Sign out', 'Cancel');
     await twice(/^Delete a dog.s data/, 'Cancel', 'Delete all data and account', 'Cancel');
-    await twice(/privacy/i, 'Back');
+    await twice('How your data is kept', 'Back');
   });
 
   expect(await page.evaluate(() => window.secondTapsThatLanded)).toEqual([]);

@@ -41,7 +41,7 @@ export const dogs = {
   },
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
-    'This removes {{name}}’s profile and photo, and every walk and reaction. It cannot be undone.',
+    'This removes {{name}}’s profile, photo and log ({{counts}}). It cannot be undone.',
   deleteConfirm: 'Delete {{name}}',
   deleted: '{{name}} has been deleted',
 } as const;

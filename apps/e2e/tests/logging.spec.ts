@@ -248,8 +248,7 @@ test('typed text is offered back with its own time and dog, also after a restart
   await owner.tap('Save');
 
   await expect(owner.text('Not saved yet')).toBeHidden();
-  await expect(owner.text(EMPTY_HOME)).toBeVisible();
-  await owner.switchTo('Biscuit');
+  await expect(owner.text('Biscuit · Saved: Dog, score 4')).toBeVisible();
   await owner.open('History');
   await expect(owner.button(/^Dog 12:00.*Score 4/)).toBeVisible();
 });

@@ -69,6 +69,7 @@ test('undoing a save offers what was entered back, also after a kill', async ({ 
   await owner.onboard();
   await owner.log({ score: 5, note: 'Bin day' });
   await owner.tap('Undo');
+  await expect(owner.text('Undone')).toBeVisible();
   await expect(owner.text('No logs yet')).toBeVisible();
   await kill(page);
 

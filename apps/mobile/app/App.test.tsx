@@ -1,5 +1,3 @@
-import '@/testing/app';
-
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 

@@ -2,7 +2,7 @@ import type { Reaction } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
 import { Button, IconButton, Inline, Stack, Text } from '@/components/ui';
-import { useWhose } from '@/hooks/reactions/use-reaction-writes';
+import { useWhose } from '@/hooks/reactions/use-reaction-notices';
 import { useRecoveryTimer } from '@/hooks/reactions/use-recovery-timer';
 import { t } from '@/lib/i18n';
 import { formatElapsed } from '@/lib/i18n/format';

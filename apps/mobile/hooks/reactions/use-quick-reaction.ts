@@ -10,7 +10,8 @@ import { describeError } from '@/lib/i18n/describe-error';
 import { closeSheet, type SheetOpening } from '@/stores/sheet-store';
 
 import { NOWHERE, useReactionForm } from './use-reaction-form';
-import { useOfferBack, useReactionWrites } from './use-reaction-writes';
+import { useOfferBack } from './use-reaction-notices';
+import { useReactionWrites } from './use-reaction-writes';
 
 /** The sheet's form. Until the owner sets Practice, it follows the walk of the chosen dog and time. */
 function useSheetForm({ reaction, locating, isBlank }: SheetOpening) {

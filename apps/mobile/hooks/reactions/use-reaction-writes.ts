@@ -1,21 +1,15 @@
 import {
-  CATEGORY_TRAITS,
   type Distance,
   finished,
   isEnteredLate,
   type Position,
   type Reaction,
   reactionSchema,
-  scoreBand,
-  snapOrBite,
 } from '@rdt/core';
-import { useQueryClient } from '@tanstack/react-query';
 
 import { useLocker } from '@/hooks/account/use-locker';
-import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbRefresh, useDbWrite } from '@/hooks/data/use-db';
 import { useUndoable } from '@/hooks/data/use-undoable';
-import { useDogs } from '@/hooks/dogs/use-dogs';
 import {
   addReaction,
   attachPosition,
@@ -30,47 +24,12 @@ import { feelSaved } from '@/lib/display/haptics';
 import { t } from '@/lib/i18n';
 import { formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import { type FollowUp, type Notice, showNotice } from '@/stores/notice-store';
-import { openSheet } from '@/stores/sheet-store';
+import { showNotice } from '@/stores/notice-store';
+
+import { followUpOf, useOfferBack, useWhose } from './use-reaction-notices';
 
 const pick = (reaction: StoredReaction, fields: string[]): ReactionChanges =>
   Object.fromEntries(Object.entries(reaction).filter(([field]) => fields.includes(field)));
-
-/** What a save or an edit brought that calls for a question or for guidance. */
-function followUpKind(after: StoredReaction, before?: StoredReaction): FollowUp['kind'] | null {
-  if (after.timerOff && !before?.timerOff) return 'recovery';
-  const { recoveryMinutes, scoreSource } = after;
-  const grave = snapOrBite(after.behaviours);
-  if (grave && grave !== snapOrBite(before?.behaviours ?? [])) return 'guidance';
-  if (recoveryMinutes !== null && recoveryMinutes !== before?.recoveryMinutes) return 'guidance';
-  if (before) return null;
-  if (scoreSource === 'chosen' && scoreBand(after.score) === 'high') return 'guidance';
-  const wantsDistance =
-    after.distanceBand === 'unknown' && CATEGORY_TRAITS[after.triggerCategory].distanceMatters;
-  return scoreSource === 'calmTap' && wantsDistance ? 'distance' : null;
-}
-
-function followUpOf(after: StoredReaction, before?: StoredReaction): FollowUp | undefined {
-  const kind = followUpKind(after, before);
-  return kind ? { reactionId: after.id, kind } : undefined;
-}
-
-/** Returns a function that offers the sheet's input back, unless Home's list of drafts is doing so. */
-export function useOfferBack() {
-  const queries = useQueryClient().getQueryCache();
-  return (reaction: Reaction, notice: Notice) => {
-    const isListed = !notice.isError && queries.find({ queryKey: queryKeys.drafts })?.isActive();
-    const run = () => openSheet({ reaction, locating: null });
-    if (!isListed) showNotice({ ...notice, action: { label: t('drafts.resume'), run } });
-  };
-}
-
-/** Returns a function that puts the dog's name before a notice, where there are several dogs. */
-export function useWhose() {
-  const dogs = useDogs();
-  return ({ dogId }: Pick<Reaction, 'dogId'>, message: string) =>
-    joinFacts(dogs.length > 1 && dogs.find(({ id }) => id === dogId)?.name, message);
-}
 
 /** Every change to a reaction. Each confirms itself once it is on disk, and can be undone. */
 export function useReactionWrites() {
@@ -83,6 +42,7 @@ export function useReactionWrites() {
 
   async function takeBack(entered: Reaction) {
     await write((db) => takeBackReaction(db, entered));
+    showNotice({ message: t('reactions.undone') });
     offerBack(entered, { message: t('reactions.draft.takenBack') });
   }
 

@@ -10,7 +10,8 @@ import { latestNotCalm, setTimerOff, timedReaction } from '@/lib/db/recoveries';
 import { t } from '@/lib/i18n';
 import { showNotice } from '@/stores/notice-store';
 
-import { useReactionWrites, useWhose } from './use-reaction-writes';
+import { useWhose } from './use-reaction-notices';
+import { useReactionWrites } from './use-reaction-writes';
 
 /** The reaction whose recovery is being timed, if there is one. */
 export const useTimedReaction = (dogId: string) =>

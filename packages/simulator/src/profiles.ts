@@ -94,7 +94,11 @@ export const DOG_REACTIVE: Profile = {
   ageInDays: 1400,
   start: { lat: 51.4425, lng: -0.2745 },
   triggers: [
-    { ...DOGS, weight: 9, levels: [6.8, 6.6, 6.7, 6.1, 5.8, 5.4, 3.3, 2.9] },
+    {
+      ...DOGS,
+      weight: 9,
+      levels: [7, 6.9, 6.8, 6.8, 6.7, 6.6, 6.6, 6.5, 6.5, 6.4, 6.4, 3.2, 2.9, 2.8],
+    },
     { ...ANIMALS, weight: 1, levels: [4, 3.5] },
   ],
   effects: { nearer: 1.3 },
@@ -168,8 +172,12 @@ export const MIXED: Profile = {
   ageInDays: 1100,
   start: { lat: 52.5665, lng: -1.8555 },
   triggers: [
-    { ...DOGS, weight: 7, levels: [6.4, 6.3, 6, 6, 5.8, 5.6, 3.3, 3] },
-    { ...VEHICLES, weight: 5, levels: [4, 4, 4, 4, 4.1, 4.2, 5.6, 5.9] },
+    {
+      ...DOGS,
+      weight: 7,
+      levels: [6.6, 6.6, 6.5, 6.5, 6.4, 6.4, 6.4, 6.3, 6.3, 6.3, 6.2, 3.3, 3, 3],
+    },
+    { ...VEHICLES, weight: 5, levels: [3.6, 3.6, 3.6, 3.7, 3.7, 3.8, 6.2, 6.4] },
     { ...PEOPLE, weight: 3, levels: [3, 2.8] },
     { ...NOISES, weight: 3, levels: [5.4, 5.4] },
     { ...SURPRISES, weight: 1.5, levels: [4, 4] },

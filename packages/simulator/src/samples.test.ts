@@ -5,6 +5,7 @@ import {
   exportFileSchema,
   instantOf,
   isUnfinished,
+  progressOf,
   situationKey,
   summariseHome,
   timelineOf,
@@ -22,6 +23,7 @@ const STORIES = {
   'noise-reactive': { verdict: 'worsening', patterns: ['detail:noise:fireworks'] },
   'unpredictable-reactive': { verdict: 'improving', patterns: ['stacking'] },
   mixed: { verdict: 'steady', patterns: ['detail:vehicle:skateboard', 'distance:5to15'] },
+  'two-years': { verdict: 'steady', patterns: ['detail:dog:offlead'] },
 };
 
 describe.each([
@@ -47,7 +49,7 @@ describe.each([
   });
 
   test.each(SAMPLE_NAMES)('the %s dog shows its progress and its planted patterns', (name) => {
-    const records = timelineOf(files[name].reactions, files[name].walks);
+    const records = timelineOf(files[name], clockAt(now));
     const { change, patterns } = computeInsights(records, clockAt(now), 12);
     expect(change.verdict.kind).toBe(STORIES[name].verdict);
     expect(patterns.map(({ situation }) => situationKey(situation))).toEqual(
@@ -55,5 +57,26 @@ describe.each([
     );
     const { status } = summariseHome(records, clockAt(now), { recovering: false });
     expect(status.kind === 'rest').toBe(name === 'noise-reactive');
+  });
+
+  test('Bramble has clearly changed, Juno has with dogs, and Maple has since the start', () => {
+    const of = (name) => progressOf(timelineOf(files[name], clockAt(now)), clockAt(now));
+    const cards = [
+      of('dog-reactive').change,
+      of('mixed').categoryChanges[0],
+      of('two-years').longView,
+    ];
+    for (const { verdict } of cards)
+      expect(verdict).toMatchObject({ kind: 'improving', strength: 'clear' });
+  });
+
+  test('between them they hold events, practice, several details, a snap and a bite', () => {
+    const reactions = Object.values(files).flatMap((file) => file.reactions);
+    expect(files['two-years'].events.map(({ kind }) => kind)).toContain('medication');
+    expect(reactions.some(({ isPractice }) => isPractice)).toBe(true);
+    expect(reactions.map(({ triggerDetail }) => triggerDetail)).toContain('Off lead, Large');
+    expect(reactions.flatMap(({ behaviours }) => behaviours)).toEqual(
+      expect.arrayContaining(['snap', 'bite']),
+    );
   });
 });

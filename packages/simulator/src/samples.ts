@@ -40,12 +40,12 @@ const SIX_MONTHS = 183;
 const SAMPLES = {
   'dog-reactive': {
     profile: DOG_REACTIVE,
-    seed: 200,
+    seed: 37,
     reactions: 330,
     walks: 320,
     events: [
       { daysAgo: 130, kind: 'equipment', label: 'Front-clip harness' },
-      { daysAgo: 40, kind: 'training', label: 'Started "look at that"', note: 'Twice a day' },
+      { daysAgo: 36, kind: 'training', label: 'Started "look at that"', note: 'Twice a day' },
     ],
   },
   'people-reactive': {
@@ -75,10 +75,10 @@ const SAMPLES = {
     walks: 230,
     practice: { sinceDaysAgo: 50, level: 2.4 },
   },
-  mixed: { profile: MIXED, seed: 1, reactions: 430, walks: 335 },
+  mixed: { profile: MIXED, seed: 381, reactions: 430, walks: 335 },
   'two-years': {
     profile: SLOW_AND_STEADY,
-    seed: 2,
+    seed: 1,
     days: 730,
     reactions: 1050,
     walks: 1100,

@@ -1,4 +1,4 @@
-import { exportFileSchema, instantOf, timelineOf } from '@rdt/core';
+import { exportFileSchema, instantOf } from '@rdt/core';
 import { expect, test } from 'vitest';
 
 import { simulateRecords } from './simulate-records';
@@ -15,7 +15,9 @@ test.each([
   expect(exportFileSchema.parse(file)).toEqual(file);
   expect(new Set(file.reactions.map(({ id }) => id)).size).toBe(size.reactions);
   expect(new Set(file.walks.map(({ id }) => id)).size).toBe(size.walks);
-  const ages = timelineOf(file.reactions, []).logs.map(({ at }) => (instantOf(now) - at) / 864e5);
+  const ages = file.reactions.map(
+    ({ occurredAt }) => (instantOf(now) - instantOf(occurredAt)) / 864e5,
+  );
   expect(ages.filter((age) => age <= 0 || age > size.days)).toEqual([]);
 });
 

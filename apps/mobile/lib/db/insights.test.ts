@@ -3,13 +3,22 @@ import {
   clockAt,
   computeCategoryInsights,
   computeInsights,
+  eventCards,
   INSIGHT_RANGES,
   timelineOf,
 } from '@rdt/core';
 import { sampleDog } from '@rdt/simulator';
 
 import { aDog, aReaction, NOW, openTestDb } from '../../testing/records';
-import { loadCategoryInsights, loadDrilldown, loadInsights } from './insights';
+import {
+  loadCategoryInsights,
+  loadDetailInsights,
+  loadDrilldown,
+  loadEventCards,
+  loadInsights,
+  loadProgress,
+} from './insights';
+import { saveEvent } from './events';
 import { addReaction } from './reactions';
 
 const clock = clockAt(NOW);
@@ -34,8 +43,9 @@ const figuresIn = (value) =>
 test('reading only the range gives what the whole history gives', async () => {
   const db = await dbOf([...reactions, aReaction({ dogId: 'other' })]);
   const whole = timelineOf({ reactions, walks: [], events: [] }, clock);
+  const progress = await loadProgress(db, 'dog', clock);
   for (const weeks of INSIGHT_RANGES) {
-    expect(await loadInsights(db, 'dog', clock, weeks)).toMatchObject(
+    expect({ ...progress, ...(await loadInsights(db, 'dog', clock, weeks)) }).toMatchObject(
       computeInsights(whole, clock, weeks),
     );
     for (const category of CATEGORIES) {
@@ -49,7 +59,9 @@ test('reading only the range gives what the whole history gives', async () => {
 test('every figure opens exactly as many reactions as it counts, with the same scores', async () => {
   const db = await dbOf(reactions);
   const figures = figuresIn([
+    await loadProgress(db, 'dog', clock),
     await loadInsights(db, 'dog', clock, 12),
+    await loadDetailInsights(db, 'dog', clock, 12, 'dog', 'large'),
     await loadCategoryInsights(db, 'dog', clock, 12, 'dog'),
   ]);
   expect(figures.length).toBeGreaterThan(100);
@@ -78,4 +90,28 @@ test("behaviours are counted among the range's own logs, and open them newest fi
   ]);
   const { ids } = await loadDrilldown(db, 'dog', clock, total.selection, 'bark');
   expect(ids).toEqual(['06-10', '05-25']);
+});
+
+test("an event's card reads its own days, whatever the range", async () => {
+  const db = await dbOf(reactions);
+  const events = sampleDog('dog-reactive', NOW).events.map((each) => ({ ...each, dogId: 'dog' }));
+  for (const event of events) await saveEvent(db, event, event.updatedAt);
+  const figuresOnly = (cards) => cards.map(({ event, ...card }) => ({ ...card, id: event.id }));
+  const expected = figuresOnly(
+    eventCards(timelineOf({ reactions, walks: [], events }, clock), clock),
+  );
+
+  expect(figuresOnly(await loadEventCards(db, 'dog', clock))).toEqual(expected);
+  const older = await loadEventCards(db, 'dog', clock, (all) => all.slice(1));
+  expect(figuresOnly(older)).toEqual(expected.slice(1));
+});
+
+test('a list of recovery times is headed by minutes, and no other list is', async () => {
+  const db = await dbOf([4, 6, 20].map((recoveryMinutes) => aReaction({ recoveryMinutes })));
+  const { recovery, total, weeks } = await loadInsights(db, 'dog', clock, null);
+  const headOf = async ({ selection }) =>
+    (await loadDrilldown(db, 'dog', clock, selection)).recovery;
+  expect(weeks).toBe(4);
+  expect(await headOf(recovery.usual)).toMatchObject({ count: 3, median: 6, average: 10 });
+  expect(await headOf(total)).toBeNull();
 });

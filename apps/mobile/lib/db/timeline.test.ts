@@ -23,23 +23,27 @@ import { endWalk, readWalk, startWalk } from './walks';
 const clock = clockAt(NOW);
 
 const stamps = fc
-  .tuple(fc.integer({ min: 0, max: 60 * 24 }), fc.constantFrom(-720, -300, 0, 345, 840))
+  .tuple(
+    fc.oneof(...[60, 250].map((days) => fc.noBias(fc.integer({ min: -72, max: days * 24 })))),
+    fc.constantFrom(-720, -300, 0, 345, 840),
+  )
   .map(([hoursAgo, offset]) => stampAt(clock.at - hoursAgo * HOUR, offset));
 
 const reactionFields = fc.record({
   occurredAt: stamps,
-  triggerCategory: fc.constantFrom(...CATEGORIES),
-  triggerDetail: fc.constantFrom(null, 'Off lead', 'off LEAD', 'Bike'),
+  triggerCategory: fc.constantFrom('dog', 'dog', 'dog', ...CATEGORIES),
+  triggerDetail: fc.constantFrom(null, 'Off lead', 'off LEAD', 'Bike, Off lead'),
   distanceBand: fc.constantFrom(...DISTANCES),
   score: fc.integer({ min: 1, max: 10 }),
   scoreSource: fc.constantFrom(...SCORE_SOURCES),
+  isPractice: fc.constantFrom(false, false, false, true),
   recoveryMinutes: fc.option(fc.integer({ min: 0, max: 240 })),
 });
 
 test('the slice read from SQLite gives what the whole history does, in any zone and order', async () => {
   await fc.assert(
     fc.asyncProperty(
-      fc.array(reactionFields, { maxLength: 60, size: 'max' }),
+      fc.array(reactionFields, { maxLength: 90, size: 'max' }),
       fc.array(stamps, { maxLength: 8 }),
       async (allFields, starts) => {
         const { db } = await openTestDb({ dogs: [aDog(), aDog({ id: 'other' })] });
@@ -58,9 +62,17 @@ test('the slice read from SQLite gives what the whole history does, in any zone 
         const whole = timelineOf({ reactions, walks, events: [] }, clock);
         const home = (timeline) => summariseHome(timeline, clock, { recovering: false });
 
-        expect(home(await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 12)))).toEqual(home(whole));
         expect(
-          computeInsights(await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 4)), clock, 4),
+          home(
+            await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 12)),
+          ),
+        ).toEqual(home(whole));
+        expect(
+          computeInsights(
+            await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 4)),
+            clock,
+            4,
+          ),
         ).toEqual(computeInsights(whole, clock, 4));
       },
     ),

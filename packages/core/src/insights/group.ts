@@ -4,13 +4,14 @@ export function groupBy<Item, Key>(
   keyOf: (item: Item) => Key | null,
 ): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
-  items.forEach((item) => {
+  for (let index = 0, { length } = items; index < length; index++) {
+    const item = items[index]!;
     const key = keyOf(item);
-    if (key === null) return;
+    if (key === null) continue;
     const group = groups.get(key);
     if (group) group.push(item);
     else groups.set(key, [item]);
-  });
+  }
   return groups;
 }
 

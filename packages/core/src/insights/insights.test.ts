@@ -4,10 +4,11 @@ import { describe, expect, test } from 'vitest';
 import { clockAt } from '../calendar';
 import { CATEGORIES } from '../categories';
 import { dateOfDay } from '../stamp';
-import { anyDog, loadedFrom, RUNS } from '../testing/arbitrary-dogs';
-import { clock, daily, reaction, timeline } from '../testing/example-logs';
+import { anyDog, loadedFor, RUNS } from '../testing/arbitrary-dogs';
+import { clock, daily, event, reaction, timeline, walk } from '../testing/example-logs';
 import { computeCategoryInsights } from './category-insights';
-import { computeInsights, insightsStart } from './insights';
+import { ALL_WEEKS, openingRange } from './range';
+import { computeInsights, insightsSpans } from './insights';
 
 const insightsOf = (reactions, weeks = 12) => computeInsights(timeline(reactions), clock, weeks);
 const noise = { triggerCategory: 'noise' };
@@ -23,11 +24,11 @@ describe('enough data', () => {
     [40, 4, 12],
     [100, 4, 52],
     [100, 12, 52],
-    [400, 12, null],
-    [400, 52, null],
+    [400, 12, ALL_WEEKS],
+    [400, 52, ALL_WEEKS],
   ])('reactions %i days old in a range of %i weeks offer the range %s', (age, weeks, longer) => {
     const { state } = insightsOf(daily(age, [5, 5, 5]), weeks);
-    expect(state).toEqual({ kind: 'tooFewInRange', longerRange: longer });
+    expect(state).toEqual({ kind: 'tooFewInRange', longerRange: longer, everLogged: true });
   });
 });
 
@@ -64,6 +65,57 @@ describe('the charts', () => {
   test('count a reaction dated tomorrow in this week', () => {
     const { trend } = insightsOf([reaction('2026-11-30T05:00:00+13:00', 6)], 4);
     expect(trend.at(-1)).toMatchObject({ count: 1, average: 6 });
+  });
+});
+
+describe('the range', () => {
+  test.each([
+    [3, 1, 4],
+    [400, 1, 58],
+    [730, 2, 53],
+    [3650, 13, 41],
+    [20_000, 52, 55],
+  ])('"All" of %i days has points of %i weeks, %i of them', (age, weeksPerPoint, points) => {
+    const all = insightsOf([reaction(age, 9), ...daily(0, [3, 3])], ALL_WEEKS);
+    expect(all).toMatchObject({ weeksPerPoint, total: { count: 3 } });
+    expect(all.trend).toHaveLength(points);
+    expect(all.trend.reduce((sum, { count }) => sum + count, 0)).toBe(3);
+    expect(all.trend.at(-1).start).toBe(clock.today - 7 * weeksPerPoint + 1);
+  });
+
+  test('opens on 4 weeks while those hold the whole log', () => {
+    const opensOn = (age) => openingRange(timeline([reaction(age, 5)]), clock);
+    expect([27, 28].map(opensOn)).toEqual([4, 12]);
+  });
+
+  test('marks the events that fall in it', () => {
+    const events = [event(28), event(27), event(-1)];
+    const { events: marked } = computeInsights(timeline([], [], events, clock), clock, 4);
+    expect(marked.map(({ day }) => clock.today - day)).toEqual([27, 0]);
+  });
+});
+
+test('a record from over a day ahead changes no figure', () => {
+  const logs = daily(0, [5, 6], { recoveryMinutes: 5 });
+  const ahead = reaction('2026-11-30T20:01:00+01:00', 10, { recoveryMinutes: 200 });
+  const read = (...records) => computeInsights(timeline(...records, clock), clock, ALL_WEEKS);
+  expect(read([...logs, ahead], [walk(-365)], [event(-2)])).toEqual(read(logs, [], []));
+});
+
+test('practice has figures of its own, and still counts in the averages', () => {
+  const at = (distanceBand) => ({ isPractice: true, distanceBand });
+  const real = daily(0, [7, 8]);
+  const sessions = [...daily(0, [2, 2, 5], at('15to30')), reaction(4, 3, at('lt5'))];
+  expect(insightsOf(real).practice).toBeNull();
+  expect(insightsOf([...real, ...sessions])).toMatchObject({
+    total: { count: 6, average: 4.5 },
+    practice: {
+      count: 4,
+      average: 3,
+      calmShare: 0.75,
+      usualDistance: { distance: '15to30', count: 3 },
+      real: { count: 2, average: 7.5 },
+    },
   });
 });
 
@@ -155,11 +207,11 @@ describe('for any records in any time zone', () => {
     );
   });
 
-  test('records before the first day asked for change nothing', () => {
+  test('records outside the days asked for change nothing', () => {
     fc.assert(
       fc.property(anyDog, (dog) => {
         const whole = timeline(dog.reactions, dog.walks);
-        const loaded = loadedFrom(whole, insightsStart(dog.clock, dog.weeks));
+        const loaded = loadedFor(whole, dog.clock, insightsSpans(whole, dog.clock, dog.weeks));
         expect(pages(loaded, dog)).toEqual(pages(whole, dog));
       }),
       RUNS,

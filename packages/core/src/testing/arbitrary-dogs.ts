@@ -5,7 +5,7 @@ import { CATEGORIES } from '../categories';
 import { DISTANCES } from '../distances';
 import { within } from '../insights/span';
 import { DAY, instantOf, MINUTE, stampAt } from '../stamp';
-import { reaction, walk } from './example-logs';
+import { event, reaction, walk } from './example-logs';
 
 export const RUNS = { seed: 20261129, numRuns: 120 };
 
@@ -21,10 +21,19 @@ const entry = fc.record({
   followUp: fc.option(fc.nat(70), { freq: 2 }),
   fields: fc.record({
     triggerCategory: fc.constantFrom('dog', 'dog', 'dog', ...CATEGORIES),
-    triggerDetail: fc.constantFrom(null, 'Off lead', ' off  LEAD', 'Large', '__proto__'),
+    triggerDetail: fc.constantFrom(
+      null,
+      'Off lead',
+      ' off  LEAD',
+      'Large',
+      'Large, off lead',
+      ',',
+      '__proto__',
+    ),
     distanceBand: fc.constantFrom(...DISTANCES),
     scoreSource: fc.constantFrom('chosen', 'chosen', 'chosen', 'chosen', 'preset', 'calmTap'),
     recoveryMinutes: fc.option(fc.constantFrom(0, 5, 10, 25, 60, 61, 240), { freq: 2 }),
+    isPractice: fc.constantFrom(false, false, false, false, true),
     walkId: fc.constantFrom(null, 'walk'),
   }),
 });
@@ -40,6 +49,7 @@ export const anyDog = fc
       fc.array(entry, { maxLength: 8 }),
       fc.array(entry, { maxLength: 120, size: 'max' }),
     ),
+    events: fc.array(fc.nat(150), { maxLength: 2 }),
     walks: fc.array(fc.record({ back: minutesBack, offset }), { maxLength: 30, size: 'max' }),
   })
   .map((dog) => {
@@ -49,6 +59,9 @@ export const anyDog = fc
       now: stampAt(now, dog.offset),
       clock: clockAt(stampAt(now, dog.offset), dog.firstWeekday),
       weeks: dog.weeks,
+      events: dog.events.map((days) =>
+        event(0, { date: stamp({ back: (days * DAY) / MINUTE, offset: 0 }).slice(0, 10) }),
+      ),
       walks: dog.walks.map((time) => walk(stamp(time))),
       reactions: dog.entries.flatMap(({ score, followUp, fields, ...time }) => {
         const near = fields.distanceBand === 'lt5' ? 3 : 0;

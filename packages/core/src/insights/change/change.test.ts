@@ -9,7 +9,7 @@ const verdictOf = (...reactions) => insightsOf(reactions.flat()).change.verdict;
 const earlier = (scores, fields) => daily(28, scores, fields);
 const recent = (scores, fields) => daily(0, scores, fields);
 const USUAL = cycle(20, [4, 6, 5, 7, 5, 6, 8]);
-const LOWER = USUAL.map((score) => score - 2);
+const LOWER = USUAL.map((score) => score - 3);
 const tap = { scoreSource: 'calmTap' };
 const noise = { triggerCategory: 'noise' };
 
@@ -81,6 +81,21 @@ describe('its strength', () => {
     });
   });
 
+  test('is early, and says so, when only easy practice was added', () => {
+    const sessions = recent(cycle(20, [2]), { isPractice: true });
+    const logs = [...earlier(cycle(20, [7, 7, 8, 6])), ...recent(cycle(20, [7, 8])), ...sessions];
+    expect(insightsOf(logs).change).toMatchObject({
+      verdict: { kind: 'improving', strength: 'early', onlyFrom: 'practice' },
+      withoutPractice: { earlier: { average: 7 }, recent: { average: 7.5 } },
+    });
+  });
+
+  test('is early when a bad month has only passed, and clear when the level is new', () => {
+    const [high, low] = [cycle(28, [4, 6, 8]), cycle(28, [2, 4, 6])];
+    const after = (before) => verdictOf(daily(56, before), earlier(high), recent(low)).strength;
+    expect([low, cycle(28, [5, 7, 8])].map(after)).toEqual(['early', 'clear']);
+  });
+
   test('is early when one bad day made the difference', () => {
     const badDay = cycle(12, [9, 10]).map((score) => reaction(25, score));
     expect(verdictOf(earlier(LOWER), recent(LOWER), badDay)).toEqual({
@@ -97,6 +112,34 @@ describe('its strength', () => {
       recent: { presets: 20 },
     });
   });
+});
+
+describe("a category's standing", () => {
+  const cardOf = (...reactions) => insightsOf(reactions.flat()).categoryChanges[0];
+
+  test('is calm when chosen 2s follow calm taps, with no word of fewer calm moments', () => {
+    expect(cardOf(earlier(cycle(5, [1]), tap), recent(cycle(5, [2])))).toMatchObject({
+      verdict: { kind: 'worsening', onlyFrom: null },
+      stillCalm: true,
+      standing: 'stayingCalm',
+    });
+  });
+
+  test('says how far a dog has come that still needs work', () => {
+    const lately = daily(0, cycle(56, [3, 4, 5, 4]));
+    expect(cardOf(lately)).toMatchObject({ standing: 'needsWork', comeFar: false });
+    expect(cardOf(lately, daily(700, cycle(28, [8, 9])))).toMatchObject({ comeFar: true });
+  });
+});
+
+test('a steady verdict says when its rounded averages look half a point apart', () => {
+  const changeOf = (scores) => insightsOf([...earlier([5, 5, 6]), ...recent(scores)]).change;
+  expect(changeOf([5, 6, 6, 6])).toMatchObject({
+    verdict: { kind: 'steady' },
+    justUnderHalf: true,
+  });
+  expect(changeOf([5, 6, 6]).justUnderHalf).toBe(false);
+  expect(changeOf([6, 6, 6]).justUnderHalf).toBe(false);
 });
 
 describe('reactions per walk', () => {
@@ -149,23 +192,28 @@ describe('with no verdict', () => {
     });
   });
 
-  test('two bad reactions after a calm month are not good news', () => {
-    const { change } = insightsOf([...earlier([3, 3, 3]), ...recent([10, 10])], dailyWalks(0, 10));
-    expect(change.verdict.reason).toMatchObject({ kind: 'fewLately', goodNews: false });
-  });
+  test.each([
+    ['fewer and no harder', 28, [4, 4, 4], 28, [4], true],
+    ['none', 28, [4, 4, 4], 3, [], true],
+    ['two 10s on three walks', 28, [4, 4, 4], 3, [10, 10], false],
+    ['fewer for each walk, but a new high', 28, [4, 4, 4], 28, [5], false],
+    ['fewer, but more for each walk', 28, [4, 4, 4], 3, [4], false],
+    ['none, with hardly a walk', 28, [4, 4, 4], 2, [], false],
+  ])(
+    'whether few reactions lately are good news: %s',
+    (_, before, scores, now, lately, goodNews) => {
+      const onWalk = { walkId: 'walk' };
+      const { change } = insightsOf(
+        [...earlier(scores, onWalk), ...recent(lately, onWalk)],
+        [...dailyWalks(28, before), ...dailyWalks(0, now)],
+      );
+      expect(change.verdict.reason).toMatchObject({ kind: 'fewLately', goodNews });
+    },
+  );
 
-  test('few reactions lately are good news if walks went on', () => {
+  test('more logs are asked for only when walks have stopped too', () => {
     const reasonWith = (walks) => insightsOf(earlier(USUAL), walks).change.verdict.reason;
-    expect(reasonWith(dailyWalks(0, 10))).toMatchObject({
-      kind: 'fewLately',
-      goodNews: true,
-      moreLogsHelp: false,
-    });
-    expect(reasonWith([])).toEqual({
-      kind: 'fewLately',
-      goodNews: false,
-      lastDay: clock.today - 28,
-      moreLogsHelp: true,
-    });
+    expect(reasonWith(dailyWalks(0, 10)).moreLogsHelp).toBe(false);
+    expect(reasonWith([])).toMatchObject({ lastDay: clock.today - 28, moreLogsHelp: true });
   });
 });

@@ -10,7 +10,7 @@ export interface Risks {
 export const FOUR_WEEK_RISKS: Risks = { overall: 0.002, categories: 0.002 };
 /** Larger, because looks that share their first window go wrong together. */
 export const LONG_VIEW_RISKS: Risks = { overall: 0.012, categories: 0.006 };
-export const EVENT_RISK = 0.01;
+export const EVENT_RISK = 0.015;
 const RISK_ONCE_CLEAR = 0.04;
 
 /**

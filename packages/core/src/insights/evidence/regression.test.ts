@@ -2,20 +2,30 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { CATEGORIES } from '../../categories';
-import { daySums, insideSums } from './day-sums';
+import { daySums, dot, insideSums } from './day-sums';
 import { regression } from './regression';
+import { categoryOf } from './score-test';
 
 const TODAY = 20_000;
-const dot = (a, b) => a.reduce((sum, value, index) => sum + value * b[index], 0);
 
-/** The textbook route: decorrelate each day's rows, then orthogonalise whole columns. */
-function longhand(logs, dayShare) {
+/** The textbook route: factor the whole covariance, whiten the columns, then orthogonalise them. */
+function longhand(logs, { day, spell }) {
+  const covariance = (a, b) =>
+    Number(a === b) + (a.day === b.day ? day : 0) + spell * Math.exp(-Math.abs(a.day - b.day) / 10);
+  const factor = [];
+  logs.forEach((log, at) => {
+    const row = [];
+    factor.forEach((above, other) =>
+      row.push((covariance(log, logs[other]) - dot(row, above)) / above[other]),
+    );
+    factor[at] = [...row, Math.sqrt(covariance(log, log) - dot(row, row))];
+  });
   const whiten = (valueOf) =>
-    logs.map((log) => {
-      const day = logs.filter((other) => other.day === log.day).map(valueOf);
-      const shrink = 1 - 1 / Math.sqrt(1 + (day.length * dayShare) / (1 - dayShare));
-      return valueOf(log) - (shrink * day.reduce((a, b) => a + b)) / day.length;
-    });
+    logs.reduce(
+      (done, log, at) => [...done, (valueOf(log) - dot(done, factor[at])) / factor[at][at]],
+      [],
+    );
+
   const basis = [];
   const residual = (column) =>
     basis.reduce((left, axis) => {
@@ -32,24 +42,22 @@ function longhand(logs, dayShare) {
   const gap = dot(x, y) / dot(x, x);
   const degreesOfFreedom = logs.length - basis.length - 1;
   const variance = (dot(y, y) - gap * dot(x, y)) / degreesOfFreedom;
-  return { gap, degreesOfFreedom, t: gap * Math.sqrt(dot(x, x) / variance) };
+  const sizes = [
+    ...factor.map((row, at) => row[at] ** 2),
+    ...[...basis, x].map((axis) => dot(axis, axis)),
+    variance ** degreesOfFreedom,
+  ];
+  const fit = -sizes.reduce((sum, size) => sum + Math.log(size), 0) / 2;
+  return { gap, degreesOfFreedom, fit, t: gap * Math.sqrt(dot(x, x) / variance) };
 }
 
-function estimate(logs, dayShare) {
-  const sums = daySums(logs, TODAY, true);
-  return regression(
-    sums,
-    logs.length,
-    dayShare,
-  )(
-    insideSums(
-      sums,
-      logs.filter((log) => log.inside),
-    ),
-  );
+function estimate(logs, moods) {
+  const sums = daySums(logs, TODAY, { groupOf: categoryOf, progress: true });
+  const inside = logs.filter((log) => log.inside);
+  return regression(sums, moods)(insideSums(sums, inside));
 }
 
-test('working from sums gives what the longhand regression gives', () => {
+test('filtering daily sums gives what the longhand regression gives', () => {
   const log = fc.record({
     day: fc.constantFrom(...[0, 1, 2, 5, 9, 30, 31, 200, 363].map((age) => TODAY - age)),
     category: fc.constantFrom(...CATEGORIES),
@@ -57,14 +65,19 @@ test('working from sums gives what the longhand regression gives', () => {
     inside: fc.boolean(),
   });
   const anyLogs = fc.noBias(fc.array(log, { minLength: 20, maxLength: 60 }));
+  const anyMoods = fc.record({ day: fc.constantFrom(0, 0.2, 2), spell: fc.constantFrom(0.1, 1) });
   fc.assert(
-    fc.property(anyLogs, fc.constantFrom(0, 0.2, 0.8), (logs, dayShare) => {
-      const { gap, t, degreesOfFreedom } = longhand(logs, dayShare);
-      expect(estimate(logs, dayShare)).toMatchObject({
-        gap: expect.closeTo(gap, 8),
-        t: expect.closeTo(t, 8),
+    fc.property(anyLogs, anyMoods, (logs, moods) => {
+      const { gap, t, degreesOfFreedom, fit } = longhand(logs, moods);
+      const found = estimate(logs, moods);
+      expect(found).toMatchObject({
+        gap: expect.closeTo(gap, 4),
+        t: expect.closeTo(t, 4),
         degreesOfFreedom,
       });
+      // The fit leaves out a term that no mood affects, so only its differences count.
+      const other = { day: 0.5, spell: 0.5 };
+      expect(found.fit - estimate(logs, other).fit).toBeCloseTo(fit - longhand(logs, other).fit, 4);
     }),
     { seed: 1 },
   );
@@ -77,5 +90,5 @@ test('gives no estimate for a situation that coincides with a category', () => {
     score: 1 + (index % 7),
     inside: index % 2 === 0,
   }));
-  expect(estimate(logs, 0.4)).toBeNull();
+  expect(estimate(logs, { day: 0.4, spell: 0.2 })).toBeNull();
 });

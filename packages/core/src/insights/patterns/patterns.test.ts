@@ -67,7 +67,38 @@ describe('finds', () => {
   });
 });
 
+describe('of two details that keep company', () => {
+  const detailsOf = (scores) =>
+    patternsOf(
+      Object.entries(scores).flatMap(([triggerDetail, [count, level]], index) =>
+        at(5 + 2 * index, 1, cycle(count, [level - 1, level, level + 1]), { triggerDetail }),
+      ),
+    ).map(({ situation }) => situation.detail);
+
+  test('the one that is hard only in company is no pattern', () => {
+    const company = { 'Off lead, Large': [18, 8], 'Off lead': [9, 8], Staring: [36, 4] };
+    expect(detailsOf(company)).toEqual(['Off lead']);
+    expect(detailsOf({ ...company, Large: [3, 4] })).toEqual(['Off lead']);
+  });
+
+  test('both are, when each adds to the score', () => {
+    const both = { 'Off lead, Large': [12, 9], 'Off lead': [12, 6], Large: [12, 5], '': [24, 2] };
+    expect(detailsOf(both)).toEqual(['Off lead', 'Large']);
+  });
+});
+
 describe('finds nothing in', () => {
+  test('easy practice', () => {
+    expect(patternsOf(at(19, 1, HIGH), at(9, 1, LOW, { isPractice: true }))).toEqual([]);
+  });
+
+  test('a detail that was only logged during one bad spell', () => {
+    const spell = daily(30, cycle(14, [6, 5]), { triggerDetail: 'Large' });
+    expect(
+      patternsOf(spell, daily(0, cycle(30, [2, 4, 6])), daily(44, cycle(30, [2, 4, 6]))),
+    ).toEqual([]);
+  });
+
   test('four logs, where five would do', () => {
     expect(patternsOf(at(19, 1, [9, 9, 9, 9]), at(9, 1, LOW))).toEqual([]);
     expect(patternsOf(at(19, 1, [9, 9, 9, 9, 9]), at(9, 1, LOW))).toHaveLength(1);

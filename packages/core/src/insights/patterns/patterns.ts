@@ -20,7 +20,7 @@ const FEWEST_FOR_PATTERN = 5;
 const SMALLEST_GAP = 1;
 const ROUNDING = 1e-9;
 /** The chance of any false pattern at one look, shared among all the situations that are tried. */
-const RISK = 0.008;
+const RISK = 0.009;
 const DECISIVE_SIZE = 10;
 /**
  * A detail is tested in its category's logs, which may vary more than the others. It passes there

@@ -12,7 +12,6 @@ const RECORDS = simulateRecords({
   days: 700,
   now: new Date().toISOString(),
 });
-// In the middle of the history, which Home does not read.
 RECORDS.reactions[200].note = NOTE;
 
 async function withHistory(owner) {
@@ -26,7 +25,11 @@ test('damage that an export meets leads to a repair, an export of the rest, and 
   owner,
   page,
 }) => {
-  await withHistory(owner);
+  await owner.onboard();
+  await owner.restore(RECORDS);
+  // Home does not read the other dog's logs.
+  await owner.switchTo('Biscuit');
+  await expect(owner.text('No logs yet')).toBeVisible();
   await zeroOnDisk(page, NOTE);
   await owner.open('Settings');
   await owner.tap('Export all data');

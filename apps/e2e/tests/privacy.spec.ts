@@ -14,7 +14,7 @@ const HERE = { latitude: 48.2082, longitude: 16.3738 };
 async function tour(owner) {
   await owner.onboard('Biscuit', ['Noise']);
   await owner.restore(simulateRecords({ reactions: 80, walks: 40, days: 60, now: NOW }));
-  await owner.tap('Start walk');
+  await owner.tap('Start walk', 'Juno');
   await owner.log({ score: 8, note: 'secret note', recovery: 12 }, 'Reaction!');
   await owner.tap('End walk', 'Save');
 

@@ -28,7 +28,8 @@ export const useWalkRecord = (id: string) =>
     return walk && withReactions(db, walk);
   });
 
-const isAsItEnded = ({ updatedAt, endedAt }: Walk) => updatedAt === endedAt;
+const isAsItEnded = ({ updatedAt, endedAt, weatherFeel, note }: Walk) =>
+  updatedAt === endedAt && weatherFeel === null && note === null;
 
 /** A walk, and those that ended with it and share its summary. Once saved, each stands alone. */
 export const useWalksToSummarise = (id: string, justEnded: boolean) =>

@@ -19,9 +19,8 @@ import { walkColumns, walkRow } from './rows';
 import { reactions, routePoints, walks } from './tables';
 import { loggedDuring, relink, setLinks } from './walk-links';
 
-// Spelled as in the partial indexes, which SQLite uses for literal values only.
+// Spelled as in the partial index, which SQLite uses for literal values only.
 const isActive = sql`state = 'active'`;
-const isWin = sql`isWin = 1`;
 
 export const selectWalks = (tx: Tx) => tx.select(walkColumns).from(walks);
 
@@ -34,12 +33,6 @@ export const readWalk = (db: Database, id: string) => db.read((tx) => findWalk(t
 export const selectActiveWalks = (tx: Tx) => selectWalks(tx).where(isActive);
 
 export const activeWalks = (db: Database): Promise<Walk[]> => db.read(selectActiveWalks);
-
-export const latestWin = (db: Database, dogId: string): Promise<Walk | null> =>
-  db.read(async (tx) => {
-    const won = selectWalks(tx).where(and(eq(walks.dogId, dogId), isWin));
-    return (await won.orderBy(desc(walks.at)).limit(1).get()) ?? null;
-  });
 
 /** The other dogs' walks that began and ended with this one. */
 export const walksAlongside = (db: Database, walk: Walk): Promise<Walk[]> =>

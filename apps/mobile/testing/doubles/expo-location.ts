@@ -19,6 +19,7 @@ const fresh = () => ({
   /** Fixes that the module holds back from the task, and the last one that it handed over. */
   held: [] as LocationObject[],
   handedOver: null as LocationObject | null,
+  newest: 0,
 });
 
 export const gps = fresh();
@@ -37,7 +38,13 @@ export function receive(fix: LocationObject): LocationObject[] | null {
   const interval = Number(gps.task.deferredUpdatesInterval ?? 0);
   if (AppState.currentState !== 'active' && waited < interval) return null;
   gps.handedOver = fix;
-  return gps.held.splice(0);
+  // Android drops a fix that is not newer than every one that it has delivered.
+  const batch = gps.held.splice(0).filter(({ timestamp }) => {
+    const isNewest = timestamp > gps.newest;
+    if (isNewest) gps.newest = timestamp;
+    return isNewest || Platform.OS === 'ios';
+  });
+  return batch.length > 0 ? batch : null;
 }
 
 function requireAccess() {

@@ -4,7 +4,7 @@ import { doubleTextSize, expectAccessible, expectNothingClipped } from '../suppo
 import { downloadExport } from '../support/exports';
 import { expect, test } from '../support/fixtures';
 import type { Owner } from '../support/owner';
-import { aReaction, aWalk, exportOf } from '../support/records';
+import { aDog, aReaction, aWalk, exportOf } from '../support/records';
 
 const at = (time: string, day = 15) => `2026-06-${day}T${time.padEnd(8, ':00')}+02:00`;
 
@@ -133,12 +133,14 @@ test('a walk that the app ended keeps what was logged after the signal was lost'
 
 test('a clock that is set back costs a walk nothing', async ({ owner, page }) => {
   await owner.tap('Start walk');
+  await expect(owner.button('End walk')).toBeVisible();
   await owner.setTime(at('09:20:30'));
   await owner.log({ score: 3 }, 'Reaction!');
   // The app looks at the clock once a second.
   await page.waitForTimeout(2000);
   await owner.setTime(at('08:20:30'));
-  await page.waitForTimeout(2000);
+  await owner.returnToApp();
+  await page.waitForTimeout(500);
   await owner.setTime(at('08:30:30'));
   await owner.log({ score: 2 }, 'Reaction!');
   await owner.tap('End walk');
@@ -229,6 +231,7 @@ test('two dogs start, log and end together, and each keeps its own walk', async 
   await owner.tap('Biscuit');
   await owner.log({ score: 5 }, 'Reaction!');
   await expectAccessible(page);
+  await expect(figure(page, 'Reactions: 1')).toBeVisible();
   await owner.setTime(at('09:40'));
   await owner.tap('Pip', 'End walk');
 
@@ -306,6 +309,7 @@ test.describe('editing a walk', () => {
     const route = [point('12:01', 52), point('12:10', 52.005), point('12:19', 52.2)];
     await owner.restore(
       exportOf({
+        dogs: [aDog({ name: 'Juno' })],
         walks: [
           aWalk(at('12:00:50', 14), at('12:20:40', 14), { id: 'noon', route }),
           aWalk(at('13:50', 14), at('14:20', 14)),
@@ -382,6 +386,7 @@ test.describe('a past walk', () => {
     owner.taps += 3;
     await owner.tap('40');
     await owner.log({ score: 6 }, 'Add a reaction');
+    await expect(owner.button(/^Dog.*18:20/)).toBeVisible();
     await owner.log({ trigger: 'Person', score: 3 }, 'Add a reaction');
     await expectAccessible(page);
     await owner.tap('Save');

@@ -1,5 +1,5 @@
-import { CLOCK_SLACK, SECOND, type Walk } from '@rdt/core';
-import { useEffect, useEffectEvent } from 'react';
+import { CLOCK_SLACK, SECOND } from '@rdt/core';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useLocker } from '@/hooks/account/use-locker';
 import { useUser } from '@/hooks/account/use-user';
@@ -21,18 +21,23 @@ const RETRY_INTERVAL = 10 * SECOND;
 function useClockWatch(): void {
   const write = useDbWrite();
   const walks = useActiveWalks().data;
-  const wentBack = useEffectEvent((asSeen: Walk[], seenAt: number) => {
-    write((db) => followClockBack(db, asSeen, seenAt, phoneStamp())).catch(showFailure);
-  });
+  const seenAt = useRef(0);
+  function look() {
+    const before = seenAt.current;
+    seenAt.current = Date.now();
+    if (!walks?.length || seenAt.current >= before - CLOCK_SLACK) return;
+    write((db) => followClockBack(db, walks, before, phoneStamp())).catch(showFailure);
+  }
+  useForeground(look);
+
+  const isWalking = Boolean(walks?.length);
+  const ticked = useEffectEvent(look);
   useEffect(() => {
-    if (!walks?.length) return;
-    let seenAt = Date.now();
-    const watch = setInterval(() => {
-      if (Date.now() < seenAt - CLOCK_SLACK) wentBack(walks, seenAt);
-      seenAt = Date.now();
-    }, SECOND);
+    if (!isWalking) return;
+    seenAt.current = Date.now();
+    const watch = setInterval(() => ticked(), SECOND);
     return () => clearInterval(watch);
-  }, [walks]);
+  }, [isWalking]);
 }
 
 /**
@@ -44,6 +49,7 @@ export function useWalkUpkeep(): void {
   const refresh = useDbRefresh();
   const walkCount = useActiveWalks().data?.length;
   const user = useUser().data;
+  // Before `tidyUp`, which would move a walk by what the log alone can tell.
   useClockWatch();
 
   async function completeForgotten() {

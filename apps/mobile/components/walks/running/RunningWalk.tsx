@@ -52,7 +52,7 @@ export function RunningWalk({ opened }: { opened: Walk }) {
           <WalkBar walks={walks} walk={walk} notes={hasMap ? notes : undefined} />
           <ScrollView
             tabIndex={0}
-            style={hasMap && styles.overMap}
+            style={[styles.scroll, hasMap && styles.overMap]}
             contentContainerStyle={[styles.notes, !hasMap && styles.withoutMap]}
           >
             {showsNotes && largeText && (
@@ -61,17 +61,14 @@ export function RunningWalk({ opened }: { opened: Walk }) {
                 <CalmButtons dog={dog} />
               </Card>
             )}
-            {hasMap ? (
-              <RouteNote all={showsNotes} />
-            ) : (
-              <NoRoute dog={dog} hasLogs={reactions.length > 0} />
-            )}
+            {!hasMap && <NoRoute dog={dog} hasLogs={reactions.length > 0} />}
             {showsNotes && (
               <>
                 <WalkReactions reactions={[...reactions].reverse()} title={null} />
                 <Briefing dog={dog} />
               </>
             )}
+            {hasMap && <RouteNote all={showsNotes} />}
           </ScrollView>
           {hasMap && (
             <View
@@ -79,9 +76,7 @@ export function RunningWalk({ opened }: { opened: Walk }) {
               onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.y)}
             />
           )}
-          <View style={[styles.notice, { top: insets.top }]}>
-            <NoticeBar />
-          </View>
+          <NoticeBar style={styles.notice} />
         </View>
         <View
           onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
@@ -109,18 +104,13 @@ const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', overflow: 'hidden' },
   column: { flex: 1, width: '100%', maxWidth: size.column, pointerEvents: 'box-none' },
   stage: { flex: 1, pointerEvents: 'box-none' },
+  // Gives way before a notice does.
+  scroll: { flexShrink: 100 },
   overMap: { flexGrow: 0 },
   notes: { paddingHorizontal: space.md, gap: space.md },
   withoutMap: { flexGrow: 1, paddingBottom: space.md },
-  window: { flexGrow: 1, minHeight: size.target, pointerEvents: 'none' },
-  notice: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
-    bottom: space.md,
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
-  },
+  window: { flexGrow: 1, flexShrink: 1, flexBasis: size.target, pointerEvents: 'none' },
+  notice: { marginHorizontal: space.md, marginVertical: space.sm },
   panel: {
     padding: space.md,
     borderTopWidth: StyleSheet.hairlineWidth,

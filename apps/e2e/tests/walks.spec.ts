@@ -15,6 +15,12 @@ const map = (page: Page) => figure(page, 'Map');
 const standAt = (context: BrowserContext, metresNorth: number) =>
   context.setGeolocation({ latitude: 52 + metresNorth / 111_195, longitude: 13, accuracy: 5 });
 
+async function setOff(owner: Owner, context: BrowserContext) {
+  await context.grantPermissions(['geolocation']);
+  await owner.tap('Start walk');
+  await expect(owner.text('Finding where you are…')).toBeVisible();
+}
+
 async function exportedLog(owner: Owner) {
   await owner.open('Settings');
   return JSON.parse((await downloadExport(owner)).files['log-001.json']);
@@ -113,9 +119,7 @@ test('a walk that the app ended keeps what was logged after the signal was lost'
   page,
   context,
 }) => {
-  await context.grantPermissions(['geolocation']);
-  await owner.tap('Start walk');
-  await expect(owner.text('Finding where you are…')).toBeVisible();
+  await setOff(owner, context);
   await owner.setTime(at('09:02'));
   await standAt(context, 0);
   await expect(map(page)).toBeVisible();
@@ -157,9 +161,7 @@ test.describe('the running walk', () => {
     page,
     context,
   }) => {
-    await context.grantPermissions(['geolocation']);
-    await owner.tap('Start walk');
-    await expect(owner.text('Finding where you are…')).toBeVisible();
+    await setOff(owner, context);
     await expectAccessible(page);
     await standAt(context, 0);
     await expect(map(page)).toBeVisible();
@@ -177,6 +179,19 @@ test.describe('the running walk', () => {
 
     await owner.tap('Biscuit: notes and logs', /^Dog.*Score 7/);
     await expect(owner.button('Edit')).toBeVisible();
+  });
+
+  test('still opens on the notes, and the timer, after a reaction at the door', async ({
+    owner,
+    page,
+    context,
+  }) => {
+    await owner.log({ score: 8 });
+    await setOff(owner, context);
+    await standAt(context, 0);
+    await expect(map(page)).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'For next time' })).toBeVisible();
+    await expect(owner.button('Settled')).toBeVisible();
   });
 
   test('says which switch or permission keeps the map away', async ({ owner, page, context }) => {
@@ -236,7 +251,7 @@ test('two dogs start, log and end together, and each keeps its own walk', async 
   await owner.tap('Pip', 'End walk');
 
   await expect(owner.text('1 calm moment, no reactions')).toBeVisible();
-  await expect(owner.text('1 reaction, nothing above 5')).toBeVisible();
+  await expect(owner.text('Nothing above 5')).toBeVisible();
   await page
     .getByRole('switch', { name: /Good walk/ })
     .first()
@@ -277,7 +292,7 @@ test.describe('the summary', () => {
     await owner.tap('Start walk', /^Stayed calm/);
     await owner.log({}, 'Reaction!');
     await owner.tap('End walk');
-    await expect(owner.text('1 calm moment and 1 reaction, scored 7')).toBeInViewport();
+    await expect(owner.text('1 calm moment, and a highest score of 7')).toBeInViewport();
 
     await owner.field('Note').fill('Bin lorry');
     await owner.tap('Confirm Dog, score 7');
@@ -428,6 +443,6 @@ test.describe('a past walk', () => {
     await owner.tap('Back');
     await owner.open('History');
     await owner.tap(/^Walk/);
-    await expect(owner.text('1 reaction, nothing above 4')).toBeVisible();
+    await expect(owner.text('Nothing above 4')).toBeVisible();
   });
 });

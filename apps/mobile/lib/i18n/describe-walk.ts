@@ -16,14 +16,12 @@ export const countCalmTaps = (logs: readonly Reaction[]): number =>
 
 /** What a walk came to, such as "3 calm moments, nothing above 4". The good news comes first. */
 export function describeOutcome(logs: readonly Reaction[]): string {
-  if (logs.length === 0) return t('walks.outcome.nothing');
-  const calmTaps = countCalmTaps(logs);
-  const lead = formatCount({ count: calmTaps || logs.length, calmTaps });
-  if (calmTaps === logs.length) return t('walks.outcome.onlyCalm', { logs: lead });
+  const count = countCalmTaps(logs);
   const score = Math.max(...logs.map((log) => log.score));
-  if (scoreBand(score) !== 'high') return t('walks.outcome.mild', { logs: lead, score });
-  const hard = t('walks.outcome.hard', { count: logs.length - calmTaps, score });
-  return calmTaps > 0 ? t('walks.outcome.mixed', { logs: lead, hard }) : hard;
+  const worst = count === logs.length ? 'nothing' : scoreBand(score) === 'high' ? 'hard' : 'mild';
+  if (count === 0) return t(`walks.outcome.${worst}`, { score });
+  const moments = formatCount({ count, calmTaps: count });
+  return t(`walks.outcome.withCalm.${worst}`, { moments, score });
 }
 
 export const describeOverlap = ({ startedAt, endedAt }: Walk, name: string, today: Day): string =>

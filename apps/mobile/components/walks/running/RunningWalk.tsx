@@ -1,4 +1,4 @@
-import type { Walk } from '@rdt/core';
+import { instantOf, type Walk } from '@rdt/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +36,10 @@ export function RunningWalk({ opened }: { opened: Walk }) {
   // Large text would leave no room, so then all but "Reaction!" scrolls with the notes.
   const largeText = useLargeText();
   const [wantsNotes, setWantsNotes] = useState<boolean | null>(null);
-  const showsNotes = !hasMap || (wantsNotes ?? (largeText || reactions.length === 0));
+  const isUnderWay = reactions.some(
+    (log) => instantOf(log.occurredAt) >= instantOf(walk.startedAt),
+  );
+  const showsNotes = !hasMap || (wantsNotes ?? (largeText || !isUnderWay));
   const notes = { shown: showsNotes, toggle: () => setWantsNotes(!showsNotes) };
   const readings = <WalkReadings {...{ walks, walk, reactions }} onChoose={choose} />;
 

@@ -34,11 +34,13 @@ export const walks = {
   calmMoments: 'Calm moments',
   outcome: {
     nothing: 'No reactions logged',
-    onlyCalm: '{{logs}}, no reactions',
-    mild: '{{logs}}, nothing above {{score}}',
-    hard_one: '1 reaction, scored {{score}}',
-    hard_other: '{{count}} reactions, up to {{score}}',
-    mixed: '{{logs}} and {{hard}}',
+    mild: 'Nothing above {{score}}',
+    hard: 'Highest score {{score}}',
+    withCalm: {
+      nothing: '{{moments}}, no reactions',
+      mild: '{{moments}}, nothing above {{score}}',
+      hard: '{{moments}}, and a highest score of {{score}}',
+    },
   },
   howItWent: 'How it went',
   addReaction: 'Add a reaction',

@@ -1,6 +1,6 @@
 import {
-  DAY,
   dateOfDay,
+  DAY,
   type DogEvent,
   HOUR,
   instantOf,

@@ -10,6 +10,7 @@ import {
 import { sampleDog } from '@rdt/simulator';
 
 import { aDog, aReaction, NOW, openTestDb } from '../../testing/records';
+import { saveEvent } from './events';
 import {
   loadCategoryInsights,
   loadDetailInsights,
@@ -18,7 +19,6 @@ import {
   loadInsights,
   loadProgress,
 } from './insights';
-import { saveEvent } from './events';
 import { addReaction } from './reactions';
 
 const clock = clockAt(NOW);

@@ -61,8 +61,12 @@ export async function loadInsights(
   chosenWeeks: number | null,
 ) {
   const weeksFor = (outline: Outline) => chosenWeeks ?? openingRange(outline, clock);
-  const timeline = await readTimeline(db, dogId, clock, (outline) =>
-    rangeSpans(outline, clock, weeksFor(outline)),
+  const timeline = await readTimeline(
+    db,
+    dogId,
+    clock,
+    (outline) => rangeSpans(outline, clock, weeksFor(outline)),
+    { withWalks: false },
   );
   const weeks = weeksFor(timeline);
   return { ...rangeInsights(timeline, clock, weeks), weeks };
@@ -138,7 +142,11 @@ export async function loadDrilldown(
 ) {
   const selection = selectionToday(opened, clock);
   const spans = selectionSpans(selection);
-  let logs = selectLogs(await readTimeline(db, dogId, clock, () => spans), clock, selection);
+  let logs = selectLogs(
+    await readTimeline(db, dogId, clock, () => spans, { withWalks: false }),
+    clock,
+    selection,
+  );
   if (behaviour !== undefined) {
     const behavioursOf = await loadBehaviours(db, dogId, clock, spans);
     logs = logs.filter(({ id }) => behavioursOf(id).includes(behaviour));

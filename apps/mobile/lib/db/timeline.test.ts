@@ -91,10 +91,10 @@ test('neither a save nor Home scans a table', async () => {
     return raw
       .prepare(`EXPLAIN QUERY PLAN ${source}`)
       .all(params)
-      .map(({ detail }) => detail);
+      .map(({ detail }) => `${detail}, in ${source}`);
   });
   expect(steps.filter((step) => /^SEARCH/.test(step)).length).toBeGreaterThan(10);
   expect(
-    steps.filter((step) => /^SCAN (reactions|walks|w)\b|TEMP B-TREE FOR ORDER/.test(step)),
+    steps.filter((step) => /^SCAN (reactions|walks|w)\b|^USE TEMP B-TREE FOR ORDER/.test(step)),
   ).toEqual([]);
 });

@@ -139,6 +139,7 @@ export const readTimeline = (
   dogId: string,
   clock: Clock,
   spansOf: (outline: Outline) => Span[],
+  { withWalks = true } = {},
 ): Promise<Timeline> =>
   db.read(async (tx) => {
     const outline = await selectOutline(tx, dogId, clock);
@@ -147,7 +148,7 @@ export const readTimeline = (
     for (const span of mergeSpans(spansOf(outline))) {
       const inOrder = sql`${inSpan(dogId, span, clock)} ORDER BY at, id`;
       logs = joined(logs, await selectLogs(tx, inOrder));
-      walks = joined(walks, await selectWalks(tx, inOrder));
+      if (withWalks) walks = joined(walks, await selectWalks(tx, inOrder));
     }
     const recoveries = await selectLogs(
       tx,

@@ -1,5 +1,5 @@
 import type { Clock } from '../calendar';
-import type { Timeline } from '../timeline';
+import type { Log, Timeline } from '../timeline';
 import {
   type CalmDistance,
   calmDistances,
@@ -11,7 +11,7 @@ import { findPatterns, type Pattern } from './patterns/patterns';
 import { precedingLogs } from './preceding';
 import { rangeSpan } from './range';
 import { selectDays } from './selection';
-import { within } from './span';
+import { type Span, within } from './span';
 
 /** What a range says about the situations that the dog finds hard or easy. */
 export interface Findings {
@@ -23,13 +23,17 @@ export interface Findings {
   calmDistances: CalmDistance[];
 }
 
-export function findingsOf(timeline: Timeline, clock: Clock, weeks: number): Findings {
-  const span = rangeSpan(timeline, clock, weeks);
-  const logs = within(timeline.logs, span, clock);
+/** Takes the logs of the span. */
+export function findingsIn(timeline: Timeline, logs: readonly Log[], span: Span): Findings {
   const outlooks = distanceOutlooks(byCategory(logs), selectDays(span));
   return {
     patterns: findPatterns(logs, precedingLogs(timeline.logs), span),
     distanceOutlooks: outlooks,
     calmDistances: calmDistances(outlooks),
   };
+}
+
+export function findingsOf(timeline: Timeline, clock: Clock, weeks: number): Findings {
+  const span = rangeSpan(timeline, clock, weeks);
+  return findingsIn(timeline, within(timeline.logs, span, clock), span);
 }

@@ -11,7 +11,7 @@ export type { RankedDetail } from './detail-ranking';
 export type { DistanceFigures } from './distance-figures';
 export * from './drilldown';
 export { type Figures, figuresOf } from './figures';
-export * from './findings';
+export { type Findings, findingsOf } from './findings';
 export { groupBy } from './group';
 export { busiestHour, type HourFigures } from './hours';
 export * from './insights';

@@ -7,8 +7,8 @@ import { dateOfDay } from '../stamp';
 import { anyDog, loadedFor, RUNS } from '../testing/arbitrary-dogs';
 import { clock, daily, event, reaction, timeline, walk } from '../testing/example-logs';
 import { computeCategoryInsights } from './category-insights';
-import { ALL_WEEKS, openingRange } from './range';
 import { computeInsights, insightsSpans } from './insights';
+import { ALL_WEEKS, openingRange } from './range';
 
 const insightsOf = (reactions, weeks = 12) => computeInsights(timeline(reactions), clock, weeks);
 const noise = { triggerCategory: 'noise' };

@@ -3,7 +3,7 @@ import type { Category } from '../categories';
 import { type RecoverySummary, recoverySummary } from '../recovery/recovery-summary';
 import type { Outline, Timeline } from '../timeline';
 import { type CategoryFigures, categoryFigures } from './category-figures';
-import { type Findings, findingsOf } from './findings';
+import { type Findings, findingsIn } from './findings';
 import { type Overview, overviewOf } from './overview';
 import { type WorthLogging, worthLogging } from './patterns/worth-logging';
 import { withLookBack } from './preceding';
@@ -42,7 +42,7 @@ export function rangeInsights(timeline: Timeline, clock: Clock, weeks: number): 
   const range = selectDays(rangeSpan(timeline, clock, weeks));
   const logs = within(timeline.logs, range, clock);
   const categories = rankByAverage(categoryFigures(logs, range));
-  const findings = findingsOf(timeline, clock, weeks);
+  const findings = findingsIn(timeline, logs, range);
   return {
     ...overviewOf(timeline, clock, logs, range),
     ...findings,

@@ -39,6 +39,8 @@ export interface InsideSums {
 
 interface Group {
   column: number;
+  /** The days on which it has logs. */
+  indexes: number[];
   /** On each day, and in all. */
   counts: number[];
   count: number;
@@ -62,11 +64,18 @@ function dotAt(values: number[], indexes: number[], column: number[]): number {
   return sum;
 }
 
+const ascending = (values: Iterable<number>) => Array.from(Int32Array.from(values).sort());
+
 /** The days that the logs count on, and where each log's own day is among them. */
 function indexDays(logs: readonly Log[], today: Day) {
+  const own = new Set<Day>();
+  for (let at = 0, last = NaN, { length } = logs; at < length; at++) {
+    const { day } = logs[at]!;
+    if (day !== last) own.add((last = day));
+  }
   const days: Day[] = [];
   const dayIndexes = new Map<Day, number>();
-  new Int32Array([...new Set(logs.map((log) => log.day))]).sort().forEach((day) => {
+  ascending(own).forEach((day) => {
     const counted = day > today ? today : day;
     if (counted !== days[days.length - 1]) days.push(counted);
     dayIndexes.set(day, days.length - 1);
@@ -80,17 +89,17 @@ export function daySums(logs: readonly Log[], today: Day, { groupOf, progress }:
   const scores = zeros(days.length);
   const byName = new Map<string | undefined, Group>();
   let squares = 0;
-  for (let at = 0, { length } = logs; at < length; at++) {
+  for (let at = 0, last = NaN, index = 0, { length } = logs; at < length; at++) {
     const log = logs[at]!;
-    const { score } = log;
-    const index = dayIndexes.get(log.day)!;
+    const { day, score } = log;
+    if (day !== last) index = dayIndexes.get((last = day))!;
     const name = groupOf(log);
     let group = byName.get(name);
     if (!group) {
-      group = { column: byName.size, counts: zeros(days.length), count: 0, sum: 0 };
+      group = { column: byName.size, indexes: [], counts: zeros(days.length), count: 0, sum: 0 };
       byName.set(name, group);
     }
-    group.counts[index]!++;
+    if (group.counts[index]!++ === 0) group.indexes.push(index);
     group.count++;
     group.sum += score;
     sizes[index]!++;
@@ -98,21 +107,25 @@ export function daySums(logs: readonly Log[], today: Day, { groupOf, progress }:
     squares += score * score;
   }
 
-  const groups = [...byName.values()];
-  const meansOf = (totals: number[]) => totals.map((total, index) => total / sizes[index]!);
-  const groupMeans = groups.map(({ counts }) => meansOf(counts));
-  const scoreMeans = meansOf(scores);
+  const groups = [...byName.values()].map(({ indexes, counts, ...totals }) => {
+    const own = indexes.map((index) => counts[index]!);
+    const means = zeros(days.length);
+    indexes.forEach((index) => (means[index] = counts[index]! / sizes[index]!));
+    return { ...totals, means, dotWith: (column: number[]) => dotAt(own, indexes, column) };
+  });
+  const groupMeans = groups.map(({ means }) => means);
+  const scoreMeans = scores.map((sum, index) => sum / sizes[index]!);
   const dates = progress ? [days.map((day) => day - today)] : [];
   const withinDays = [
-    ...groups.map(({ column, counts, count }) =>
+    ...groups.map(({ column, count, dotWith }) =>
       groupMeans
         .slice(0, column + 1)
-        .map((means, other) => (other === column ? count : 0) - dot(counts, means)),
+        .map((means, other) => (other === column ? count : 0) - dotWith(means)),
     ),
     // The date is the same all day, so nothing of it is left within a day.
     ...dates.map(() => zeros(groups.length + 1)),
     [
-      ...groups.map(({ counts, sum }) => sum - dot(counts, scoreMeans)),
+      ...groups.map(({ sum, dotWith }) => sum - dotWith(scoreMeans)),
       ...zeros(dates.length),
       squares - dot(scores, scoreMeans),
     ],
@@ -143,7 +156,7 @@ export function insideSums(sums: DaySums, inside: readonly Log[]): InsideSums {
     totals[width - 1]! += log.score;
   }
 
-  const indexes = [...new Int32Array([...countsByDay.keys()]).sort()];
+  const indexes = ascending(countsByDay.keys());
   const counts = indexes.map((index) => countsByDay.get(index)!);
   const means = indexes.map((index, at) => counts[at]! / sums.sizes[index]!);
   const withinDays = sums.means.map((column, at) =>

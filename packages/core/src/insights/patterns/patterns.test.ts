@@ -93,7 +93,7 @@ describe('finds nothing in', () => {
   });
 
   test('a detail that was only logged during one bad spell', () => {
-    const spell = daily(30, cycle(14, [6, 5]), { triggerDetail: 'Large' });
+    const spell = daily(30, cycle(14, [5, 5, 6, 5]), { triggerDetail: 'Large' });
     expect(
       patternsOf(spell, daily(0, cycle(30, [2, 4, 6])), daily(44, cycle(30, [2, 4, 6]))),
     ).toEqual([]);

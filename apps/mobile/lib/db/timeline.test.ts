@@ -94,7 +94,9 @@ test('neither a save nor Home scans a table', async () => {
       .map(({ detail }) => `${detail}, in ${source}`);
   });
   expect(steps.filter((step) => /^SEARCH/.test(step)).length).toBeGreaterThan(10);
-  expect(
-    steps.filter((step) => /^SCAN (reactions|walks|w)\b|^USE TEMP B-TREE FOR ORDER/.test(step)),
-  ).toEqual([]);
+  expect(steps.filter((step) => /^SCAN (reactions|walks|w)\b/.test(step))).toEqual([]);
+  // A save sorts the walk or two around its instant. No read sorts at all.
+  expect(steps.filter((step) => /^USE TEMP B-TREE FOR ORDER BY, in (?!insert)/.test(step))).toEqual(
+    [],
+  );
 });

@@ -1,5 +1,6 @@
 import type { RecordKind } from '@rdt/core';
 
+import { isNamedAsExport } from './file-names';
 import { LIMITS, MEGABYTE } from './limits';
 
 const DESCRIPTIONS = {
@@ -48,6 +49,7 @@ export class ArchiveError extends Error {
 
   /** The file was never part of an export, so nothing is lost without it. */
   get isUnrelated(): boolean {
+    if (this.problem === 'empty') return !isNamedAsExport(this.file);
     return UNRELATED.includes(this.problem);
   }
 }

@@ -8,6 +8,9 @@ export const partNumber = (path: string): number | undefined =>
 export const zipName = (date: string, number: number): string =>
   `reactive-dog-tracker-${date}${number > 1 ? `-part-${number}` : ''}.zip`;
 
+export const isNamedAsExport = (path: string): boolean =>
+  partNumber(path) !== undefined || /reactive-dog-tracker-[^/]*\.zip$/.test(path);
+
 /** With its last slash. */
 export const folderOf = (path: string): string => path.replace(/[^/]*$/, '');
 

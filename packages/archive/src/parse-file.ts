@@ -2,7 +2,7 @@ import { EXPORT_FORMAT, EXPORT_VERSION, perKind, type RecordKind } from '@rdt/co
 import { z } from 'zod';
 
 import { ArchiveError, type Problem } from './archive-error';
-import { partNumber } from './file-names';
+import { isNamedAsExport } from './file-names';
 import { LIMITS } from './limits';
 import type { Source } from './zip-reader';
 
@@ -37,7 +37,7 @@ export const unrelated = (name: string, problem: Problem = 'foreign') =>
 function unreadable(name: string, bytes: Uint8Array, problem: Problem, detail?: string) {
   // Without the zeros, UTF-16 reads as well.
   const head = String.fromCharCode(...bytes.subarray(0, HEAD_BYTES).filter(Boolean));
-  const isExport = partNumber(name) !== undefined || head.includes(`"${EXPORT_FORMAT}"`);
+  const isExport = isNamedAsExport(name) || head.includes(`"${EXPORT_FORMAT}"`);
   return isExport ? new ArchiveError(problem, name, detail) : unrelated(name);
 }
 

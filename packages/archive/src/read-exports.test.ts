@@ -185,11 +185,12 @@ test('files that are no part of the export are skipped and named, in a zip or be
     'log-001.json': jsonOf({ reactions }),
     'list.json': '[1]',
     'notes.json': 'walkies',
+    'empty.json': '',
   });
   expect(await readAll([sourceOf('walks.csv', 'id'), sourceOf('export.zip', zip)])).toMatchObject({
     reactions,
     shortfall: null,
-    ignored: ['walks.csv', 'list.json', 'notes.json'],
+    ignored: ['walks.csv', 'list.json', 'notes.json', 'empty.json'],
   });
 });
 

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.snug,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
     // Its height is for the thumb, and takes the place of the gap between two cards.
     marginVertical: -space.md,
   },

@@ -25,7 +25,7 @@ export function StatusCard({ status, news, name }: Props) {
   function openStatus() {
     if ('reactionId' in status) {
       navigation.navigate('ReactionDetail', { reactionId: status.reactionId });
-    } else if (logs) openDrilldown(text.label, logs);
+    } else if (logs) openDrilldown(logs.title, logs.selection);
     else openNews();
   }
 

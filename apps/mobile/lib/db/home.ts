@@ -24,8 +24,9 @@ import { inSpan, readTimeline } from './timeline';
 
 const latestBite = (db: Database, dogId: string, clock: Clock): Promise<Bite | undefined> =>
   db.read(async (tx) => {
+    const days = { from: lastDaysStart(clock, BITE_DAYS), to: clock.today };
     const [row] = await tx.values<[string, Day]>(sql`
-      SELECT id, day FROM reactions WHERE ${inSpan(dogId, { from: lastDaysStart(clock, BITE_DAYS), to: clock.today }, clock)}
+      SELECT id, day FROM reactions WHERE ${inSpan(dogId, days, clock)}
         AND EXISTS (SELECT 1 FROM json_each(behaviours) WHERE value = 'bite')
       ORDER BY at DESC LIMIT 1`);
     return row && { reactionId: row[0], day: countedDay(row[1], clock) };

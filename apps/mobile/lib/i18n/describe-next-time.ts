@@ -14,7 +14,13 @@ import { t } from '.';
 import { adviceFor, type AdvisedDog } from './describe-advice';
 import type { LinkedTip, TipText } from './describe-guidance';
 import { describePattern } from './describe-pattern';
-import { formatAverage, formatCategory, formatTrigger, joinFacts } from './format';
+import {
+  formatAverage,
+  formatCategory,
+  formatDistanceLimit,
+  formatTrigger,
+  joinFacts,
+} from './format';
 import { formatCalmFrom, formatTriggers, formatWhere } from './format-insights';
 
 function patternWords(situation: Situation, dog: AdvisedDog): Pick<TipText, 'title' | 'advice'> {
@@ -26,7 +32,7 @@ function patternWords(situation: Situation, dog: AdvisedDog): Pick<TipText, 'tit
       };
     case 'distance':
       return {
-        title: t('home.nextTime.harder.distance', { near: describePattern(situation).inside }),
+        title: t('home.nextTime.harder.distance', { limit: formatDistanceLimit(situation.upTo) }),
         advice: t('home.nextTime.try.distance'),
       };
     case 'timeOfDay':

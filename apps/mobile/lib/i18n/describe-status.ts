@@ -15,7 +15,7 @@ interface StatusText {
   sentence: string;
   detail?: string;
   /** The logs that the words count, if they count any. */
-  logs?: Selection;
+  logs?: { title: string; selection: Selection };
 }
 
 /** A smaller gain since the start, in points, gets more modest words. */
@@ -44,7 +44,7 @@ function describeSoFar(verdict: NoVerdict, change: Change, name: string): Status
       count > 1 && calm > 0 && t('home.status.calmSoFar', { count: calm, all: count }),
       why,
     ),
-    logs: soFar.selection,
+    logs: { title: look.label, selection: soFar.selection },
   };
 }
 
@@ -103,7 +103,7 @@ export function describeStatus(status: Status, name: string, today: Day): Status
         label: t('home.label.hardDay', { count: status.count }),
         sentence: t('home.status.hardDay', { name }),
         detail: t('home.status.hardDayDetail'),
-        logs: status.selection,
+        logs: { title: t('common.today'), selection: status.selection },
       };
     default:
       return describeNews(status, name);

@@ -62,7 +62,7 @@ export const home = {
     title: 'For next time',
     harder: {
       detail: '“{{detail}}” has been harder',
-      distance: '{{near}} has been harder',
+      distance: 'Harder within {{limit}}',
       timeOfDay: '{{time}} have been harder',
       stacking: 'Harder soon after another reaction',
     },

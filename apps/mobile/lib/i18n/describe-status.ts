@@ -1,4 +1,4 @@
-import type { Change, ChangeVerdict, Day, NoVerdict, News, Selection, Status } from '@rdt/core';
+import type { Change, ChangeVerdict, Day, News, NoVerdict, Selection, Status } from '@rdt/core';
 
 import type { Accent, IconName } from '@/theme';
 

@@ -1,15 +1,15 @@
 import type { Clock } from '../calendar';
 import { DEFAULT_INSIGHT_RANGE } from '../insights';
-import { findingsOf } from '../insights/findings';
 import { type Figures, figuresOf } from '../insights/figures';
+import { findingsOf } from '../insights/findings';
 import { type DaySelection, selectDays } from '../insights/selection';
 import { lastDays, lastWeeks, type Span, spanBefore, within } from '../insights/span';
 import { type MedianRecovery, usualRecovery } from '../recovery/median-recovery';
 import type { Timeline } from '../timeline';
 import { dayStrip, type StripDay } from './day-strip';
 import { type CommonestTrigger, commonestTrigger } from './main-triggers';
-import { type Lesson, lessonsOf } from './next-time';
 import { type News, newsOf } from './news';
+import { type Lesson, lessonsOf } from './next-time';
 import { type Pressing, pressingStatus, type Status } from './status';
 import { homeTips, type Tip } from './tips';
 

@@ -89,7 +89,7 @@ test('starting a second walk asks first, and another dog’s walk has its banner
   await owner.tap('Start walk', 'Back', 'Start walk');
   await expect(owner.text('Biscuit is already on a walk')).toBeVisible();
   await owner.tap('End it and start a new one', 'Back');
-  await expect(page.getByRole('group', { name: 'Walks: 2' })).toBeVisible();
+  await expect(owner.button('Walks: 2')).toBeVisible();
 
   await owner.addDog('Pip');
   await owner.tap('Start walk', 'Back');
@@ -261,7 +261,9 @@ test('two dogs start, log and end together, and each keeps its own walk', async 
   await owner.field('Note').fill('Round the lake');
   await expectAccessible(page);
   await page.reload();
-  await owner.tap('Continue', 'Save');
+  await owner.tap('Continue');
+  await expect(owner.field('Note')).toHaveValue('Round the lake');
+  await owner.tap('Save');
   await expect(owner.text('Walk saved')).toBeVisible();
   await expect(owner.button(/is on a walk/)).toBeHidden();
 

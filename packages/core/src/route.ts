@@ -110,7 +110,9 @@ export function extendRoute(
   ].sort((a, b) => a.point.at - b.point.at);
 
   const route: TimedPosition[] = [];
-  let latest: Fix | null = null;
+  // A first fix is often one from just before the start: too early for the route, but not for a pin.
+  const isEarly = (fix: Fix) => fix.at < walkStart && locatesPress(fix, walkStart);
+  let latest = (stored.length === 0 && fixes.find(isEarly)) || null;
   let doubted: Fix[] = [];
   function believe(fix: Fix) {
     if (isDue(route.at(-1), fix)) route.push(fix);

@@ -11,15 +11,21 @@ const isCovered = (at: number | SQL) =>
   sql`w.until >= ${minuteStart(at)} AND w.at < ${minuteStart(at)} + ${MINUTE}`;
 
 /**
- * The id of the dog's walk in which the instant falls, or NULL. Where two walks share the minute,
- * the seconds decide.
+ * The id of the dog's walk in which the instant falls, or NULL. The running walk comes first, and
+ * where two walks share the minute, the seconds decide.
  */
-export const walkAt = (dogId: string | SQL, at: number | SQL): SQL<string | null> => sql`(
-  SELECT id FROM (
-    SELECT w.id, w.state, w.until, ${at} BETWEEN w.at AND w.until AS isExact
-    FROM walks AS w INDEXED BY walks_by_end WHERE w.dogId = ${dogId} AND ${isCovered(at)}
-  ) ORDER BY isExact DESC, state = 'active' DESC, until LIMIT 1
-)`;
+export function walkAt(dogId: string | SQL, at: number | SQL): SQL<string | null> {
+  const first = (holds: SQL) => sql`(
+    SELECT w.id FROM walks AS w INDEXED BY walks_by_end
+    WHERE w.dogId = ${dogId} AND ${holds} ORDER BY w.until LIMIT 1
+  )`;
+  const running = sql`(
+    SELECT w.id FROM walks AS w INDEXED BY walks_active
+    WHERE w.dogId = ${dogId} AND w.state = 'active' AND w.at <= ${at}
+  )`;
+  const exactly = sql`w.until >= ${at} AND w.at <= ${at}`;
+  return sql`coalesce(${running}, ${first(exactly)}, ${first(isCovered(at))})`;
+}
 
 const itsWalk = walkAt(sql`reactions.dogId`, sql`reactions.at`);
 

@@ -227,6 +227,12 @@ describe('the position at a press', () => {
     expect(await positionAtPress(db, START)).toEqual({ lat: 51.5, lng: -0.12 });
   });
 
+  test('can be the walk’s only fix, though that is too early for the route', async () => {
+    await runTask({ data: { locations: [location(-5)] } });
+    expect(await positionAtPress(db, START)).toEqual({ lat: 51.5, lng: -0.12 });
+    expect(await readRoute(db, 'walk')).toEqual([]);
+  });
+
   test('waits for a fix that is accurate enough, then stops looking', async () => {
     const position = positionAtPress(db, START);
     await jest.advanceTimersByTimeAsync(20 * SECOND);

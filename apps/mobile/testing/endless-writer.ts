@@ -7,6 +7,7 @@ import { recordFixes } from '../lib/db/routes';
 import { endWalk, startWalk } from '../lib/db/walks';
 import { aReaction, keepSheetDraft, NOW, openTestDb } from './records';
 
+const LATER = '2026-06-15T12:04:00+02:00';
 const BATCH = Array.from({ length: 20 }, (_, index) => ({
   at: Date.parse(NOW) + index * 10_000,
   lat: 51.5,
@@ -23,8 +24,8 @@ async function writeUntilKilled(path: string) {
     await addReaction(db, reaction);
     writeSync(1, `${reaction.id}\n`);
     const walk = await startWalk(db, { id: randomUUID(), dogId: 'dog', now: NOW });
-    await recordFixes(db, BATCH, NOW);
-    await endWalk(db, walk, NOW);
+    await recordFixes(db, BATCH, LATER);
+    await endWalk(db, walk, LATER);
   }
 }
 

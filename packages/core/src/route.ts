@@ -63,7 +63,9 @@ export const isWithinReach = (point: TimedPosition, fix: Fix, speed = SPRINTING)
 /** A receiver may keep its own time. Fixes that it dates in the future are moved to the present. */
 export function onPhoneClock(fixes: readonly Fix[], now: number): Fix[] {
   const lead = fixes.reduce((most, { at }) => Math.max(most, at - now), 0);
-  return fixes.map((fix) => (fix.at > now + CLOCK_SLACK ? { ...fix, at: fix.at - lead } : fix));
+  return fixes.map((fix) =>
+    lead > CLOCK_SLACK && fix.at > now ? { ...fix, at: fix.at - lead } : fix,
+  );
 }
 
 const isDue = (last: TimedPosition | undefined, fix: Fix): boolean =>

@@ -14,7 +14,7 @@ import { lockAccount, resumeSession, unlockWithCode } from '../auth/session';
 import { saveDog } from '../db/dogs';
 import { readRoute } from '../db/routes';
 import { updateSettings } from '../db/users';
-import { endWalk, startWalk } from '../db/walks';
+import { endWalk, readWalk, startWalk } from '../db/walks';
 import { positionAtPress } from './position-at-press';
 import { locationSource } from './source';
 import { stopTracking, syncTracking } from './tracking';
@@ -129,6 +129,18 @@ describe('recording', () => {
       await report(location(second, 51.5 + second / 111_195));
     }
     expect((await readRoute(db, 'walk')).map(metresNorth)).toEqual([0, 10, 20, 40]);
+  });
+
+  test.each([90, 180])('leaves the start alone on a phone that runs %i s slow', async (slow) => {
+    await syncTracking(db);
+    AppState.currentState = 'background';
+    for (let second = 0; second <= 300; second += 2) {
+      jest.setSystemTime(START + second * SECOND);
+      await report(location(second + slow, 51.5 + second / 111_195));
+    }
+    expect((await readWalk(db, 'walk')).startedAt).toBe(NOW);
+    const everyTenMetres = Array.from({ length: 31 }, (_, index) => index * 10);
+    expect((await readRoute(db, 'walk')).map(metresNorth)).toEqual(everyTenMetres);
   });
 
   test('goes on after a batch with only an error, and stops itself after 6 hours', async () => {

@@ -157,7 +157,7 @@ test('a card says when scores were already moving, or another event is near', as
   const falling = Array.from({ length: 100 }, (_, day) => 3 + Math.floor(day / 15));
   const events = [anEvent(dateAgo(30)), anEvent(dateAgo(45), { label: 'Moved house' })];
   await openInsights(owner, exportOf({ reactions: daily(1, falling), events }));
-  await owner.tap(/^New harness Calmer since .*began before it/);
+  await owner.tap(/^New harness Calmer since .*already under way/);
   await expect(
     owner.text(/already moving that way\. Close in time to “Moved house”/),
   ).toBeVisible();

@@ -1,4 +1,4 @@
-import { type Drilldown, scoreBand, type Selection } from '@rdt/core';
+import { type Drilldown, scoreBand } from '@rdt/core';
 
 import { ScoresToConfirm } from '@/components/home/ScoresToConfirm';
 import { Card, type Figure, Figures, Stack } from '@/components/ui';
@@ -8,8 +8,11 @@ import { formatSpan } from '@/lib/i18n/format-insights';
 
 import { PageTitle } from './PageTitle';
 
-function describeScope(selection: Selection, title: string): string {
-  if (selection.kind === 'latestRecoveries') return t('insights.drilldown.latest');
+function describeScope(
+  { figures: { selection, count }, recovery }: Drilldown,
+  title: string,
+): string {
+  if (selection.kind === 'latestRecoveries') return t('insights.drilldown.latest', { count });
   if (selection.kind === 'pattern') {
     return joinFacts(formatSpan(selection), t('insights.drilldown.chosenOnly'));
   }
@@ -17,6 +20,7 @@ function describeScope(selection: Selection, title: string): string {
   return joinFacts(
     category && !title.startsWith(category) && category,
     formatSpan(selection),
+    recovery && t('insights.recovery.times', { count }),
     selection.notCalm && t('insights.drilldown.notCalm'),
   );
 }
@@ -24,7 +28,6 @@ function describeScope(selection: Selection, title: string): string {
 function figuresToShow({ figures: { count, sum, calmTaps }, recovery }: Drilldown): Figure[] {
   if (recovery) {
     return [
-      { label: t('insights.drilldown.times'), value: String(recovery.count) },
       { label: t('insights.drilldown.usually'), value: formatRecovery(recovery.median) },
       {
         label: t('insights.drilldown.averageRecovery'),
@@ -52,9 +55,7 @@ function figuresToShow({ figures: { count, sum, calmTaps }, recovery }: Drilldow
 export function DrilldownHeader({ title, totals }: { title: string; totals?: Drilldown }) {
   return (
     <Stack gap="lg">
-      <PageTitle scope={totals && describeScope(totals.figures.selection, title)}>
-        {title}
-      </PageTitle>
+      <PageTitle scope={totals && describeScope(totals, title)}>{title}</PageTitle>
       {totals && totals.figures.count > 0 && (
         <Card>
           <Figures figures={figuresToShow(totals)} />

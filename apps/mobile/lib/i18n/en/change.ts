@@ -102,7 +102,7 @@ export const change = {
     fewSinceWhy:
       'It takes {{wanted}} scores that you chose in the 12 weeks after, and the log has {{chosen}}.',
     alreadyMoving: 'Scores were already moving that way.',
-    alreadyMovingShort: 'began before it',
+    alreadyMovingShort: 'already under way',
     afterHardSpell: 'It followed two hard weeks, which may have passed anyway.',
     nearby: 'Close in time to {{events}}, so it is hard to tell them apart.',
     nearbyShort: 'near another event',

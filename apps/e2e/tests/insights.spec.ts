@@ -161,6 +161,8 @@ test('a young log opens on 4 weeks, and its one trigger is not ranked', async ({
   await expect(owner.button('Dog, 3 reactions, average score 5.0')).toBeVisible();
   await expect(owner.text(/Most challenging/)).toHaveCount(0);
   await expect(page.getByTestId('bar')).toHaveCount(0);
+  await owner.tap('Share a summary');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(/summary/i);
 });
 
 test('calm taps are counted as calm moments, never as reactions', async ({ owner, page }) => {

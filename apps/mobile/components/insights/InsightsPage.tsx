@@ -3,14 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ScoresToConfirm } from '@/components/home/ScoresToConfirm';
 import { Button, Loaded, Title } from '@/components/ui';
-import { type InsightsData, isCatchingUp, useInsights } from '@/hooks/insights/use-insights';
+import {
+  type InsightsData,
+  isCatchingUp,
+  useInsights,
+  useLatestEventCards,
+} from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
 import { formatCategory } from '@/lib/i18n/format';
 
 import { TriggerChanges } from './change/TriggerChanges';
 import { VerdictCard } from './change/VerdictCard';
 import { DistanceRows } from './distance/Distances';
-import { EventRows } from './events/EventRows';
+import { EventRows, EVENTS_TO_READ } from './events/EventRows';
 import { HoursCard } from './HoursCard';
 import { BelowTheFold, RangePage } from './page/RangePage';
 import { TooFew } from './page/TooFew';
@@ -54,6 +59,7 @@ interface Props {
 export function InsightsPage({ dog, progress, weeks: chosenWeeks, onWeeks }: Props) {
   const navigation = useNavigation();
   const query = useInsights(dog.id, chosenWeeks);
+  const events = useLatestEventCards(dog.id, EVENTS_TO_READ);
   const weeks = chosenWeeks ?? query.data?.weeks;
   const { enoughData } = progress;
   return (
@@ -71,12 +77,14 @@ export function InsightsPage({ dog, progress, weeks: chosenWeeks, onWeeks }: Pro
     >
       <Loaded query={query}>
         {(insights) => {
+          // Events that came later would push the cards under them down.
+          if (events.isPending) return null;
           const ready = insights.state.kind === 'ready';
           return (
             <BelowTheFold>
               {ready && <TrendCard {...insights} />}
               {!ready && !isCatchingUp(query) && <TooFew {...insights} onWeeks={onWeeks} />}
-              <EventRows dogId={dog.id} />
+              <Loaded query={events}>{(cards) => <EventRows cards={cards} />}</Loaded>
               {ready && <RangeAnswers insights={insights} />}
               {(ready || insights.recovery.usual) && <RecoveryAnswer {...insights} />}
               <TriggerLinks dog={dog} insights={insights} />

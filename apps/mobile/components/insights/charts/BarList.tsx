@@ -15,7 +15,7 @@ const ROW_HEIGHT = 45;
 /** The library pads each end of its band scale by this much of a row. */
 const BAND_PADDING = 0.02;
 
-export interface Bar {
+interface Bar {
   /** Unique. */
   title: string;
   detail: string;

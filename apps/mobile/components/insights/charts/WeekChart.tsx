@@ -14,7 +14,7 @@ const STEPS = 3;
 const ROOM_FOR_DOT = 12;
 const FLAG = { width: 10, height: 9 };
 
-export interface WeekPoint {
+interface WeekPoint {
   label: string;
   /** Null is a gap. */
   value: number | null;

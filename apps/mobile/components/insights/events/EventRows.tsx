@@ -1,8 +1,7 @@
 import type { EventCard } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
-import { Loaded, Row, RowGroup, Section } from '@/components/ui';
-import { useLatestEventCards } from '@/hooks/insights/use-insights';
+import { Row, RowGroup, Section } from '@/components/ui';
 import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import { describeEventCard, hintAtDoubts } from '@/lib/i18n/describe-event-card';
@@ -11,6 +10,8 @@ import { formatShift, joinLines } from '@/lib/i18n/format-insights';
 import { eventIcons } from '@/theme';
 
 const SHOWN = 2;
+/** One more than is shown tells whether there are others. */
+export const EVENTS_TO_READ = SHOWN + 1;
 
 function EventRow({ card }: { card: EventCard }) {
   const navigation = useNavigation();
@@ -43,29 +44,23 @@ export function AddEventRow({ isFirst }: { isFirst: boolean }) {
 }
 
 /** The latest events, each with how it has gone since, and the way to add one. */
-export function EventRows({ dogId }: { dogId: string }) {
+export function EventRows({ cards }: { cards: EventCard[] }) {
   const navigation = useNavigation();
-  // One more than is shown tells whether there are others.
-  const query = useLatestEventCards(dogId, SHOWN + 1);
   return (
-    <Loaded query={query}>
-      {(cards) => (
-        <Section title={t('change.event.question')}>
-          <RowGroup>
-            {cards.slice(0, SHOWN).map((card) => (
-              <EventRow key={card.event.id} card={card} />
-            ))}
-            {cards.length > SHOWN && (
-              <Row
-                icon="flag-triangle"
-                title={t('change.event.all')}
-                onPress={() => navigation.navigate('Breakdown', { topic: 'events' })}
-              />
-            )}
-            <AddEventRow isFirst={cards.length === 0} />
-          </RowGroup>
-        </Section>
-      )}
-    </Loaded>
+    <Section title={t('change.event.question')}>
+      <RowGroup>
+        {cards.slice(0, SHOWN).map((card) => (
+          <EventRow key={card.event.id} card={card} />
+        ))}
+        {cards.length > SHOWN && (
+          <Row
+            icon="flag-triangle"
+            title={t('change.event.all')}
+            onPress={() => navigation.navigate('Breakdown', { topic: 'events' })}
+          />
+        )}
+        <AddEventRow isFirst={cards.length === 0} />
+      </RowGroup>
+    </Section>
   );
 }

@@ -60,8 +60,8 @@ export function useReactionWrites() {
     const timerOff = isEnteredLate(reaction, Date.now());
     await addReaction(log, reaction, timerOff);
     feelSaved();
-    // The owner has a dog to see to, so the screens behind catch up after the confirmation.
-    refresh().catch(reportError);
+    // The owner has a dog to see to, so the screens behind catch up once the confirmation is drawn.
+    requestAnimationFrame(() => setTimeout(() => void refresh().catch(reportError)));
     if (found === undefined) {
       locating
         ?.then((late) => late && write((db) => attachPosition(db, reaction, late, phoneStamp())))

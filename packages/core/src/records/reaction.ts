@@ -63,18 +63,25 @@ export const finished = (log: Signs & Pick<Reaction, 'scoreSource'>) =>
     detailPending: false,
   }) satisfies Partial<Reaction>;
 
-/** A reaction as the sheet opens on it. */
+/** A reaction as the sheet opens on it. It is spelled out, since a first parse would delay the sheet. */
 export const presetReaction = (
   start: Pick<Reaction, 'id' | 'dogId' | 'occurredAt' | 'triggerCategory'>,
-): Reaction =>
-  reactionSchema.parse({
-    ...start,
-    distanceBand: 'unknown',
-    score: PRESET_SCORE,
-    scoreSource: 'preset',
-    behaviours: [],
-    updatedAt: start.occurredAt,
-  });
+): Reaction => ({
+  ...start,
+  walkId: null,
+  triggerDetail: null,
+  distanceBand: 'unknown',
+  score: PRESET_SCORE,
+  scoreSource: 'preset',
+  behaviours: [],
+  recoveryMinutes: null,
+  lat: null,
+  lng: null,
+  note: null,
+  detailPending: false,
+  updatedAt: start.occurredAt,
+  isPractice: false,
+});
 
 /** Whether "Stayed calm" would contradict nothing that the owner has entered. */
 export const couldBeCalm = (log: Reaction): boolean =>

@@ -16,7 +16,13 @@ function quoteOf(note: string): string {
   return `${[...line].slice(0, LONGEST_QUOTE).join('').replace(/ \S*$/, '')}…`;
 }
 
-export function LatestWin({ walk, name }: { walk: Walk; name: string }) {
+export function LatestWin({
+  walk,
+  name,
+}: {
+  walk: Pick<Walk, 'id' | 'startedAt' | 'note'>;
+  name: string;
+}) {
   const navigation = useNavigation();
   return (
     <Spotlight

@@ -9,18 +9,22 @@ import {
   insightsSpans,
   isStillTiming,
   lastDaysStart,
+  type Stamp,
   summariseHome,
   type Walk,
 } from '@rdt/core';
-import { and, count, desc, eq, lte, sql } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 
 import type { Database } from './database';
 import { type PageBounds, pageOfList } from './pages';
 import { readReactions } from './reactions';
 import { timedReaction } from './recoveries';
 import { walkColumns } from './rows';
-import { reactions, walks } from './tables';
+import { walks } from './tables';
 import { inSpan, readTimeline } from './timeline';
+
+// Launch and every save wait for these, so they skip the query builder. The conditions are spelled as
+// in the partial indexes, which SQLite uses for literal values only.
 
 const latestBite = (db: Database, dogId: string, clock: Clock): Promise<Bite | undefined> =>
   db.read(async (tx) => {
@@ -32,30 +36,22 @@ const latestBite = (db: Database, dogId: string, clock: Clock): Promise<Bite | u
     return row && { reactionId: row[0], day: countedDay(row[1], clock) };
   });
 
-const latestWin = (db: Database, dogId: string, clock: Clock): Promise<Walk | undefined> =>
-  db.read((tx) =>
-    tx
-      .select(walkColumns)
-      .from(walks)
-      // Spelled as in the partial index, which SQLite uses for literal values only.
-      .where(and(eq(walks.dogId, dogId), lte(walks.at, horizonOf(clock.at)), sql`isWin = 1`))
-      .orderBy(desc(walks.at))
-      .limit(1)
-      .get(),
-  );
+const latestWin = (db: Database, dogId: string, clock: Clock) =>
+  db.read(async (tx) => {
+    const [row] = await tx.values<[string, Stamp, string | null]>(sql`
+      SELECT id, startedAt, note FROM walks
+      WHERE dogId = ${dogId} AND at <= ${horizonOf(clock.at)} AND isWin = 1
+      ORDER BY at DESC LIMIT 1`);
+    return row && { id: row[0], startedAt: row[1], note: row[2] };
+  });
 
-const isUnfinished = (dogId: string, now: number) =>
-  and(
-    eq(reactions.dogId, dogId),
-    lte(reactions.at, horizonOf(now)),
-    // Spelled as in the partial index, which SQLite uses for literal values only.
-    sql`(scoreSource = 'preset' OR detailPending = 1)`,
-  );
+const unfinishedOf = (dogId: string, now: number) => sql`reactions
+  WHERE dogId = ${dogId} AND at <= ${horizonOf(now)} AND (scoreSource = 'preset' OR detailPending = 1)`;
 
 const countUnfinished = (db: Database, dogId: string, now: number): Promise<number> =>
   db.read(async (tx) => {
-    const [row] = await tx.select({ all: count() }).from(reactions).where(isUnfinished(dogId, now));
-    return row?.all ?? 0;
+    const [count] = await tx.get<[number]>(sql`SELECT count(*) FROM ${unfinishedOf(dogId, now)}`);
+    return count;
   });
 
 export async function unfinishedPage(
@@ -65,16 +61,9 @@ export async function unfinishedPage(
   bounds: PageBounds<number>,
 ) {
   const rows = await db.read((tx) =>
-    tx
-      .select({ id: reactions.id })
-      .from(reactions)
-      .where(isUnfinished(dogId, now))
-      .orderBy(desc(reactions.at), desc(reactions.id)),
+    tx.values<[string]>(sql`SELECT id FROM ${unfinishedOf(dogId, now)} ORDER BY at DESC, id DESC`),
   );
-  const { entries, next } = pageOfList(
-    rows.map(({ id }) => id),
-    bounds,
-  );
+  const { entries, next } = pageOfList(rows.flat(), bounds);
   return { entries: await readReactions(db, entries), next };
 }
 

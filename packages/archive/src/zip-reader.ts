@@ -2,7 +2,6 @@ import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 
 import { ArchiveError } from './archive-error';
-import { packedOf } from './zip-entry';
 
 /** A file that is read only when its turn comes. */
 export interface Source {
@@ -15,6 +14,12 @@ export interface Source {
 /** Missing from jszip's types, though it is in its manual. */
 interface Streamed {
   internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+}
+
+/** What jszip knows of a file that it loaded, but offers no way to ask for. An empty one has none. */
+interface Loaded {
+  /** Both are signed. */
+  _data: { uncompressedSize?: number; crc32?: number };
 }
 
 /** The first `length` bytes of a file, and whether more would have followed. */
@@ -44,7 +49,7 @@ export async function listZip(name: string, bytes: Uint8Array): Promise<Source[]
   const plain = new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
   const { files } = await JSZip.loadAsync(plain).catch(damaged(name));
   return Object.values(files).map((entry) => {
-    const { uncompressedSize = 0, crc32 = 0 } = packedOf(entry);
+    const { uncompressedSize = 0, crc32 = 0 } = (entry as unknown as Loaded)._data;
     const size = uncompressedSize >>> 0;
     // PowerShell writes paths with backslashes.
     const path = entry.name.replace(/\\/g, '/');

@@ -1,10 +1,9 @@
-import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 
-import { deflate } from './deflate';
-import { packedOf } from './zip-entry';
-
 export type Sink = (chunk: Uint8Array) => void;
+
+/** On a phone jszip never lets the screen draw by itself, so it is paused this often. */
+const BUSY_MS = 200;
 
 export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
   const joined = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
@@ -16,40 +15,42 @@ export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
   return joined;
 }
 
-const OPTIONS = { type: 'uint8array', compression: 'DEFLATE' } as const;
-
 /** Gives the zip to `sink` piece by piece. A throw from there stops it. */
 export function streamZip(zip: JSZip, sink: Sink): Promise<void> {
-  const stream = zip.generateInternalStream({ ...OPTIONS, streamFiles: true });
+  const stream = zip.generateInternalStream({
+    type: 'uint8array',
+    streamFiles: true,
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
+  let busySince = Date.now();
   return new Promise((resolve, reject) => {
     let failed = false;
     function take(chunk: Uint8Array) {
+      if (failed) return;
       try {
-        if (!failed) sink(chunk);
+        sink(chunk);
       } catch (error) {
         failed = true;
         stream.pause();
-        reject(error);
+        return reject(error);
       }
+      if (Date.now() - busySince < BUSY_MS) return;
+      busySince = Date.now();
+      stream.pause();
+      setTimeout(() => stream.resume());
     }
     stream.on('data', take).on('error', reject).on('end', resolve).resume();
   });
 }
 
 /**
- * jszip would hold every file uncompressed until the end, and then compress it slowly. A file that
- * it loads from another zip is copied as it is, so one is loaded, and given the contents.
+ * jszip would hold every file uncompressed until the end. A file that it loads from another zip
+ * stays compressed, so each is zipped by itself first.
  */
 export async function addCompressed(zip: JSZip, name: string, bytes: Uint8Array): Promise<void> {
-  const standIn = new JSZip().file(name, ' ', { createFolders: false });
-  await zip.loadAsync(await standIn.generateAsync(OPTIONS));
-  const compressedContent = deflate(bytes);
-  Object.assign(packedOf(zip.files[name]!), {
-    compressedContent,
-    compressedSize: compressedContent.length,
-    uncompressedSize: bytes.length,
-    crc32: CRC32.buf(bytes),
-  });
-  // On a phone, the screen draws and takes a tap on Cancel only between timers.
-  await new Promise((resolve) => setTimeout(resolve));
+  const chunks: Uint8Array[] = [];
+  const alone = new JSZip().file(name, bytes, { createFolders: false });
+  await streamZip(alone, (chunk) => chunks.push(chunk));
+  await zip.loadAsync(joinBytes(chunks));
 }

@@ -28,8 +28,6 @@ import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 import { inSpan, readTimeline } from './timeline';
 
-export type { Drilldown } from '@rdt/core';
-
 /** The behaviours of the dog's reactions in those days, by id. Only some pages need them. */
 async function loadBehaviours(db: Database, dogId: string, clock: Clock, spans: Span[]) {
   const rows = await Promise.all(
@@ -50,8 +48,6 @@ export async function loadProgress(db: Database, dogId: string, clock: Clock) {
   const timeline = await readTimeline(db, dogId, clock, (outline) => progressSpans(outline, clock));
   return { ...progressOf(timeline, clock), enoughData: timeline.enoughData };
 }
-
-export type ProgressData = Awaited<ReturnType<typeof loadProgress>>;
 
 /** What Insights shows of a range. With `weeks` null, it suits the age of the log. */
 export async function loadInsights(

@@ -133,7 +133,10 @@ const joined = <Item extends { at: number; id: string }>(earlier: Item[], later:
   return last && next && oldestFirst(last, next) > 0 ? items.sort(oldestFirst) : items;
 };
 
-/** The dog's history in the spans that `spansOf` asks for, at a cost that no other day adds to. */
+/**
+ * The dog's history in the spans that `spansOf` asks for, at a cost that no other day adds to. A
+ * caller that counts no walks can leave them unread.
+ */
 export const readTimeline = (
   db: Database,
   dogId: string,

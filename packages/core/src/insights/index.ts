@@ -27,14 +27,7 @@ export {
   progressSpans,
   type Standing,
 } from './progress';
-export {
-  ALL_WEEKS,
-  DEFAULT_INSIGHT_RANGE,
-  INSIGHT_RANGES,
-  type InsightRange,
-  openingRange,
-  rangeSpan,
-} from './range';
+export { ALL_WEEKS, DEFAULT_INSIGHT_RANGE, INSIGHT_RANGES, openingRange, rangeSpan } from './range';
 export { selectionSpans, selectLogs } from './select-logs';
 export { type DaySelection, type Selection, selectionToday } from './selection';
 export { boundsOf, mergeSpans, type Span } from './span';

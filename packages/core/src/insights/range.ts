@@ -5,8 +5,7 @@ import { daysSoFar, lastWeeks, type Span } from './span';
 /** As many weeks as the history has. */
 export const ALL_WEEKS = Infinity;
 /** In weeks. */
-export type InsightRange = number;
-export const INSIGHT_RANGES: readonly InsightRange[] = [4, 12, 52, ALL_WEEKS];
+export const INSIGHT_RANGES: readonly number[] = [4, 12, 52, ALL_WEEKS];
 export const DEFAULT_INSIGHT_RANGE = 12;
 const SHORTEST_RANGE = 4;
 

@@ -39,7 +39,7 @@ export const sidesOf = <Side>(windows: Windows, of: (window: Window) => Side): S
   recent: of(windows.recent),
 });
 
-export const windowFigures = ({ logs, scope, walks }: Window): WindowFigures => ({
+const windowFigures = ({ logs, scope, walks }: Window): WindowFigures => ({
   ...figuresOf(logs, scope),
   from: scope.from,
   to: scope.to,

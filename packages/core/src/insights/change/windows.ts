@@ -9,6 +9,7 @@ export const SMALLEST_CHANGE = 0.5;
 /** With fewer walks in a window, walks say nothing about it. */
 export const FEWEST_WALKS = 3;
 
+/** The longest that a window is with the weeks beside it. */
 export const WIDER_DAYS = 2 * CHANGE_WINDOW_DAYS;
 
 export interface Window {

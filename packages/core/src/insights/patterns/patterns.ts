@@ -20,8 +20,11 @@ const FEWEST_FOR_PATTERN = 5;
 const SMALLEST_GAP = 1;
 const ROUNDING = 1e-9;
 /** The chance of any false pattern at one look, shared among all the situations that are tried. */
-const RISK = 0.009;
-const DECISIVE_SIZE = 10;
+const RISK = 0.0075;
+/** In terms of inside × outside ÷ all: see `weightOf`. */
+const DECISIVE_SIZE = 9;
+/** Enough for a common situation to show a gap of little over a point. */
+const LEAST_COMMON_WEIGHT = 0.1;
 /**
  * A detail is tested in its category's logs, which may vary more than the others. It passes there
  * alone at this multiple of its risk…
@@ -35,7 +38,7 @@ export interface PatternSide extends Total {
   selection: Selection;
 }
 
-/** A situation in which the chosen scores were higher. Presets and calm taps are in neither side. */
+/** A situation in which the chosen scores were higher. No other log is in either side. */
 export interface Pattern {
   situation: Situation;
   inside: PatternSide;
@@ -53,12 +56,12 @@ interface Lead extends Candidate {
 }
 
 /**
- * A situation's part of the risk. Most goes where it decides the answer, at about 13 logs against
- * 40: a much rarer situation seldom passes at any risk, and a much commoner one hardly needs it.
+ * A situation's part of the risk. Most goes where it decides the answer, at about 12 logs against
+ * 36: a much rarer situation seldom passes at any risk, and a much commoner one needs little.
  */
 function weightOf({ inside, among }: Comparison): number {
   const size = (inside.length * (among.length - inside.length)) / among.length / DECISIVE_SIZE;
-  return Math.min(size, 1 / size) ** 2;
+  return size < 1 ? size ** 3 : Math.max(size ** -3, LEAST_COMMON_WEIGHT);
 }
 
 function candidatesOf(comparisons: readonly Comparison[]): Candidate[] {

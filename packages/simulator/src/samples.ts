@@ -75,7 +75,7 @@ const SAMPLES = {
     walks: 230,
     practice: { sinceDaysAgo: 50, level: 2.4 },
   },
-  mixed: { profile: MIXED, seed: 381, reactions: 430, walks: 335 },
+  mixed: { profile: MIXED, seed: 659, reactions: 430, walks: 335 },
   'two-years': {
     profile: SLOW_AND_STEADY,
     seed: 1,

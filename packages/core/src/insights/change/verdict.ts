@@ -46,7 +46,7 @@ function isBeyondChance({ earlier, recent, clock }: Windows, fell: boolean, risk
   const passesAt = testOf(({ logs }) => logs);
   return (
     passesAt(SHARE_OF_RISK_ALONE * risk) ||
-    (testOf(({ wider }) => wider())(risk) && passesAt(SUGGESTIVE))
+    (passesAt(SUGGESTIVE) && testOf(({ wider }) => wider())(risk))
   );
 }
 

@@ -52,7 +52,7 @@ const zeros = (length: number) => new Array<number>(length).fill(0);
 /** The hottest loop of Insights. `b` may be the longer. */
 export function dot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
-  for (let index = 0, { length } = a; index < length; index++) sum += a[index]! * b[index]!;
+  for (let index = a.length; index-- > 0;) sum += a[index]! * b[index]!;
   return sum;
 }
 

@@ -61,21 +61,26 @@ export function scoreTest(logs: readonly Log[], today: Day, terms: Terms): Score
   let prepared: DaySums | undefined;
   const regressions: ReturnType<typeof regression>[] = [];
 
-  return (inside, risk) => {
+  /** The estimate for each of the moods, worked out when it is first asked for. */
+  function estimatesFor(inside: readonly Log[]): (mood: number) => Estimate | null {
     const sums = (prepared ??= daySums(logs, today, terms));
     const situation = insideSums(sums, inside);
-    if (Math.min(situation.indexes.length, situation.daysOutside) < FEWEST_DAYS) return null;
-    const estimateAt = (index: number) =>
-      (regressions[index] ??= regression(sums, MOODS[index]!))(situation);
+    if (Math.min(situation.indexes.length, situation.daysOutside) < FEWEST_DAYS) return () => null;
+    const estimates: (Estimate | null)[] = [];
+    return (mood) =>
+      (estimates[mood] ??= (regressions[mood] ??= regression(sums, MOODS[mood]!))(situation));
+  }
+  const tested = new Map<readonly Log[], ReturnType<typeof estimatesFor>>();
 
+  return (inside, risk) => {
+    const estimateAt = tested.get(inside) ?? estimatesFor(inside);
+    tested.set(inside, estimateAt);
     const likeliest = estimateAt(0);
     if (!likeliest) return null;
     const isEnough = (t: number) => t > HOPELESS_T && tCdf(-t, likeliest.degreesOfFreedom) <= risk;
     if (isEnough(likeliest.t / MOST_LOWERED)) return { ...likeliest, isBeyondChance: true };
     if (!isEnough(likeliest.t * MOST_RAISED)) return { ...likeliest, isBeyondChance: false };
-    const { gap, t } = weigh(
-      MOODS.flatMap((_, index) => (index ? estimateAt(index) : likeliest) ?? []),
-    );
+    const { gap, t } = weigh(MOODS.flatMap((_, mood) => estimateAt(mood) ?? []));
     return { gap, t, isBeyondChance: isEnough(t) };
   };
 }

@@ -7,6 +7,7 @@ import { t } from '@/lib/i18n';
 import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { usePalette } from '@/theme';
 
+import { CategoryScreen } from './CategoryScreen';
 import { DogFormScreen } from './DogFormScreen';
 import { DogsScreen } from './DogsScreen';
 import { DrilldownScreen } from './DrilldownScreen';
@@ -15,6 +16,7 @@ import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
 import { InsightsBreakdownScreen } from './InsightsBreakdownScreen';
 import { InsightsDetailScreen } from './InsightsDetailScreen';
+import { InsightsScreen } from './InsightsScreen';
 import { MapScreen } from './MapScreen';
 import { PastWalkScreen } from './PastWalkScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -43,14 +45,7 @@ const KEPT_WHILE_HIDDEN = new Set<string>([
 const opensDrawer = ({ name, params }: { name: string; params?: object }) =>
   params === undefined && MENU_ITEMS.some((item) => item === name);
 
-// Required at the first visit, so that the launch does not pay for the chart library.
-/* eslint-disable @typescript-eslint/no-require-imports */
-const insightsScreen = () =>
-  (require('./InsightsScreen') as typeof import('./InsightsScreen')).InsightsScreen;
-const categoryScreen = () =>
-  (require('./CategoryScreen') as typeof import('./CategoryScreen')).CategoryScreen;
-/* eslint-enable @typescript-eslint/no-require-imports */
-
+/** `getComponent` leaves a screen's code unloaded until its first visit. */
 export function AppDrawer({ onMove }: { onMove: () => void }) {
   const colors = usePalette();
   // Home stays mounted behind Settings, and must be drawn anew in another unit.
@@ -82,27 +77,27 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
           </ScreenFrame>
         )}
       >
-        <Drawer.Screen name="Home" component={HomeScreen} />
-        <Drawer.Screen name="History" component={HistoryScreen} />
-        <Drawer.Screen name="Insights" getComponent={insightsScreen} />
-        <Drawer.Screen name="Category" getComponent={categoryScreen} />
-        <Drawer.Screen name="TriggerDetail" component={InsightsDetailScreen} />
-        <Drawer.Screen name="Breakdown" component={InsightsBreakdownScreen} />
-        <Drawer.Screen name="Drilldown" component={DrilldownScreen} />
-        <Drawer.Screen name="Map" component={MapScreen} />
-        <Drawer.Screen name="Dogs" component={DogsScreen} />
-        <Drawer.Screen name="DogForm" component={DogFormScreen} />
-        <Drawer.Screen name="Trainers" component={TrainersScreen} />
-        <Drawer.Screen name="Settings" component={SettingsScreen} />
-        <Drawer.Screen name="ReactionDetail" component={ReactionDetailScreen} />
-        <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
-        <Drawer.Screen name="Walk" component={WalkScreen} />
-        <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
-        <Drawer.Screen name="Unfinished" component={UnfinishedScreen} />
-        <Drawer.Screen name="PastWalk" component={PastWalkScreen} />
-        <Drawer.Screen name="EventForm" component={EventFormScreen} />
-        <Drawer.Screen name="Summary" component={SummaryScreen} />
-        <Drawer.Screen name="Privacy" component={PrivacyScreen} />
+        <Drawer.Screen name="Home" getComponent={() => HomeScreen} />
+        <Drawer.Screen name="History" getComponent={() => HistoryScreen} />
+        <Drawer.Screen name="Insights" getComponent={() => InsightsScreen} />
+        <Drawer.Screen name="Category" getComponent={() => CategoryScreen} />
+        <Drawer.Screen name="TriggerDetail" getComponent={() => InsightsDetailScreen} />
+        <Drawer.Screen name="Breakdown" getComponent={() => InsightsBreakdownScreen} />
+        <Drawer.Screen name="Drilldown" getComponent={() => DrilldownScreen} />
+        <Drawer.Screen name="Map" getComponent={() => MapScreen} />
+        <Drawer.Screen name="Dogs" getComponent={() => DogsScreen} />
+        <Drawer.Screen name="DogForm" getComponent={() => DogFormScreen} />
+        <Drawer.Screen name="Trainers" getComponent={() => TrainersScreen} />
+        <Drawer.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Drawer.Screen name="ReactionDetail" getComponent={() => ReactionDetailScreen} />
+        <Drawer.Screen name="ReactionForm" getComponent={() => ReactionFormScreen} />
+        <Drawer.Screen name="Walk" getComponent={() => WalkScreen} />
+        <Drawer.Screen name="WalkForm" getComponent={() => WalkFormScreen} />
+        <Drawer.Screen name="Unfinished" getComponent={() => UnfinishedScreen} />
+        <Drawer.Screen name="PastWalk" getComponent={() => PastWalkScreen} />
+        <Drawer.Screen name="EventForm" getComponent={() => EventFormScreen} />
+        <Drawer.Screen name="Summary" getComponent={() => SummaryScreen} />
+        <Drawer.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       </Drawer.Navigator>
     </NavigationContainer>
   );

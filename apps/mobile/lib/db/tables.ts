@@ -24,7 +24,6 @@ export const users = sqliteTable('users', {
   recordRoutes: flag().default(true),
   activeDogId: text(),
   lastExportAt: text(),
-  exportReminderDismissed: flag().default(false),
   /** Counts down with each new log, so that no wrong clock or deletion silences the reminder. */
   logsUntilReminder: integer().notNull().default(100),
   distanceUnit: text({ enum: DISTANCE_UNITS }).notNull().default('metres'),

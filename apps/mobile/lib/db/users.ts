@@ -5,7 +5,6 @@ import { users } from './tables';
 
 export interface LocalUser extends User {
   lastExportAt: Stamp | null;
-  exportReminderDismissed: boolean;
 }
 
 export type Settings = Omit<LocalUser, keyof Account>;

@@ -18,6 +18,7 @@ ALTER TABLE users ADD COLUMN logsUntilReminder INTEGER NOT NULL DEFAULT 100;
 UPDATE users SET logsUntilReminder = 100 - (
   SELECT count(*) FROM reactions WHERE at > coalesce(unixepoch(lastExportAt) * 1000, 0)
 ) WHERE NOT exportReminderDismissed;
+ALTER TABLE users DROP COLUMN exportReminderDismissed;
 CREATE TRIGGER reaction_brings_the_reminder_nearer AFTER INSERT ON reactions
   BEGIN UPDATE users SET logsUntilReminder = logsUntilReminder - 1; END;
 

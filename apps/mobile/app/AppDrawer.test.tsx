@@ -1,5 +1,3 @@
-import '@/testing/app';
-
 import { readStamp, walkSchema } from '@rdt/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';

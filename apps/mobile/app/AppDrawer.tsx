@@ -9,7 +9,7 @@ import { usePalette } from '@/theme';
 
 import { CategoryScreen } from './CategoryScreen';
 import { DogFormScreen } from './DogFormScreen';
-import { DogsScreen } from './DogsScreen';
+import { DogListScreen } from './DogListScreen';
 import { DrilldownScreen } from './DrilldownScreen';
 import { EventFormScreen } from './EventFormScreen';
 import { HistoryScreen } from './HistoryScreen';
@@ -23,12 +23,12 @@ import { PrivacyScreen } from './PrivacyScreen';
 import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
 import type { ScreenParams } from './screens';
-import { SettingsScreen } from './SettingsScreen';
+import { SettingsAndPrivacyScreen } from './SettingsAndPrivacyScreen';
 import { SummaryScreen } from './SummaryScreen';
 import { TrainersScreen } from './TrainersScreen';
 import { UnfinishedScreen } from './UnfinishedScreen';
 import { WalkFormScreen } from './WalkFormScreen';
-import { WalkScreen } from './WalkScreen';
+import { WalkRecordScreen } from './WalkRecordScreen';
 
 const Drawer = createDrawerNavigator<ScreenParams>();
 
@@ -85,13 +85,13 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
         <Drawer.Screen name="Breakdown" getComponent={() => InsightsBreakdownScreen} />
         <Drawer.Screen name="Drilldown" getComponent={() => DrilldownScreen} />
         <Drawer.Screen name="Map" getComponent={() => MapScreen} />
-        <Drawer.Screen name="Dogs" getComponent={() => DogsScreen} />
+        <Drawer.Screen name="Dogs" getComponent={() => DogListScreen} />
         <Drawer.Screen name="DogForm" getComponent={() => DogFormScreen} />
         <Drawer.Screen name="Trainers" getComponent={() => TrainersScreen} />
-        <Drawer.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Drawer.Screen name="Settings" getComponent={() => SettingsAndPrivacyScreen} />
         <Drawer.Screen name="ReactionDetail" getComponent={() => ReactionDetailScreen} />
         <Drawer.Screen name="ReactionForm" getComponent={() => ReactionFormScreen} />
-        <Drawer.Screen name="Walk" getComponent={() => WalkScreen} />
+        <Drawer.Screen name="Walk" getComponent={() => WalkRecordScreen} />
         <Drawer.Screen name="WalkForm" getComponent={() => WalkFormScreen} />
         <Drawer.Screen name="Unfinished" getComponent={() => UnfinishedScreen} />
         <Drawer.Screen name="PastWalk" getComponent={() => PastWalkScreen} />

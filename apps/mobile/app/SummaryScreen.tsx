@@ -1,8 +1,9 @@
-import { ALL_WEEKS, DEFAULT_INSIGHT_RANGE, INSIGHT_RANGES } from '@rdt/core';
+import { DEFAULT_INSIGHT_RANGE } from '@rdt/core';
 import { useState } from 'react';
 
+import { RangeControl } from '@/components/insights/page/RangeControl';
 import { BackButton } from '@/components/shell/BarButtons';
-import { Button, Card, Choice, Labelled, RowGroup, Screen, SwitchRow, Text } from '@/components/ui';
+import { Button, RowGroup, Screen, SwitchRow, Text } from '@/components/ui';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useShareSummary } from '@/hooks/summary/use-share-summary';
 import { t } from '@/lib/i18n';
@@ -26,20 +27,7 @@ export function SummaryScreen() {
       }
     >
       <Text tone="secondary">{t('summary.intro', { name: dog.name })}</Text>
-      <Card>
-        <Labelled label={t('summary.period')}>
-          <Choice
-            grow
-            label={t('summary.period')}
-            options={INSIGHT_RANGES}
-            value={weeks}
-            labelOf={(each) =>
-              each === ALL_WEEKS ? t('insights.allWeeks') : t('insights.weeks', { weeks: each })
-            }
-            onChange={setWeeks}
-          />
-        </Labelled>
-      </Card>
+      <RangeControl weeks={weeks} onWeeks={setWeeks} />
       <RowGroup>
         <SwitchRow title={t('summary.withNotes')} value={withNotes} onChange={setWithNotes} />
       </RowGroup>

@@ -1,7 +1,6 @@
 import { UnfinishedRow } from '@/components/home/UnfinishedRow';
 import { BackButton } from '@/components/shell/BarButtons';
-import { EmptyState, Screen, Stack, Text, Title } from '@/components/ui';
-import { PagedList } from '@/components/ui/PagedList';
+import { EmptyState, PagedList, Screen, Stack, Text, Title } from '@/components/ui';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useUnfinished } from '@/hooks/home/use-unfinished';
 import { t } from '@/lib/i18n';

@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { FilterProps } from '@/components/filters/FilterDialog';
 import { FilterTitle } from '@/components/filters/FilterTitle';
-import { Button, Inline, Stack } from '@/components/ui';
-import { PagedList } from '@/components/ui/PagedList';
+import { Button, Inline, PagedList, Stack } from '@/components/ui';
 import { type HistoryEntry, useHistory } from '@/hooks/history/use-history';
 import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Badge, Row, ScoreBadge } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { formatClockTime, formatWalkLength, joinFacts } from '@/lib/i18n/format';
+import { formatWalkLength, formatWallTime, joinFacts } from '@/lib/i18n/format';
 
 import { RowMarks } from './RowMarks';
 
@@ -14,7 +14,7 @@ export function WalkRow({ walk, when }: { walk: Walk; when?: string }) {
       icon="walk"
       title={t('walks.title')}
       detail={joinFacts(
-        when ?? formatClockTime(walk.startedAt),
+        when ?? formatWallTime(walk.startedAt),
         walk.state === 'active' ? t('history.running') : formatWalkLength(walk),
       )}
       trailing={

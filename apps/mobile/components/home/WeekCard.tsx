@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Card,
+  Dot,
   type Figure,
   Figures,
   Hairline,
@@ -12,7 +13,6 @@ import {
   Tappable,
   Text,
 } from '@/components/ui';
-import { Dot } from '@/components/ui/Dot';
 import { useOpenDrilldown } from '@/hooks/insights/use-drilldown';
 import { t } from '@/lib/i18n';
 import { formatAverage, joinFacts } from '@/lib/i18n/format';

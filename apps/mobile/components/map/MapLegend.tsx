@@ -1,8 +1,7 @@
 import { SCORE_BANDS } from '@rdt/core';
 import { StyleSheet } from 'react-native';
 
-import { Inline, Text } from '@/components/ui';
-import { Dot } from '@/components/ui/Dot';
+import { Dot, Inline, Text } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { space } from '@/theme';
 

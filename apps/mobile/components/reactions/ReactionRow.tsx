@@ -7,10 +7,10 @@ import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
 import {
   formatBehaviour,
-  formatClockTime,
   formatDayAndTime,
   formatRecovery,
   formatTrigger,
+  formatWallTime,
   joinFacts,
 } from '@/lib/i18n/format';
 import { categoryIcons } from '@/theme';
@@ -34,7 +34,7 @@ export function ReactionRow({ reaction, dated, when }: Props) {
       accent={teeth ? 'high' : undefined}
       title={formatTrigger(reaction)}
       detail={joinFacts(
-        when ?? (dated ? formatDayAndTime(occurredAt, today) : formatClockTime(occurredAt)),
+        when ?? (dated ? formatDayAndTime(occurredAt, today) : formatWallTime(occurredAt)),
         teeth && formatBehaviour(teeth),
         reaction.scoreSource === 'calmTap' && t('reactions.calmMoment'),
         reaction.isPractice && t('reactions.practice'),

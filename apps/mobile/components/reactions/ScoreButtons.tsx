@@ -2,9 +2,8 @@ import { type Score, scoreBand, SCORES } from '@rdt/core';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable, Text } from '@/components/ui';
+import { useChosenLook } from '@/hooks/reactions/use-chosen-look';
 import { groundOf, radius, space, usePalette } from '@/theme';
-
-import { useChosenLook } from './use-chosen-look';
 
 interface Props {
   label: string;

@@ -3,12 +3,11 @@ import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Slider, Tappable, Text } from '@/components/ui';
+import { useChosenLook } from '@/hooks/reactions/use-chosen-look';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import { formatScoreMeaning } from '@/lib/i18n/format';
 import { groundOf, radius, size, space, usePalette } from '@/theme';
-
-import { useChosenLook } from './use-chosen-look';
 
 /** How far a thumb may roll before a tap becomes a slide. */
 const SLOP = 10;

@@ -7,7 +7,7 @@ import { useDogById, useDogs } from '@/hooks/dogs/use-dogs';
 import type { ReactionForm } from '@/hooks/reactions/use-reaction-form';
 import { useToday } from '@/hooks/time/use-clock';
 import { t } from '@/lib/i18n';
-import { formatClockTime, formatDayAndTime } from '@/lib/i18n/format';
+import { formatDayAndTime, formatWallTime } from '@/lib/i18n/format';
 import { size, space } from '@/theme';
 
 import { PracticeToggle } from './PracticeToggle';
@@ -47,7 +47,7 @@ export function SheetHeader({ form, pressedAt, onClose }: Props) {
   );
   const time =
     readStamp(occurredAt).day === today
-      ? formatClockTime(occurredAt)
+      ? formatWallTime(occurredAt)
       : formatDayAndTime(occurredAt, today);
 
   return (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { t } from '@/lib/i18n';
-import { formatClockTime, formatDate, joinFacts, uses24HourClock } from '@/lib/i18n/format';
+import { formatDate, formatWallTime, joinFacts, uses24HourClock } from '@/lib/i18n/format';
 import { phoneStamp } from '@/lib/time/phone-clock';
 
 import { Button } from './Button';
@@ -19,7 +19,7 @@ export function WallClockInput({ mode, label, value, onChange }: WallClockInputP
   const wallClock = isDate
     ? `${value ?? phoneStamp().slice(0, 10)}T12:00`
     : `2000-01-01T${value ?? '12:00'}`;
-  const shown = isDate ? formatDate(dayOfDate(wallClock.slice(0, 10))) : formatClockTime(wallClock);
+  const shown = isDate ? formatDate(dayOfDate(wallClock.slice(0, 10))) : formatWallTime(wallClock);
   const text = value === null ? t('common.notSet') : shown;
 
   const close = () => setPicking(null);

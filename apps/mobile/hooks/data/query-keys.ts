@@ -1,19 +1,20 @@
-import type { Category, Day, LogFilter, Selection } from '@rdt/core';
+import type { Day, LogFilter, Selection, Stamp } from '@rdt/core';
 
-/** A key names everything that its result depends on, apart from the log's contents. */
+/** A key names everything that its result depends on, apart from the database's contents. */
 export const queryKeys = {
   user: ['user'],
   exportOverdue: ['exportOverdue'],
   dogs: ['dogs'],
   activeWalks: ['activeWalks'],
   home: (dogId: string, today: Day) => ['home', dogId, today],
-  insights: (dogId: string, today: Day, weeks: number) => ['insights', dogId, today, weeks],
-  category: (dogId: string, category: Category, today: Day, weeks: number) => [
-    'category',
+  walksSince: (dogId: string, from: Day) => ['walksSince', dogId, from],
+  unfinished: (dogId: string) => ['unfinished', dogId],
+  // As text, because keys are compared as JSON, where the endless range is null.
+  insights: (dogId: string, today: Day, page: readonly unknown[]) => [
+    'insights',
     dogId,
-    category,
     today,
-    weeks,
+    ...page.map(String),
   ],
   drilldown: (dogId: string, today: Day, selection: Selection, behaviour?: string) => [
     'drilldown',
@@ -23,6 +24,8 @@ export const queryKeys = {
     behaviour,
   ],
   timer: (dogId: string) => ['timer', dogId],
+  couldBeTimed: (reactionId: string) => ['couldBeTimed', reactionId],
+  practising: (dogId: string, at: Stamp) => ['practising', dogId, at],
   mainTriggers: (dogId: string, today: Day) => ['mainTriggers', dogId, today],
   details: (dogId: string) => ['details', dogId],
   drafts: ['drafts'],
@@ -33,5 +36,13 @@ export const queryKeys = {
   reaction: (id: string) => ['reaction', id],
   event: (id: string) => ['event', id],
   walk: (id: string) => ['walk', id],
+  walksToSummarise: (id: string, justEnded?: boolean) => ['walksToSummarise', id, justEnded],
+  overlap: (id: string, start: Stamp, end: Stamp | null, companions: number) => [
+    'overlap',
+    id,
+    start,
+    end,
+    companions,
+  ],
   route: (walkId: string) => ['route', walkId],
 } as const;

@@ -17,4 +17,4 @@ export const useHome = (dogId: string) =>
   );
 
 export const useWalksSince = (dogId: string, from: Day) =>
-  useDbQuery(['walksSince', dogId, from], (db) => walksSince(db, dogId, from, phoneClock()));
+  useDbQuery(queryKeys.walksSince(dogId, from), (db) => walksSince(db, dogId, from, phoneClock()));

@@ -2,6 +2,7 @@ import type { Day, Selection } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { usePages } from '@/hooks/data/use-pages';
 import type { Database } from '@/lib/db/database';
@@ -13,7 +14,7 @@ import { phoneClock } from '@/lib/time/phone-clock';
 /** The logs behind a figure: their totals, and themselves a page at a time, newest first. */
 export function useDrilldown(dogId: string, today: Day, selection: Selection, behaviour?: string) {
   const client = useQueryClient();
-  const queryKey = ['drilldown', dogId, today, selection, behaviour];
+  const queryKey = queryKeys.drilldown(dogId, today, selection, behaviour);
   const read = (db: Database) => loadDrilldown(db, dogId, phoneClock(), selection, behaviour);
   const { data: totals } = useDbQuery(queryKey, read);
   const pages = usePages(queryKey, async (db, bounds: PageBounds<number>) => {

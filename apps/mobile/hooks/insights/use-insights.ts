@@ -1,5 +1,6 @@
 import { type Category, type DatedEvent, detailKey } from '@rdt/core';
 
+import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { useActiveDog } from '@/hooks/dogs/use-dogs';
 import { useToday } from '@/hooks/time/use-clock';
@@ -22,8 +23,7 @@ function usePageQuery<Data extends object>(
   read: (db: Database) => Promise<Data>,
   options?: { subscribed: boolean },
 ) {
-  // As text, because keys are compared as JSON, where the endless range is null.
-  return useDbQuery(['insights', dogId, useToday(), ...key.map(String)], read, {
+  return useDbQuery(queryKeys.insights(dogId, useToday(), key), read, {
     placeholderData: (data, query) => (query?.queryKey.includes(dogId) ? data : undefined),
     ...options,
   });

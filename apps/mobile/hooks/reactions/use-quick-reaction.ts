@@ -1,6 +1,7 @@
 import { asCalmTap, instantOf, type Position, type Reaction } from '@rdt/core';
 import { useEffect, useState } from 'react';
 
+import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery } from '@/hooks/data/use-db';
 import { useDraft } from '@/hooks/forms/use-draft';
 import { useAction } from '@/hooks/ui/use-action';
@@ -19,8 +20,9 @@ function useSheetForm({ reaction, locating, isBlank }: SheetOpening) {
   const { dogId, occurredAt } = form.values;
 
   const [practice, setPractice] = useState(isBlank ? undefined : reaction.isPractice);
-  const { data: walkIsPractising = false } = useDbQuery(['practising', dogId, occurredAt], (db) =>
-    isPractising(db, dogId, instantOf(occurredAt)),
+  const { data: walkIsPractising = false } = useDbQuery(
+    queryKeys.practising(dogId, occurredAt),
+    (db) => isPractising(db, dogId, instantOf(occurredAt)),
   );
 
   const [position, setPosition] = useState<Position | null>(null);

@@ -41,7 +41,7 @@ export function useStillRecovering(reaction: Reaction): (() => void) | undefined
   const write = useDbWrite();
   const whose = useWhose();
   const { id, dogId } = reaction;
-  const { data: couldBeTimed } = useDbQuery(['couldBeTimed', id], async (db) => {
+  const { data: couldBeTimed } = useDbQuery(queryKeys.couldBeTimed(id), async (db) => {
     const latest = await latestNotCalm(db, dogId);
     return latest?.reaction.id === id && isStillTiming(latest.reaction, Date.now());
   });

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
+import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery, useDbWrite } from '@/hooks/data/use-db';
 import { useUndoable } from '@/hooks/data/use-undoable';
 import { useDogById } from '@/hooks/dogs/use-dogs';
@@ -31,7 +32,7 @@ function recordsOf({ ratings, ...walk }: WalkEntry, alongside: readonly Walk[]):
 /** The form with one more rule, which needs the log: its times may not run into another walk. */
 function useWithoutOverlap(form: Form<WalkEntry>, alongside: readonly Walk[]): Form<WalkEntry> {
   const { id, startedAt, endedAt } = form.values;
-  const other = useDbQuery(['overlap', id, startedAt, endedAt, alongside.length], (db) =>
+  const other = useDbQuery(queryKeys.overlap(id, startedAt, endedAt, alongside.length), (db) =>
     readOverlap(db, recordsOf(form.values, alongside)),
   ).data;
   const { name } = useDogById(other?.dogId ?? null);

@@ -33,7 +33,7 @@ const isAsItEnded = ({ updatedAt, endedAt, weatherFeel, note }: Walk) =>
 
 /** A walk, and those that ended with it and share its summary. Once saved, each stands alone. */
 export const useWalksToSummarise = (id: string, justEnded: boolean) =>
-  useDbQuery(['walksToSummarise', id, justEnded], async (db) => {
+  useDbQuery(queryKeys.walksToSummarise(id, justEnded), async (db) => {
     const walk = await readWalk(db, id);
     if (!walk) return null;
     const others = (await walksAlongside(db, walk)).filter(

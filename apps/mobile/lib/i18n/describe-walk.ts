@@ -1,7 +1,7 @@
 import { type Day, type Dog, type Reaction, scoreBand, type Walk } from '@rdt/core';
 
 import { t } from '.';
-import { formatClockTime, formatDayAndTime } from './format';
+import { formatDayAndTime, formatWallTime } from './format';
 import { formatCount } from './format-insights';
 
 /** "Biscuit, Pip and Rex". */
@@ -26,9 +26,9 @@ export function describeOutcome(logs: readonly Reaction[]): string {
 
 export const describeOverlap = ({ startedAt, endedAt }: Walk, name: string, today: Day): string =>
   endedAt === null
-    ? t('walks.overlap.running', { name, start: formatClockTime(startedAt) })
+    ? t('walks.overlap.running', { name, start: formatWallTime(startedAt) })
     : t('walks.overlap.finished', {
         name,
         start: formatDayAndTime(startedAt, today),
-        end: formatClockTime(endedAt),
+        end: formatWallTime(endedAt),
       });

@@ -8,7 +8,7 @@ import {
 } from '@rdt/core';
 
 import { t } from '.';
-import { formatAverage, formatClockTime, formatDate, formatDistanceBand } from './format';
+import { formatAverage, formatDate, formatDistanceBand, formatWallTime } from './format';
 
 /** "Usually calm from 15–30 m away". It never calls a distance safe. */
 export const formatCalmFrom = (band: KnownDistance): string =>
@@ -59,7 +59,7 @@ export const formatTriggers = (category: Category): string =>
 
 /** "17:00" or "5 pm". */
 export const formatHour = (hour: number): string =>
-  formatClockTime(`0000-00-00T${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
+  formatWallTime(`0000-00-00T${String(hour % 24).padStart(2, '0')}:00`).replace(':00 ', ' ');
 
 export const formatHourSlot = (hour: number): string =>
   t('insights.hours.span', { from: formatHour(hour), to: formatHour(hour + 1) });

@@ -57,7 +57,7 @@ export function formatDay(day: Day, today: Day): string {
 }
 
 /** The time that the clock showed where the stamp was logged. */
-export function formatClockTime(stamp: string): string {
+export function formatWallTime(stamp: string): string {
   if (uses24HourClock) return stamp.slice(11, 16);
   const hour = Number(stamp.slice(11, 13));
   return `${hour % 12 || 12}${stamp.slice(13, 16)} ${hour < 12 ? 'am' : 'pm'}`;
@@ -66,7 +66,7 @@ export function formatClockTime(stamp: string): string {
 export const formatDayAndTime = (stamp: Stamp, today: Day): string =>
   t('common.dayAndTime', {
     day: formatDay(readStamp(stamp).day, today),
-    time: formatClockTime(stamp),
+    time: formatWallTime(stamp),
   });
 
 /** Rounded to one decimal, halves up: `toFixed` alone shows 4.35 as 4.3. */

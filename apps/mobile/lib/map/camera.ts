@@ -1,4 +1,4 @@
-import { type DistanceUnit, metresBetween, type Position } from '@rdt/core';
+import { type LengthUnit, metresBetween, type Position } from '@rdt/core';
 
 // Web Mercator as Google's map has it: at zoom 0 the world is one tile, and each level doubles it.
 
@@ -97,7 +97,7 @@ const METRES_IN = { metres: 1, kilometres: 1000, feet: 0.3048, miles: 1609.344 }
 const LONGER = { metres: 'kilometres', feet: 'miles' } as const;
 
 /** The longest round distance that fits in `most` points, and its length on the map. */
-export function scaleBar(camera: Camera, most: number, chosen: DistanceUnit) {
+export function scaleBar(camera: Camera, most: number, chosen: LengthUnit) {
   const pointEast = { lat: camera.lat, lng: camera.lng + 360 / worldWidth(camera.zoom) };
   const metres = metresBetween(camera, pointEast) * most;
   const unit = metres < METRES_IN[LONGER[chosen]] ? chosen : LONGER[chosen];

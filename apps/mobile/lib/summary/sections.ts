@@ -1,17 +1,5 @@
-import {
-  type Comparison,
-  type Day,
-  dayOfDate,
-  type Dog,
-  type Figures,
-  isClear,
-  type Reaction,
-  readStamp,
-  SCORES,
-  snapOrBite,
-} from '@rdt/core';
+import { type Comparison, dayOfDate, type Figures, isClear, SCORES } from '@rdt/core';
 
-import type { Summary } from '../db/summary';
 import { t } from '../i18n';
 import { describeChange, describeLongView, type VerdictText } from '../i18n/describe-change';
 import { describeDistance } from '../i18n/describe-distance';
@@ -19,30 +7,18 @@ import { describeEventCard } from '../i18n/describe-event-card';
 import { describePattern } from '../i18n/describe-pattern';
 import {
   formatAverage,
-  formatBehaviour,
   formatCategory,
-  formatClockTime,
   formatDate,
-  formatDistanceBand,
   formatKnownTrigger,
   formatRecovery,
   formatScoreMeaning,
-  formatTrigger,
   joinFacts,
 } from '../i18n/format';
 import { formatCount, formatShare } from '../i18n/format-insights';
 import { type Content, html, paragraph, remark, section, table } from './markup';
+import { noteOf, type SummaryPage } from './page';
+import { hardest, snapsAndBites } from './reaction-lists';
 import { trendChart } from './trend-chart';
-
-export interface SummaryPage {
-  dog: Dog;
-  summary: Summary;
-  today: Day;
-  withNotes: boolean;
-}
-
-const noteOf = (note: string | null, { withNotes }: SummaryPage): Content =>
-  withNotes && note && html`<p class="note">${note}</p>`;
 
 const averageOf = ({ average, count }: Pick<Figures, 'average' | 'count'>): string =>
   count === 0
@@ -172,46 +148,6 @@ const recovery = ({
       ),
     ),
   );
-
-function reactionTable(reactions: readonly Reaction[], page: SummaryPage): Content {
-  const columns = ['when', 'score', 'happened', 'recovery'] as const;
-  const rows = reactions.map((reaction) => {
-    const { occurredAt, distanceBand, behaviours, recoveryMinutes } = reaction;
-    const grave = snapOrBite(behaviours);
-    const facts = joinFacts(
-      formatTrigger(reaction),
-      distanceBand !== 'unknown' && formatDistanceBand(distanceBand),
-      behaviours
-        .filter((each) => each !== grave)
-        .map(formatBehaviour)
-        .join(', '),
-      reaction.isPractice && t('summary.wasPractice'),
-    );
-    return [
-      `${formatDate(readStamp(occurredAt).day)}, ${formatClockTime(occurredAt)}`,
-      reaction.scoreSource === 'preset' ? t('summary.unconfirmed') : reaction.score,
-      [grave && html`<b>${formatBehaviour(grave)}:</b> `, facts, noteOf(reaction.note, page)],
-      recoveryMinutes === null ? t('common.none') : formatRecovery(recoveryMinutes),
-    ];
-  });
-  return table(
-    columns.map((column) => t(`summary.column.${column}`)),
-    rows,
-  );
-}
-
-function snapsAndBites(page: SummaryPage) {
-  const { snapsAndBites: found, earlierSnapsAndBites: count } = page.summary;
-  return section(
-    t('summary.snapsAndBites'),
-    found.length > 0 ? reactionTable(found, page) : paragraph(t('summary.noSnapsOrBites')),
-    count > 0 && paragraph(t('summary.earlierSnapsAndBites', { count })),
-  );
-}
-
-const hardest = (page: SummaryPage) =>
-  page.summary.hardest.length > 0 &&
-  section(t('summary.hardest'), reactionTable(page.summary.hardest, page));
 
 const scale = () =>
   section(

@@ -1,7 +1,8 @@
 import { t } from '../i18n';
 import { formatSpan } from '../i18n/format-insights';
 import { html } from './markup';
-import { type SummaryPage, summarySections } from './sections';
+import type { SummaryPage } from './page';
+import { summarySections } from './sections';
 
 // Black on white, and no meaning in colour alone, since it is likely to be printed.
 const STYLE = html`<style>

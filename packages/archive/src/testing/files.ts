@@ -9,7 +9,7 @@ import {
 import JSZip from 'jszip';
 
 import type { Limits } from '../limits';
-import { type Findings,readExports } from '../read-exports';
+import { type Findings, readExports } from '../read-exports';
 import { type ExportContents, writeExport } from '../write-export';
 import type { Source } from '../zip-reader';
 

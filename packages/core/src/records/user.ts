@@ -41,7 +41,7 @@ export type Account = z.output<typeof accountSchema>;
 export type VerifyReply = z.output<typeof verifyReplySchema>;
 
 export const DISTANCE_UNITS = ['metres', 'feet'] as const;
-export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+export type LengthUnit = (typeof DISTANCE_UNITS)[number];
 
 /** The user as the phone knows them. Settings never leave the phone. */
 export interface User extends Account {
@@ -49,5 +49,5 @@ export interface User extends Account {
   locationEnabled: boolean;
   recordRoutes: boolean;
   activeDogId: string | null;
-  distanceUnit: DistanceUnit;
+  distanceUnit: LengthUnit;
 }

@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PinMap } from '@/components/map/PinMap';
-import { Card } from '@/components/ui';
-import { NoticeBar } from '@/components/ui/NoticeBar';
+import { Card, NoticeBar } from '@/components/ui';
 import { useDogById } from '@/hooks/dogs/use-dogs';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { useWalkRoute } from '@/hooks/walks/use-walk-route';

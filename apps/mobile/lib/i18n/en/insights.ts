@@ -1,6 +1,6 @@
 export const insights = {
   title: 'Insights',
-  range: 'Period of the charts',
+  range: 'Period',
   weeks: '{{weeks}} weeks',
   allWeeks: 'All',
   lastWeeks: 'Last {{weeks}} weeks',

@@ -88,8 +88,6 @@ export const reactions = {
   onWalk: 'Part of a walk',
   noWalk: 'Not on a walk',
   walk: 'Walk',
-  presets_one: 'Includes 1 score that was left at 7.',
-  presets_other: 'Includes {{count}} scores that were left at 7.',
   count_one: '1 reaction',
   count_other: '{{count}} reactions',
 } as const;

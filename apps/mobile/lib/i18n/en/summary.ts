@@ -2,7 +2,6 @@ export const summary = {
   title: 'Share a summary',
   intro:
     'A page or two on {{name}} for a vet or trainer: progress, triggers, recovery and any snap or bite. It never shows where you were.',
-  period: 'Period',
   withNotes: 'Include my notes',
   make: 'Make PDF',
 

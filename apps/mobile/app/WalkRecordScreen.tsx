@@ -6,7 +6,7 @@ import { useWalkRecord } from '@/hooks/walks/use-walks';
 import type { ScreenProps } from './screens';
 
 /** One route for both states, so that a walk that ends by itself turns into its detail. */
-export function WalkScreen({ route }: ScreenProps<'Walk'>) {
+export function WalkRecordScreen({ route }: ScreenProps<'Walk'>) {
   return (
     <RecordScreen query={useWalkRecord(route.params.walkId)}>
       {(found) =>

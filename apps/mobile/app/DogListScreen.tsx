@@ -8,7 +8,7 @@ import { useDogs } from '@/hooks/dogs/use-dogs';
 import { t } from '@/lib/i18n';
 import { joinFacts } from '@/lib/i18n/format';
 
-export function DogsScreen() {
+export function DogListScreen() {
   const navigation = useNavigation();
   const open = (dogId: string | null) => navigation.navigate('DogForm', { dogId });
   return (

@@ -9,7 +9,7 @@ import { Button, Loaded, Screen, Text } from '@/components/ui';
 import { useUser } from '@/hooks/account/use-user';
 import { t } from '@/lib/i18n';
 
-export function SettingsScreen() {
+export function SettingsAndPrivacyScreen() {
   const navigation = useNavigation();
   const version = Constants.expoConfig?.version ?? t('common.none');
   return (

@@ -1,6 +1,7 @@
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
+/** @type {import('expo/metro-config').MetroConfig} */
 const config = getDefaultConfig(__dirname);
 
 module.exports = {
@@ -8,7 +9,7 @@ module.exports = {
   // The web bundle inlines the app config, and Metro's cache would keep an old service address.
   cacheVersion: JSON.stringify(getConfig(__dirname).exp.extra),
   transformer: {
-    ...(config.transformer ?? {}),
+    ...config.transformer,
     // A module runs at its first use, so the launch pays only for Home.
     getTransformOptions: async () => ({
       transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -1,3 +1,5 @@
+import '@/testing/phone-modules';
+
 import { readStamp, walkSchema } from '@rdt/core';
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';

@@ -18,8 +18,8 @@ export function MapButtons({ onZoom, onRecentre }: Props) {
     <View style={[styles.column, { backgroundColor: card, borderColor: hairline }]}>
       {onZoom && (
         <>
-          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
-          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+          <IconButton icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} repeats />
+          <IconButton icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} repeats />
         </>
       )}
       {onRecentre && (

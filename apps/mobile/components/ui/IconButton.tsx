@@ -10,11 +10,12 @@ interface Props {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone }: Props) {
+export function IconButton({ icon, label, onPress, tone, repeats }: Props) {
   return (
-    <Tappable label={label} onPress={onPress} style={styles.button}>
+    <Tappable label={label} onPress={onPress} repeats={repeats} style={styles.button}>
       <Icon name={icon} tone={tone} size={icon === 'close' ? 20 : 26} />
     </Tappable>
   );

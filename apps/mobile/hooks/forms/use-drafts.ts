@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useLocker } from '@/hooks/account/use-locker';
 import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery, useDbWrite } from '@/hooks/data/use-db';
 import { useUndoable } from '@/hooks/data/use-undoable';
@@ -14,13 +15,20 @@ export type { Draft };
 /** What was entered in a form and neither saved nor discarded, for any dog. */
 export const useDrafts = () => useDbQuery(queryKeys.drafts, listDrafts).data ?? [];
 
-export function useDraftActions(draft: Draft) {
+export function useDraftActions(listed: Draft) {
+  const { db } = useLocker();
   const { navigate } = useNavigation();
   const switchDog = useSwitchDog();
   const write = useDbWrite();
   const confirm = useUndoable();
 
-  function resume() {
+  /** The list may be a keystroke behind the form that has just closed. */
+  const latest = async () =>
+    (await listDrafts(db)).find(({ kind, id }) => kind === listed.kind && id === listed.id);
+
+  const resume = useAction(async () => {
+    const draft = await latest();
+    if (!draft) return;
     const { id, dogId, isNew } = draft;
     if (dogId) switchDog(dogId);
     switch (draft.kind) {
@@ -34,12 +42,14 @@ export function useDraftActions(draft: Draft) {
       case 'event':
         return navigate('EventForm', { eventId: isNew ? null : id });
     }
-  }
+  });
 
   const discard = useAction(async () => {
+    const draft = await latest();
+    if (!draft) return;
     await write((db) => discardDraft(db, draft));
     confirm({ message: t('drafts.discarded') }, (db) => keepDraft(db, draft, draft.form));
   });
 
-  return { resume, discard: discard.run };
+  return { resume: resume.run, discard: discard.run };
 }

@@ -7,12 +7,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
-import { QuestionDialog, TapShield } from '@/components/ui';
+import { KeyboardProvider, QuestionDialog, TapShield } from '@/components/ui';
 import { launch, useSessionStore } from '@/stores/session-store';
 import { usePalette } from '@/theme';
 

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 
 import { DrawerMenu, MENU_ITEMS } from '@/components/shell/DrawerMenu';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
+import { AfterFirstFrame } from '@/components/ui';
 import { t } from '@/lib/i18n';
 import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { usePalette } from '@/theme';
@@ -57,7 +58,11 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
     >
       <Drawer.Navigator
         backBehavior="fullHistory"
-        drawerContent={(props) => <DrawerMenu {...props} />}
+        drawerContent={(props) => (
+          <AfterFirstFrame>
+            <DrawerMenu {...props} />
+          </AfterFirstFrame>
+        )}
         screenOptions={({ route }) => ({
           headerShown: false,
           drawerType: 'front',

@@ -1,6 +1,6 @@
 import { MINUTE, readStamp } from '@rdt/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { renderFollowUp } from '@/components/reactions/FollowUp';
 import { QuickReactionSheet } from '@/components/reactions/QuickReactionSheet';
@@ -29,9 +29,11 @@ function TodayProvider({ children }: { children: ReactNode }) {
 
 function UnderSheet({ children }: { children: ReactNode }) {
   const sheet = useSheetStore((state) => state.open);
+  // Covering touches every view underneath, so it waits for the sheet's first frame.
+  const hasOpened = useDeferredValue(sheet !== null);
   return (
     <>
-      <Covered covered={sheet !== null}>{children}</Covered>
+      <Covered covered={sheet !== null && hasOpened}>{children}</Covered>
       {sheet && <QuickReactionSheet key={sheet.reaction.id} {...sheet} />}
     </>
   );

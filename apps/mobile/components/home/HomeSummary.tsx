@@ -3,6 +3,7 @@ import type { Dog } from '@rdt/core';
 import { RecoveryQuestion } from '@/components/reactions/RecoveryQuestion';
 import { ExportReminder } from '@/components/settings/ExportReminder';
 import { DraftList } from '@/components/shell/DraftList';
+import { AfterFirstFrame } from '@/components/ui';
 import type { HomeData } from '@/hooks/home/use-home';
 import { t } from '@/lib/i18n';
 
@@ -35,9 +36,11 @@ export function HomeSummary({ dog, home }: { dog: Dog; home: HomeData }) {
       <ForNextTime dogId={id} />
       {timed && !home.recovering && <RecoveryQuestion reaction={timed} />}
       <WeekCard week={home.week} weekBefore={home.weekBefore} strip={home.strip} />
-      {win && <LatestWin walk={win} name={name} />}
-      {!empty && <Highlights home={home} dog={dog} />}
-      <ExportReminder />
+      <AfterFirstFrame>
+        {win && <LatestWin walk={win} name={name} />}
+        {!empty && <Highlights home={home} dog={dog} />}
+        <ExportReminder />
+      </AfterFirstFrame>
     </>
   );
 }

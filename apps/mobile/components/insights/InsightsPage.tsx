@@ -2,7 +2,7 @@ import type { Dog, Progress } from '@rdt/core';
 import { useNavigation } from '@react-navigation/native';
 
 import { ScoresToConfirm } from '@/components/home/ScoresToConfirm';
-import { Button, Loaded, Title } from '@/components/ui';
+import { AfterFirstFrame, Button, Loaded, Title } from '@/components/ui';
 import {
   type InsightsData,
   isCatchingUp,
@@ -17,7 +17,7 @@ import { VerdictCard } from './change/VerdictCard';
 import { DistanceRows } from './distance/Distances';
 import { EventRows, EVENTS_TO_READ } from './events/EventRows';
 import { HoursCard } from './HoursCard';
-import { BelowTheFold, RangePage } from './page/RangePage';
+import { RangePage } from './page/RangePage';
 import { TooFew } from './page/TooFew';
 import { PatternRows } from './patterns/Patterns';
 import { PracticeRow } from './practice/Practice';
@@ -81,7 +81,7 @@ export function InsightsPage({ dog, progress, weeks: chosenWeeks, onWeeks }: Pro
           if (events.isPending) return null;
           const ready = insights.state.kind === 'ready';
           return (
-            <BelowTheFold>
+            <AfterFirstFrame>
               {ready && <TrendCard {...insights} />}
               {!ready && !isCatchingUp(query) && <TooFew {...insights} onWeeks={onWeeks} />}
               <Loaded query={events}>{(cards) => <EventRows cards={cards} />}</Loaded>
@@ -96,7 +96,7 @@ export function InsightsPage({ dog, progress, weeks: chosenWeeks, onWeeks }: Pro
                   onPress={() => navigation.navigate('Summary')}
                 />
               )}
-            </BelowTheFold>
+            </AfterFirstFrame>
           );
         }}
       </Loaded>

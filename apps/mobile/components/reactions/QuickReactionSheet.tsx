@@ -1,8 +1,16 @@
 import { couldBeCalm } from '@rdt/core';
-import { useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, FormScroll, Hairline, Inline, SaveButton, Sheet, Stack } from '@/components/ui';
+import {
+  AfterFirstFrame,
+  Button,
+  FormScroll,
+  Hairline,
+  Inline,
+  SaveButton,
+  Sheet,
+  Stack,
+} from '@/components/ui';
 import { useQuickReaction } from '@/hooks/reactions/use-quick-reaction';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
@@ -19,8 +27,6 @@ const SHORTEST_ROOMY_WINDOW = 500;
 export function QuickReactionSheet(opening: SheetOpening) {
   const pressedAt = opening.locating ? opening.reaction.occurredAt : undefined;
   const { form, failure, close, save, saveForLater, saveAsCalm } = useQuickReaction(opening);
-  // The first frame has only what a log needs. The rest is drawn while the sheet slides up.
-  const hasOpened = useDeferredValue(true, false);
   const { height } = useWindowDimensions();
   const largeText = useLargeText();
   // Where room is scarce, only Save stays pinned, and the other two ways to save scroll.
@@ -38,7 +44,9 @@ export function QuickReactionSheet(opening: SheetOpening) {
       <FormScroll contentContainerStyle={styles.fields}>
         <SheetHeader form={form} pressedAt={pressedAt} onClose={close} />
         <MainFields form={form} />
-        {hasOpened && <OptionalFields form={form} isLive={form.values.occurredAt === pressedAt} />}
+        <AfterFirstFrame>
+          <OptionalFields form={form} isLive={form.values.occurredAt === pressedAt} />
+        </AfterFirstFrame>
         {cramped && (
           <Stack>
             {calm}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/lib/i18n';
@@ -9,6 +8,7 @@ import { radius, shadow, size, space, usePalette } from '@/theme';
 import { Button } from './Button';
 import { InputContext } from './Field';
 import { FormScroll } from './FormScroll';
+import { KeyboardAvoidingView } from './keyboard';
 import { Scrim } from './Scrim';
 import { TapShield } from './TapShield';
 import { Text } from './Text';

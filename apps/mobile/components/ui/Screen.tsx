@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useVisible } from '@/hooks/navigation/use-visible';
 import { size, space, usePalette } from '@/theme';
 
 import { FormScroll } from './FormScroll';
+import { KeyboardAvoidingView } from './keyboard';
 import { NoticeBar } from './NoticeBar';
 import { Text } from './Text';
 

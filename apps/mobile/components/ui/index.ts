@@ -1,3 +1,4 @@
+export { AfterFirstFrame } from './AfterFirstFrame';
 export { Badge, ScoreBadge } from './Badge';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';
@@ -14,6 +15,7 @@ export { FormScroll } from './FormScroll';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { KeyboardProvider } from './keyboard';
 export { ErrorText, Labelled } from './Labelled';
 export { Loaded } from './Loaded';
 export { NoteCard } from './NoteCard';

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { pageContent, Stack } from '@/components/ui';
@@ -6,11 +6,6 @@ import { useLargeText } from '@/hooks/ui/use-large-text';
 import { space, usePalette } from '@/theme';
 
 import { RangeControl } from './RangeControl';
-
-/** Draws its cards just after the first screenful, in a pass that a touch can interrupt. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
-}
 
 interface Props {
   /** What does not depend on the range. */

@@ -1,7 +1,7 @@
 import { CATEGORY_TRAITS } from '@rdt/core';
 import { Fragment, type ReactNode } from 'react';
 
-import { Card, Section } from '@/components/ui';
+import { AfterFirstFrame, Card, Section } from '@/components/ui';
 import type { CategoryData, DetailData } from '@/hooks/insights/use-insights';
 import { t } from '@/lib/i18n';
 import { nameTheRest } from '@/lib/i18n/describe-pattern';
@@ -9,7 +9,6 @@ import { nameTheRest } from '@/lib/i18n/describe-pattern';
 import { DistanceCard } from '../distance/Distances';
 import { HoursCard } from '../HoursCard';
 import { Pair, scoreSides } from '../page/Pair';
-import { BelowTheFold } from '../page/RangePage';
 import { PatternCards } from '../patterns/Patterns';
 import { PracticeCard } from '../practice/Practice';
 import { RecoveryCard } from '../recovery/RecoveryCard';
@@ -68,7 +67,7 @@ function Cards({ page, own, leads }: Props) {
   return (
     <>
       {ordered.slice(0, 2)}
-      <BelowTheFold>{ordered.slice(2)}</BelowTheFold>
+      <AfterFirstFrame>{ordered.slice(2)}</AfterFirstFrame>
     </>
   );
 }

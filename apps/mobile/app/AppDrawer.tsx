@@ -8,16 +8,12 @@ import { t } from '@/lib/i18n';
 import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { usePalette } from '@/theme';
 
-import { CategoryScreen } from './CategoryScreen';
 import { DogFormScreen } from './DogFormScreen';
 import { DogListScreen } from './DogListScreen';
 import { DrilldownScreen } from './DrilldownScreen';
 import { EventFormScreen } from './EventFormScreen';
 import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
-import { InsightsBreakdownScreen } from './InsightsBreakdownScreen';
-import { InsightsDetailScreen } from './InsightsDetailScreen';
-import { InsightsScreen } from './InsightsScreen';
 import { MapScreen } from './MapScreen';
 import { PastWalkScreen } from './PastWalkScreen';
 import { PrivacyScreen } from './PrivacyScreen';
@@ -25,7 +21,6 @@ import { ReactionDetailScreen } from './ReactionDetailScreen';
 import { ReactionFormScreen } from './ReactionFormScreen';
 import type { ScreenParams } from './screens';
 import { SettingsAndPrivacyScreen } from './SettingsAndPrivacyScreen';
-import { SummaryScreen } from './SummaryScreen';
 import { TrainersScreen } from './TrainersScreen';
 import { UnfinishedScreen } from './UnfinishedScreen';
 import { WalkFormScreen } from './WalkFormScreen';
@@ -46,7 +41,12 @@ const KEPT_WHILE_HIDDEN = new Set<string>([
 const opensDrawer = ({ name, params }: { name: string; params?: object }) =>
   params === undefined && MENU_ITEMS.some((item) => item === name);
 
-/** `getComponent` leaves a screen's code unloaded until its first visit. */
+// Required at the first visit, so that the launch does not pay for them.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const insights = () => require('./InsightsScreen') as typeof import('./InsightsScreen');
+const insightsPages = () => require('./insights-pages') as typeof import('./insights-pages');
+/* eslint-enable @typescript-eslint/no-require-imports */
+
 export function AppDrawer({ onMove }: { onMove: () => void }) {
   const colors = usePalette();
   // Home stays mounted behind Settings, and must be drawn anew in another unit.
@@ -82,27 +82,33 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
           </ScreenFrame>
         )}
       >
-        <Drawer.Screen name="Home" getComponent={() => HomeScreen} />
-        <Drawer.Screen name="History" getComponent={() => HistoryScreen} />
-        <Drawer.Screen name="Insights" getComponent={() => InsightsScreen} />
-        <Drawer.Screen name="Category" getComponent={() => CategoryScreen} />
-        <Drawer.Screen name="TriggerDetail" getComponent={() => InsightsDetailScreen} />
-        <Drawer.Screen name="Breakdown" getComponent={() => InsightsBreakdownScreen} />
-        <Drawer.Screen name="Drilldown" getComponent={() => DrilldownScreen} />
-        <Drawer.Screen name="Map" getComponent={() => MapScreen} />
-        <Drawer.Screen name="Dogs" getComponent={() => DogListScreen} />
-        <Drawer.Screen name="DogForm" getComponent={() => DogFormScreen} />
-        <Drawer.Screen name="Trainers" getComponent={() => TrainersScreen} />
-        <Drawer.Screen name="Settings" getComponent={() => SettingsAndPrivacyScreen} />
-        <Drawer.Screen name="ReactionDetail" getComponent={() => ReactionDetailScreen} />
-        <Drawer.Screen name="ReactionForm" getComponent={() => ReactionFormScreen} />
-        <Drawer.Screen name="Walk" getComponent={() => WalkRecordScreen} />
-        <Drawer.Screen name="WalkForm" getComponent={() => WalkFormScreen} />
-        <Drawer.Screen name="Unfinished" getComponent={() => UnfinishedScreen} />
-        <Drawer.Screen name="PastWalk" getComponent={() => PastWalkScreen} />
-        <Drawer.Screen name="EventForm" getComponent={() => EventFormScreen} />
-        <Drawer.Screen name="Summary" getComponent={() => SummaryScreen} />
-        <Drawer.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Drawer.Screen name="Home" component={HomeScreen} />
+        <Drawer.Screen name="History" component={HistoryScreen} />
+        <Drawer.Screen name="Insights" getComponent={() => insights().InsightsScreen} />
+        <Drawer.Screen name="Category" getComponent={() => insightsPages().CategoryScreen} />
+        <Drawer.Screen
+          name="TriggerDetail"
+          getComponent={() => insightsPages().InsightsDetailScreen}
+        />
+        <Drawer.Screen
+          name="Breakdown"
+          getComponent={() => insightsPages().InsightsBreakdownScreen}
+        />
+        <Drawer.Screen name="Drilldown" component={DrilldownScreen} />
+        <Drawer.Screen name="Map" component={MapScreen} />
+        <Drawer.Screen name="Dogs" component={DogListScreen} />
+        <Drawer.Screen name="DogForm" component={DogFormScreen} />
+        <Drawer.Screen name="Trainers" component={TrainersScreen} />
+        <Drawer.Screen name="Settings" component={SettingsAndPrivacyScreen} />
+        <Drawer.Screen name="ReactionDetail" component={ReactionDetailScreen} />
+        <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
+        <Drawer.Screen name="Walk" component={WalkRecordScreen} />
+        <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
+        <Drawer.Screen name="Unfinished" component={UnfinishedScreen} />
+        <Drawer.Screen name="PastWalk" component={PastWalkScreen} />
+        <Drawer.Screen name="EventForm" component={EventFormScreen} />
+        <Drawer.Screen name="Summary" getComponent={() => insightsPages().SummaryScreen} />
+        <Drawer.Screen name="Privacy" component={PrivacyScreen} />
       </Drawer.Navigator>
     </NavigationContainer>
   );

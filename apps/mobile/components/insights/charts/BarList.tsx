@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { Tappable } from '@/components/ui';
 import { type Accent, markOf, space, usePalette } from '@/theme';
 
 import { BarLabel } from './BarLabel';
+import { BarChart } from './chart-kit';
 import { CHART_MARGIN, useChartFrame } from './use-chart-frame';
 
 const THICKNESS = 6;

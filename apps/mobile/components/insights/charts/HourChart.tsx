@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 
 import { formatHour } from '@/lib/i18n/format-insights';
 import { usePalette } from '@/theme';
 
+import { BarChart } from './chart-kit';
 import { chartOverhang, useChartFrame } from './use-chart-frame';
 
 const HEIGHT = 116;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import type { LineChartDotRenderProps } from 'react-native-chart-kit/v2';
-import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle, Path } from 'react-native-svg';
 
 import { type Accent, markOf, usePalette } from '@/theme';
 
+import { LineChart } from './chart-kit';
 import { CHART_MARGIN, chartOverhang, useChartFrame } from './use-chart-frame';
 
 const LAST_LABEL_OVERHANG = 6;

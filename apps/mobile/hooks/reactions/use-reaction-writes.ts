@@ -33,7 +33,7 @@ const pick = (reaction: StoredReaction, fields: string[]): ReactionChanges =>
 
 /** Every change to a reaction. Each confirms itself once it is on disk, and can be undone. */
 export function useReactionWrites() {
-  const { db: log } = useLocker();
+  const locker = useLocker();
   const write = useDbWrite();
   const refresh = useDbRefresh();
   const confirm = useUndoable();
@@ -58,7 +58,7 @@ export function useReactionWrites() {
     const found = await Promise.race([locating, undefined]);
     const reaction = reactionSchema.parse({ ...form, ...found, updatedAt: phoneStamp() });
     const timerOff = isEnteredLate(reaction, Date.now());
-    await addReaction(log, reaction, timerOff);
+    await addReaction(locker.db, reaction, timerOff);
     feelSaved();
     // The owner has a dog to see to, so the screens behind catch up once the confirmation is drawn.
     requestAnimationFrame(() => setTimeout(() => void refresh().catch(reportError)));

@@ -40,7 +40,7 @@ function keepOpen(email: string, locker: Promise<Locker>): Promise<Locker> {
 export const openLocker = (email: string): Promise<Locker> =>
   openLockers.get(email) ?? keepOpen(email, open(email));
 
-/** The log that is open, if one is. */
+/** The locker that is open, if one is. */
 export const lockerInUse = (): Promise<Locker> | undefined => [...openLockers.values()].pop();
 
 export async function closeLocker(email: string): Promise<void> {

@@ -34,7 +34,7 @@ async function rowsOf(locker) {
 }
 
 /** Leaves a closed log on the phone, and returns its rows. */
-async function fillLog() {
+async function fillDatabase() {
   const locker = await openLocker(email);
   await ensureUser(locker.db, OWNER);
   await restore(locker, jsonFile(RECORDS));
@@ -57,7 +57,7 @@ afterEach(async () => {
 });
 
 test('damage that an export meets is announced, and a repair loses only that page’s rows', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   const page = leavesOf('reactions')[5];
   zeroPage(page.number);
   const damaged = await openLocker(email);
@@ -84,7 +84,7 @@ test('damage that an export meets is announced, and a repair loses only that pag
 });
 
 test('whichever pages of a table are lost, the rows of every other page are kept', async () => {
-  await fillLog();
+  await fillDatabase();
   const [file] = databaseFiles();
   const sound = fs.readFileSync(file);
   const leaves = leavesOf('reactions');
@@ -129,13 +129,13 @@ test.each([
 });
 
 test('a damaged index costs nothing', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   zeroPage(pagesOf('reactions_by_time')[0].number);
   expect(await rowsOf((await repairLocker(email)).locker)).toEqual(before);
 });
 
 test('a zeroed header stops the log from opening, and costs nothing', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   overwrite(0, new Uint8Array(100));
   expect(isDamage(await openLocker(email).catch((error) => error))).toBe(true);
   expect(await rowsOf((await repairLocker(email)).locker)).toEqual(before);
@@ -162,7 +162,7 @@ test('damage that stops a migration is repaired at the old version, then migrate
 });
 
 test('the logs of a lost dog stay under a stand-in, until a restore brings the dog back', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   zeroPage(pagesOf('dogs')[0].number);
 
   const { locker, salvaged } = await repairLocker(email);
@@ -174,7 +174,7 @@ test('the logs of a lost dog stay under a stand-in, until a restore brings the d
 });
 
 test('a route loses only the points of the damaged page', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   const page = leavesOf('routePoints')[3];
   zeroPage(page.number);
   const { locker, salvaged } = await repairLocker(email);
@@ -187,7 +187,7 @@ test('a route loses only the points of the damaged page', async () => {
 });
 
 test('a long note that lost its end is not passed off as whole', async () => {
-  await fillLog();
+  await fillDatabase();
   await addReaction((await openLocker(email)).db, aReaction({ note: '犬'.repeat(1400) }));
   await closeLocker(email);
   zeroPage(pagesOf('reactions').find(({ type }) => type === 'overflow').number);
@@ -197,7 +197,7 @@ test('a long note that lost its end is not passed off as whole', async () => {
 });
 
 test('a file that was cut short gives up what is before the cut', async () => {
-  await fillLog();
+  await fillDatabase();
   const leaves = leavesOf('reactions');
   const last = leaves[10].number;
   fs.truncateSync(databaseFiles()[0], last * PAGE);
@@ -207,7 +207,7 @@ test('a file that was cut short gives up what is before the cut', async () => {
 });
 
 test('with nothing readable the log is empty, Location is off, and a backup restores', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   fs.writeFileSync(databaseFiles()[0], 'not a database at all');
 
   const { locker, salvaged } = await repairLocker(email);
@@ -219,7 +219,7 @@ test('with nothing readable the log is empty, Location is off, and a backup rest
 });
 
 test('a repair on a full disk changes nothing, and can be tried again', async () => {
-  const before = await fillLog();
+  const before = await fillDatabase();
   overwrite(0, new Uint8Array(100));
   const { openDatabaseAsync } = sqlite;
   jest.spyOn(sqlite, 'openDatabaseAsync').mockImplementationOnce(async (name) => {
@@ -234,13 +234,13 @@ test('a repair on a full disk changes nothing, and can be tried again', async ()
 });
 
 test('whoever asks for the log during a repair gets the repaired one', async () => {
-  await fillLog();
+  await fillDatabase();
   const [{ locker }, meanwhile] = await Promise.all([repairLocker(email), openLocker(email)]);
   expect(meanwhile).toBe(locker);
 });
 
 test('each damaged file is kept as it was, until the account is erased', async () => {
-  await fillLog();
+  await fillDatabase();
   const damaged = [];
   for (let repairs = 0; repairs < 2; repairs++) {
     zeroPage(leavesOf('reactions')[0].number);

@@ -13,7 +13,7 @@ export const events = {
   },
   label: 'What changed',
   example: {
-    medication: 'Started what the vet prescribed',
+    medication: 'Started new tablets',
     training: 'Began a new class',
     equipment: 'New harness',
     health: 'Sore paw',

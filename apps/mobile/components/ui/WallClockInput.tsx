@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { t } from '@/lib/i18n';
 import { formatDate, formatWallTime, joinFacts, uses24HourClock } from '@/lib/i18n/format';
-import { phoneStamp } from '@/lib/time/phone-clock';
+import { phoneDate } from '@/lib/time/phone-clock';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
@@ -16,9 +16,7 @@ import type { WallClockInputProps } from './wall-clock-input';
 export function WallClockInput({ mode, label, value, onChange }: WallClockInputProps) {
   const [picking, setPicking] = useState<Date | null>(null);
   const isDate = mode === 'date';
-  const wallClock = isDate
-    ? `${value ?? phoneStamp().slice(0, 10)}T12:00`
-    : `2000-01-01T${value ?? '12:00'}`;
+  const wallClock = isDate ? `${value ?? phoneDate()}T12:00` : `2000-01-01T${value ?? '12:00'}`;
   const shown = isDate ? formatDate(dayOfDate(wallClock.slice(0, 10))) : formatWallTime(wallClock);
   const text = value === null ? t('common.notSet') : shown;
 

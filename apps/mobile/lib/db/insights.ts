@@ -26,7 +26,6 @@ import {
 import { sql } from 'drizzle-orm';
 
 import type { Database } from './database';
-import { selectEvents } from './events';
 import { inSpan, readTimeline } from './timeline';
 
 /** The behaviours of the dog's reactions in those days, by id. Only some pages need them. */
@@ -122,7 +121,6 @@ export async function loadEventCards(
   clock: Clock,
   pick = (events: DatedEvent[]) => events,
 ) {
-  if ((await db.read((tx) => selectEvents(tx, dogId))).length === 0) return [];
   const picked = ({ events }: Outline) => pick([...events].reverse());
   const timeline = await readTimeline(db, dogId, clock, (outline) =>
     picked(outline).map((event) => eventSpan(event, clock)),

@@ -1,15 +1,10 @@
 import {
   boundsOf,
-  CATEGORIES,
   type Category,
-  CHANGE_WINDOW_DAYS,
   type Clock,
-  datedEvents,
   type Day,
   type Distance,
   earliestInstantOf,
-  ENOUGH_REACTIONS,
-  type Extent,
   horizonOf,
   type Log,
   mergeSpans,
@@ -24,10 +19,7 @@ import {
 import { type SQL, sql } from 'drizzle-orm';
 
 import type { Database, Tx } from './database';
-import { selectEvents } from './events';
-
-// Home and Insights read thousands of rows here on an engine with no JIT, so the rows come as plain
-// arrays: building each through the query builder costs more than all the statistics.
+import { selectOutline } from './outline';
 
 const LOG_COLUMNS = sql.raw(`id, at, day, hour, triggerCategory, triggerDetail, detailKey,
   distanceBand, score, scoreSource, recoveryMinutes, walkId IS NOT NULL, isPractice`);
@@ -64,17 +56,34 @@ const rowToLog = (row: LogRow): Log => ({
   isPractice: row[12] === 1,
 });
 
-const selectLogs = async (tx: Tx, condition: SQL): Promise<Log[]> =>
-  (await tx.values<LogRow>(sql`SELECT ${LOG_COLUMNS} FROM reactions WHERE ${condition}`)).map(
-    rowToLog,
+const WALK_COLUMNS = sql.raw('id, at, day, isWin');
+
+type WalkRow = [id: string, at: number, day: Day, isWin: number];
+
+const rowToWalk = (row: WalkRow): WalkLog => ({
+  id: row[0],
+  at: row[1],
+  day: row[2],
+  isWin: row[3] === 1,
+});
+
+/**
+ * Home and Insights read thousands of rows. As one JSON text they leave SQLite much sooner than
+ * value by value, and as arrays they skip the query builder, which costs more than the statistics.
+ * Not for fractions, which SQLite rounds in JSON.
+ */
+async function selectRows<Row>(tx: Tx, columns: SQL, source: SQL): Promise<Row[]> {
+  const [json] = await tx.get<[string]>(
+    sql`SELECT json_group_array(json_array(${columns})) FROM (SELECT * FROM ${source})`,
   );
+  return JSON.parse(json) as Row[];
+}
+
+const selectLogs = async (tx: Tx, condition: SQL): Promise<Log[]> =>
+  (await selectRows<LogRow>(tx, LOG_COLUMNS, sql`reactions WHERE ${condition}`)).map(rowToLog);
 
 const selectWalks = async (tx: Tx, condition: SQL): Promise<WalkLog[]> =>
-  (
-    await tx.values<[string, number, Day, number]>(
-      sql`SELECT id, at, day, isWin FROM walks WHERE ${condition}`,
-    )
-  ).map((row) => ({ id: row[0], at: row[1], day: row[2], isWin: row[3] === 1 }));
+  (await selectRows<WalkRow>(tx, WALK_COLUMNS, sql`walks WHERE ${condition}`)).map(rowToWalk);
 
 /** The dog's reactions or walks that count in the span. The `+` keeps SQLite on the time index. */
 export function inSpan(dogId: string, span: Span, clock: Clock): SQL {
@@ -88,43 +97,6 @@ export const loadLogs = (db: Database, dogId: string, from: Day) =>
   db.read((tx) =>
     selectLogs(tx, sql`dogId = ${dogId} AND at >= ${earliestInstantOf(from)} ORDER BY at, id`),
   );
-
-const soFar = (dogId: string, clock: Clock) =>
-  sql`dogId = ${dogId} AND +at <= ${horizonOf(clock.at)}`;
-
-/** An `Extent` as JSON. Each end is found by walking an index from there, until enough are seen. */
-const extentOf = (logs: SQL) => sql`json_object(
-  'opening', (SELECT day FROM reactions AS opener WHERE ${logs} AND NOT isPractice
-    AND (SELECT day FROM reactions WHERE ${logs} AND NOT isPractice AND day >= opener.day
-      ORDER BY day LIMIT 1 OFFSET ${ENOUGH_REACTIONS - 1}) < day + ${CHANGE_WINDOW_DAYS}
-    ORDER BY day LIMIT 1),
-  'latestDays', json((SELECT json_group_array(day) FROM
-    (SELECT day FROM reactions WHERE ${logs} ORDER BY day DESC LIMIT ${ENOUGH_REACTIONS}))))`;
-
-async function selectOutline(tx: Tx, dogId: string, clock: Clock): Promise<Outline> {
-  const known = soFar(dogId, clock);
-  const [firstLog, firstWalk, lastWalk, ofAll, ofCategories] = await tx.get<
-    [Day | null, Day | null, Day | null, string, string]
-  >(sql`
-    SELECT
-      (SELECT day FROM reactions WHERE ${known} ORDER BY day LIMIT 1),
-      (SELECT day FROM walks WHERE ${known} ORDER BY day LIMIT 1),
-      (SELECT day FROM walks WHERE ${known} ORDER BY day DESC LIMIT 1),
-      ${extentOf(known)},
-      (SELECT json_group_object(category.value,
-          ${extentOf(sql`${known} AND triggerCategory = category.value`)})
-        FROM json_each(${JSON.stringify(CATEGORIES)}) AS category)`);
-  const all = JSON.parse(ofAll) as Extent;
-  const days = [firstLog, firstWalk, lastWalk, ...all.latestDays].filter((day) => day !== null);
-  return {
-    firstDay: days.length > 0 ? Math.min(...days) : null,
-    lastDay: days.length > 0 ? Math.max(...days) : null,
-    enoughData: all.latestDays.length >= ENOUGH_REACTIONS,
-    everWalked: firstWalk !== null,
-    extents: { all, ...(JSON.parse(ofCategories) as Record<Category, Extent>) },
-    events: datedEvents(await selectEvents(tx, dogId), clock),
-  };
-}
 
 /** Spans are days apart, so their records are in order unless a time zone says otherwise. */
 const joined = <Item extends { at: number; id: string }>(earlier: Item[], later: Item[]) => {
@@ -155,7 +127,7 @@ export const readTimeline = (
     }
     const recoveries = await selectLogs(
       tx,
-      sql`${soFar(dogId, clock)} AND recoveryMinutes IS NOT NULL
+      sql`dogId = ${dogId} AND +at <= ${horizonOf(clock.at)} AND recoveryMinutes IS NOT NULL
         ORDER BY at DESC, id DESC LIMIT ${RECOVERY_SAMPLE + 1}`,
     );
     return { ...outline, logs, walks, recoveries: recoveries.reverse() };

@@ -6,18 +6,18 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { ErrorBoundary } from '@/components/shell/ErrorBoundary';
-import { KeyboardProvider, QuestionDialog, TapShield } from '@/components/ui';
+import { GestureRoot, KeyboardProvider, QuestionDialog, TapShield } from '@/components/ui';
 import { launch, useSessionStore } from '@/stores/session-store';
-import { usePalette } from '@/theme';
+import { SchemeContext, usePalette } from '@/theme';
 
 import { DamagedScreen } from './DamagedScreen';
+import { onDemand } from './on-demand';
 import { OnboardingScreen } from './OnboardingScreen';
-import { RepairedScreen } from './RepairedScreen';
 import { SignedIn } from './SignedIn';
 
 const FONTS = {
@@ -40,16 +40,20 @@ function Session() {
       return <DamagedScreen email={session.email} />;
     case 'signedOut':
       return <OnboardingScreen />;
-    case 'signedIn':
+    case 'signedIn': {
+      const { locker, salvaged } = session;
+      if (!salvaged) return <SignedIn locker={locker} />;
+      const { RepairedScreen } = onDemand.plainScreens();
       return (
-        <SignedIn locker={session.locker}>
-          {session.salvaged && <RepairedScreen salvaged={session.salvaged} />}
+        <SignedIn locker={locker}>
+          <RepairedScreen salvaged={salvaged} />
         </SignedIn>
       );
+    }
   }
 }
 
-export function App() {
+function Root() {
   const colors = usePalette();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const opening = useSessionStore((session) => session.status === 'opening');
@@ -61,7 +65,7 @@ export function App() {
   }, [canDraw, opening]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         {canDraw && (
@@ -74,6 +78,14 @@ export function App() {
           </KeyboardProvider>
         )}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
+  );
+}
+
+export function App() {
+  return (
+    <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <Root />
+    </SchemeContext>
   );
 }

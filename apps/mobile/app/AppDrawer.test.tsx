@@ -1,7 +1,7 @@
 import '@/testing/phone-modules';
 
 import { readStamp, walkSchema } from '@rdt/core';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
@@ -15,7 +15,7 @@ import { saveEvent } from '@/lib/db/events';
 import { addReaction } from '@/lib/db/reactions';
 import { walkRow } from '@/lib/db/rows';
 import { walks } from '@/lib/db/tables';
-import { button, pocketUntil, pressBack, shows, tap, type } from '@/testing/app';
+import { button, PATIENT, pocketUntil, pressBack, shows, tap, type } from '@/testing/app';
 import { RIGHT_CODE } from '@/testing/fake-auth-api';
 import { aDog, anEvent, aReaction, NOW, OWNER } from '@/testing/records';
 
@@ -74,7 +74,7 @@ beforeEach(async () => {
   await addReaction(db, aReaction({ id: 'reaction', occurredAt, recoveryMinutes: 5 }));
   await saveEvent(db, anEvent(), NOW);
   render(<App />);
-  await button('Log reaction');
+  await waitFor(drawer, PATIENT);
 }, 180_000);
 
 test('Back leads from every screen to where the owner came from, and out of the app from Home', async () => {

@@ -1,30 +1,16 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { NavigationContainer } from '@react-navigation/native';
 
 import { DrawerMenu, MENU_ITEMS } from '@/components/shell/DrawerMenu';
 import { ScreenFrame } from '@/components/shell/ScreenFrame';
-import { AfterFirstFrame } from '@/components/ui';
+import { useHomeDrawn } from '@/hooks/home/use-home';
 import { t } from '@/lib/i18n';
 import { useDistanceUnit } from '@/lib/i18n/distance-unit';
 import { usePalette } from '@/theme';
 
-import { DogFormScreen } from './DogFormScreen';
-import { DogListScreen } from './DogListScreen';
-import { DrilldownScreen } from './DrilldownScreen';
-import { EventFormScreen } from './EventFormScreen';
-import { HistoryScreen } from './HistoryScreen';
 import { HomeScreen } from './HomeScreen';
-import { MapScreen } from './MapScreen';
-import { PastWalkScreen } from './PastWalkScreen';
-import { PrivacyScreen } from './PrivacyScreen';
-import { ReactionDetailScreen } from './ReactionDetailScreen';
-import { ReactionFormScreen } from './ReactionFormScreen';
+import { onDemand } from './on-demand';
 import type { ScreenParams } from './screens';
-import { SettingsAndPrivacyScreen } from './SettingsAndPrivacyScreen';
-import { TrainersScreen } from './TrainersScreen';
-import { UnfinishedScreen } from './UnfinishedScreen';
-import { WalkFormScreen } from './WalkFormScreen';
-import { WalkRecordScreen } from './WalkRecordScreen';
 
 const Drawer = createDrawerNavigator<ScreenParams>();
 
@@ -41,11 +27,9 @@ const KEPT_WHILE_HIDDEN = new Set<string>([
 const opensDrawer = ({ name, params }: { name: string; params?: object }) =>
   params === undefined && MENU_ITEMS.some((item) => item === name);
 
-// Required at the first visit, so that the launch does not pay for them.
-/* eslint-disable @typescript-eslint/no-require-imports */
-const insights = () => require('./InsightsScreen') as typeof import('./InsightsScreen');
-const insightsPages = () => require('./insights-pages') as typeof import('./insights-pages');
-/* eslint-enable @typescript-eslint/no-require-imports */
+const { insights, insightsPages, plainScreens } = onDemand;
+
+const Menu = (props: DrawerContentComponentProps) => useHomeDrawn() && <DrawerMenu {...props} />;
 
 export function AppDrawer({ onMove }: { onMove: () => void }) {
   const colors = usePalette();
@@ -58,11 +42,7 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
     >
       <Drawer.Navigator
         backBehavior="fullHistory"
-        drawerContent={(props) => (
-          <AfterFirstFrame>
-            <DrawerMenu {...props} />
-          </AfterFirstFrame>
-        )}
+        drawerContent={(props) => <Menu {...props} />}
         screenOptions={({ route }) => ({
           headerShown: false,
           drawerType: 'front',
@@ -83,7 +63,7 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
         )}
       >
         <Drawer.Screen name="Home" component={HomeScreen} />
-        <Drawer.Screen name="History" component={HistoryScreen} />
+        <Drawer.Screen name="History" getComponent={() => plainScreens().HistoryScreen} />
         <Drawer.Screen name="Insights" getComponent={() => insights().InsightsScreen} />
         <Drawer.Screen name="Category" getComponent={() => insightsPages().CategoryScreen} />
         <Drawer.Screen
@@ -94,21 +74,27 @@ export function AppDrawer({ onMove }: { onMove: () => void }) {
           name="Breakdown"
           getComponent={() => insightsPages().InsightsBreakdownScreen}
         />
-        <Drawer.Screen name="Drilldown" component={DrilldownScreen} />
-        <Drawer.Screen name="Map" component={MapScreen} />
-        <Drawer.Screen name="Dogs" component={DogListScreen} />
-        <Drawer.Screen name="DogForm" component={DogFormScreen} />
-        <Drawer.Screen name="Trainers" component={TrainersScreen} />
-        <Drawer.Screen name="Settings" component={SettingsAndPrivacyScreen} />
-        <Drawer.Screen name="ReactionDetail" component={ReactionDetailScreen} />
-        <Drawer.Screen name="ReactionForm" component={ReactionFormScreen} />
-        <Drawer.Screen name="Walk" component={WalkRecordScreen} />
-        <Drawer.Screen name="WalkForm" component={WalkFormScreen} />
-        <Drawer.Screen name="Unfinished" component={UnfinishedScreen} />
-        <Drawer.Screen name="PastWalk" component={PastWalkScreen} />
-        <Drawer.Screen name="EventForm" component={EventFormScreen} />
+        <Drawer.Screen name="Drilldown" getComponent={() => plainScreens().DrilldownScreen} />
+        <Drawer.Screen name="Map" getComponent={() => plainScreens().MapScreen} />
+        <Drawer.Screen name="Dogs" getComponent={() => plainScreens().DogListScreen} />
+        <Drawer.Screen name="DogForm" getComponent={() => plainScreens().DogFormScreen} />
+        <Drawer.Screen name="Trainers" getComponent={() => plainScreens().TrainersScreen} />
+        <Drawer.Screen
+          name="Settings"
+          getComponent={() => plainScreens().SettingsAndPrivacyScreen}
+        />
+        <Drawer.Screen
+          name="ReactionDetail"
+          getComponent={() => plainScreens().ReactionDetailScreen}
+        />
+        <Drawer.Screen name="ReactionForm" getComponent={() => plainScreens().ReactionFormScreen} />
+        <Drawer.Screen name="Walk" getComponent={() => plainScreens().WalkRecordScreen} />
+        <Drawer.Screen name="WalkForm" getComponent={() => plainScreens().WalkFormScreen} />
+        <Drawer.Screen name="Unfinished" getComponent={() => plainScreens().UnfinishedScreen} />
+        <Drawer.Screen name="PastWalk" getComponent={() => plainScreens().PastWalkScreen} />
+        <Drawer.Screen name="EventForm" getComponent={() => plainScreens().EventFormScreen} />
         <Drawer.Screen name="Summary" getComponent={() => insightsPages().SummaryScreen} />
-        <Drawer.Screen name="Privacy" component={PrivacyScreen} />
+        <Drawer.Screen name="Privacy" getComponent={() => plainScreens().PrivacyScreen} />
       </Drawer.Navigator>
     </NavigationContainer>
   );

@@ -1,23 +1,24 @@
 import { MINUTE, readStamp } from '@rdt/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { renderFollowUp } from '@/components/reactions/FollowUp';
-import { QuickReactionSheet } from '@/components/reactions/QuickReactionSheet';
 import { TransferCover } from '@/components/settings/TransferCover';
 import { CannotOpen } from '@/components/shell/CannotOpen';
 import { Covered, FollowUpContext } from '@/components/ui';
 import { LockerContext } from '@/hooks/account/use-locker';
 import { DogsContext, useDogList } from '@/hooks/dogs/use-dogs';
+import { useHomeDrawn } from '@/hooks/home/use-home';
 import { useMovingOn } from '@/hooks/navigation/use-moving-on';
 import { TodayContext, useNow } from '@/hooks/time/use-clock';
+import { useAfterFrame } from '@/hooks/ui/use-after-frame';
 import { useWalkUpkeep } from '@/hooks/walks/use-walk-upkeep';
 import type { Locker } from '@/lib/auth/locker';
 import { phoneStamp } from '@/lib/time/phone-clock';
-import { useSheetStore } from '@/stores/sheet-store';
+import { type SheetOpening, useSheetStore } from '@/stores/sheet-store';
 
 import { AppDrawer } from './AppDrawer';
-import { FirstDogScreen } from './FirstDogScreen';
+import { onDemand } from './on-demand';
 
 // The log is on the phone and changes only through writes, which invalidate what was read.
 const QUERY_DEFAULTS = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
@@ -27,14 +28,22 @@ function TodayProvider({ children }: { children: ReactNode }) {
   return <TodayContext value={today}>{children}</TodayContext>;
 }
 
+function OpenSheet(opening: SheetOpening) {
+  const { QuickReactionSheet } = onDemand.sheet();
+  return <QuickReactionSheet {...opening} />;
+}
+
 function UnderSheet({ children }: { children: ReactNode }) {
   const sheet = useSheetStore((state) => state.open);
+  const homeDrawn = useHomeDrawn();
+  // Loaded ahead, so that a press does not wait for it.
+  useEffect(() => void (homeDrawn && onDemand.sheet()), [homeDrawn]);
   // Covering touches every view underneath, so it waits for the sheet's first frame.
-  const hasOpened = useDeferredValue(sheet !== null);
+  const covered = useAfterFrame(sheet !== null);
   return (
     <>
-      <Covered covered={sheet !== null && hasOpened}>{children}</Covered>
-      {sheet && <QuickReactionSheet key={sheet.reaction.id} {...sheet} />}
+      <Covered covered={covered}>{children}</Covered>
+      {sheet && <OpenSheet key={sheet.reaction.id} {...sheet} />}
     </>
   );
 }
@@ -45,7 +54,10 @@ function Screens() {
   const { data: dogs, error, refetch } = useDogList();
 
   if (!dogs) return error && <CannotOpen error={error} onRetry={refetch} />;
-  if (dogs.length === 0) return <FirstDogScreen />;
+  if (dogs.length === 0) {
+    const { FirstDogScreen } = onDemand.plainScreens();
+    return <FirstDogScreen />;
+  }
   return (
     <DogsContext value={dogs}>
       <UnderSheet>

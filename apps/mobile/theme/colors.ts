@@ -1,6 +1,7 @@
 import type { ScoreBand } from '@rdt/core';
-import { Appearance } from 'react-native';
-import { create } from 'zustand';
+import { createContext, use } from 'react';
+
+import { styleEach } from './style-each';
 
 const light = {
   page: '#f2f2f7',
@@ -58,13 +59,16 @@ export const groundOf = (accent: Accent) => `${accent}Ground` as const;
 /** The colour of a bar, dot or ring. */
 export const markOf = (accent: Accent) => (accent === 'moderate' ? 'moderateMark' : accent);
 
-const readScheme = () =>
-  ({ scheme: Appearance.getColorScheme() === 'dark' ? 'dark' : 'light' }) as const;
+/** The app reads the phone's scheme once, at its root. `useColorScheme` adds a listener at each use. */
+export const SchemeContext = createContext<'light' | 'dark'>('light');
 
-// One listener for the whole app: `useColorScheme` would add one for every text and icon.
-const useSchemeStore = create(readScheme);
-Appearance.addChangeListener(() => useSchemeStore.setState(readScheme()));
-
-export const useScheme = () => useSchemeStore(({ scheme }) => scheme);
+export const useScheme = () => use(SchemeContext);
 
 export const usePalette = (): Colors => (useScheme() === 'dark' ? dark : light);
+
+const inksOf = ({ text, secondary, onSolid, tint, calm, moderate, high }: Colors) =>
+  styleEach({ text, secondary, onSolid, tint, calm, moderate, high }, (color) => ({ color }));
+const INKS = { light: inksOf(light), dark: inksOf(dark) };
+
+/** The style that gives text its colour. */
+export const useInk = (tone: Tone) => INKS[useScheme()][tone];

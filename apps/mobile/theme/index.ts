@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './icons';
 export * from './sizes';
+export * from './style-each';
 export * from './type';

@@ -36,7 +36,7 @@ export function VerdictPicture({ news, onOpenTrend }: { news: News; onOpenTrend:
   const { kind, category, change, trend } = news;
   const weeks = t('home.trend.weeks', { count: trend.length });
   return (
-    <Inline wrap gap="lg" style={styles.picture}>
+    <Inline wrap gap="none" style={styles.picture}>
       <Stack gap="hair" style={styles.averages}>
         <Text variant="footnoteStrong">
           {category
@@ -67,7 +67,7 @@ export function VerdictPicture({ news, onOpenTrend }: { news: News; onOpenTrend:
 }
 
 const styles = StyleSheet.create({
-  picture: { alignItems: 'flex-end', rowGap: space.sm },
+  picture: { alignItems: 'flex-end', columnGap: space.lg, rowGap: space.sm },
   averages: { flexShrink: 1 },
   figure: { justifyContent: 'space-between' },
   trend: { flexGrow: 1, flexBasis: 3 * space.xxl, gap: space.xs },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
+  AfterFirstFrame,
   Card,
   Dot,
   type Figure,
@@ -86,27 +87,29 @@ export function WeekCard({
           },
         ]}
       />
-      <Stack gap="none">
-        <DayStrip days={strip} />
-        <Inline wrap gap="none" style={styles.legend}>
-          {parts.map(({ band, count }) => (
-            <Tappable
-              key={band}
-              onPress={opener({ band }, t(`vocabulary.scoreBand.${band}`))}
-              style={styles.part}
-            >
-              <Dot accent={band} />
-              <Text variant="footnote">{t(`home.week.band.${band}`, { count })}</Text>
-            </Tappable>
-          ))}
-        </Inline>
-        {weekBefore && (
-          <>
-            <Hairline />
-            <WeekBefore week={weekBefore} />
-          </>
-        )}
-      </Stack>
+      <AfterFirstFrame>
+        <Stack gap="none">
+          <DayStrip days={strip} />
+          <Inline wrap gap="none" style={styles.legend}>
+            {parts.map(({ band, count }) => (
+              <Tappable
+                key={band}
+                onPress={opener({ band }, t(`vocabulary.scoreBand.${band}`))}
+                style={styles.part}
+              >
+                <Dot accent={band} />
+                <Text variant="footnote">{t(`home.week.band.${band}`, { count })}</Text>
+              </Tappable>
+            ))}
+          </Inline>
+          {weekBefore && (
+            <>
+              <Hairline />
+              <WeekBefore week={weekBefore} />
+            </>
+          )}
+        </Stack>
+      </AfterFirstFrame>
       {listingWalks && <WeekWalks from={selection.from} onClose={() => setListingWalks(false)} />}
     </Card>
   );

@@ -8,14 +8,14 @@ import {
   Hairline,
   Inline,
   SaveButton,
-  Sheet,
   Stack,
 } from '@/components/ui';
+import { Sheet } from '@/components/ui/Sheet';
 import { useQuickReaction } from '@/hooks/reactions/use-quick-reaction';
 import { useLargeText } from '@/hooks/ui/use-large-text';
 import { t } from '@/lib/i18n';
 import type { SheetOpening } from '@/stores/sheet-store';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 import { MainFields, OptionalFields } from './ReactionFields';
 import { SheetHeader } from './SheetHeader';
@@ -24,6 +24,7 @@ import { SheetHeader } from './SheetHeader';
 const HEIGHT = 740;
 const SHORTEST_ROOMY_WINDOW = 500;
 
+/** It starts to slide in with the trigger, the score and Save, and gains the rest on its way up. */
 export function QuickReactionSheet(opening: SheetOpening) {
   const pressedAt = opening.locating ? opening.reaction.occurredAt : undefined;
   const { form, failure, close, save, saveForLater, saveAsCalm } = useQuickReaction(opening);
@@ -42,7 +43,11 @@ export function QuickReactionSheet(opening: SheetOpening) {
   return (
     <Sheet label={t('reactions.sheet')} height={largeText ? height : HEIGHT} onClose={close}>
       <FormScroll contentContainerStyle={styles.fields}>
-        <SheetHeader form={form} pressedAt={pressedAt} onClose={close} />
+        <View style={styles.header}>
+          <AfterFirstFrame>
+            <SheetHeader form={form} pressedAt={pressedAt} onClose={close} />
+          </AfterFirstFrame>
+        </View>
         <MainFields form={form} />
         <AfterFirstFrame>
           <OptionalFields form={form} isLive={form.values.occurredAt === pressedAt} />
@@ -80,6 +85,7 @@ export function QuickReactionSheet(opening: SheetOpening) {
 }
 
 const styles = StyleSheet.create({
+  header: { minHeight: size.target },
   fields: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.roomy, paddingBottom: space.xs },
 });

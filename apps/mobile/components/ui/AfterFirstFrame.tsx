@@ -1,6 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
-/** Draws what is not needed at once just after the first frame, in a pass that a touch can interrupt. */
+import { useAfterFrame } from '@/hooks/ui/use-after-frame';
+
+/** Draws what is not needed at once just after the first frame. */
 export function AfterFirstFrame({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
+  return useAfterFrame() ? children : null;
 }

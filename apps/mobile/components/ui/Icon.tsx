@@ -1,6 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { StyleSheet, Text } from 'react-native';
 
-import { type IconName, size as sizes, type Tone, usePalette } from '@/theme';
+import { type IconName, size as sizes, type Tone, useInk } from '@/theme';
 
 interface Props {
   name: IconName;
@@ -8,6 +9,16 @@ interface Props {
   size?: number;
 }
 
+/** One glyph of a font that the app loads at launch. The library's component checks that for each. */
 export function Icon({ name, tone = 'tint', size = sizes.icon }: Props) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  const ink = useInk(tone);
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, ink, { fontSize: size }]}>
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+});

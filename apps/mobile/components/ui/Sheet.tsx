@@ -6,6 +6,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/navigation/use-back-button';
+import { useAfterFrame } from '@/hooks/ui/use-after-frame';
 import { radius, size, space, usePalette } from '@/theme';
 
 import { InputContext } from './Field';
@@ -32,13 +33,12 @@ function Grabber() {
     .onChange(drag.handleOnChange)
     .onEnd(drag.handleOnEnd)
     .onFinalize(drag.handleOnFinalize);
-  return (
-    <GestureDetector gesture={pan}>
-      <View collapsable={false} style={styles.handle}>
-        <View style={[styles.grabber, { backgroundColor: colors.hairline }]} />
-      </View>
-    </GestureDetector>
+  const bar = (
+    <View collapsable={false} style={styles.handle}>
+      <View style={[styles.grabber, { backgroundColor: colors.hairline }]} />
+    </View>
   );
+  return useAfterFrame() ? <GestureDetector gesture={pan}>{bar}</GestureDetector> : bar;
 }
 
 /**

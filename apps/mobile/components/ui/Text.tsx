@@ -1,6 +1,6 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
-import { type Tone, type, type TypeStyle, usePalette } from '@/theme';
+import { styleEach, type Tone, type, type TypeStyle, useInk } from '@/theme';
 
 interface Props extends TextProps {
   variant?: TypeStyle;
@@ -18,18 +18,17 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const colors = usePalette();
+  const ink = useInk(tone);
   return (
     <NativeText
       maxFontSizeMultiplier={type[variant].maxScale}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[
-        type[variant].style,
-        { color: colors[tone] },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[variants[variant], ink, centered && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+const variants = styleEach(type, ({ style }) => style);
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -2,12 +2,16 @@ import { useLocker } from '@/hooks/account/use-locker';
 import { useDbWrite } from '@/hooks/data/use-db';
 import { useAction } from '@/hooks/ui/use-action';
 import { listDrafts } from '@/lib/db/drafts';
-import { prepareExport, saveExport, shareExport } from '@/lib/export/share-export';
 import { t } from '@/lib/i18n';
 import { phoneStamp } from '@/lib/time/phone-clock';
 import { showNotice } from '@/stores/notice-store';
 import { ask } from '@/stores/question-store';
 import { withProgress } from '@/stores/transfer-store';
+
+/** Home can offer an export, but a launch should not wait for the zip and CSV libraries. */
+const loadExporter = () =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  require('@/lib/export/share-export') as typeof import('@/lib/export/share-export');
 
 const agreesToLeaveOut = (count: number) =>
   ask({
@@ -23,6 +27,7 @@ export function useExport(to: 'shareSheet' | 'folder' = 'shareSheet') {
   return useAction(async () => {
     const drafts = await listDrafts(locker.db);
     if (drafts.length > 0 && !(await agreesToLeaveOut(drafts.length))) return;
+    const { prepareExport, saveExport, shareExport } = loadExporter();
     const now = phoneStamp();
     const zips = await withProgress('export', (report) => prepareExport(locker, now, report));
     if (!zips) return;

@@ -14,7 +14,6 @@ jest.mock('@/components/ui', () => ({
   ...jest.requireActual('@/components/ui/Tappable'),
   ...jest.requireActual('@/components/ui/Text'),
 }));
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
 // The library schedules animation frames.
 jest.useFakeTimers();

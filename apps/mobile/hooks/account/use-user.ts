@@ -1,6 +1,6 @@
 import { queryKeys } from '@/hooks/data/query-keys';
 import { useDbQuery, useDbWrite } from '@/hooks/data/use-db';
-import { useAction } from '@/hooks/ui/use-action';
+import { showFailure } from '@/hooks/ui/use-action';
 import { setDiagnostics } from '@/lib/db/error-log';
 import { type LocalUser, readUser, type Settings, updateSettings } from '@/lib/db/users';
 import { showDistancesIn } from '@/lib/i18n/distance-unit';
@@ -10,14 +10,13 @@ export type { LocalUser };
 /** The owner and their settings. */
 export const useUser = () => useDbQuery(queryKeys.user, readUser);
 
-/** Returns a function that changes one setting. */
+/** Returns a function that changes one setting. As a `useAction`, it would drop a tap on the next. */
 export function useSettings() {
   const write = useDbWrite();
-  return useAction((change: Partial<Settings>) =>
+  return (change: Partial<Settings>) =>
     write(async (db) => {
       if (change.diagnosticsOptIn === undefined) await updateSettings(db, change);
       else await setDiagnostics(db, change.diagnosticsOptIn);
       if (change.distanceUnit) showDistancesIn(change.distanceUnit);
-    }),
-  ).run;
+    }).catch(showFailure);
 }

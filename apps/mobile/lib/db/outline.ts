@@ -5,14 +5,16 @@ import {
   type Clock,
   datedEvents,
   type Day,
+  type DogEvent,
   ENOUGH_REACTIONS,
   type Extent,
   horizonOf,
   type Outline,
 } from '@rdt/core';
+import { getTableColumns } from 'drizzle-orm';
 
 import type { Tx } from './database';
-import { selectEvents } from './events';
+import { events } from './tables';
 
 /** The `+` keeps SQLite on the indexes by day. */
 const SO_FAR = 'dogId = asked.dog AND +at <= asked.horizon';
@@ -26,6 +28,8 @@ const extentOf = (logs: string) => `json_object(
   'latestDays', json((SELECT json_group_array(day) FROM
     (SELECT day FROM reactions WHERE ${logs} ORDER BY day DESC LIMIT ${ENOUGH_REACTIONS}))))`;
 
+const EVENT_FIELDS = Object.keys(getTableColumns(events)).map((name) => `'${name}', ${name}`);
+
 // A fixed text: the query builder would take longer to put it together than SQLite to run it.
 const OUTLINE = `SELECT
     (SELECT day FROM reactions WHERE ${SO_FAR} ORDER BY day LIMIT 1),
@@ -34,15 +38,17 @@ const OUTLINE = `SELECT
     ${extentOf(SO_FAR)},
     (SELECT json_group_object(category.value,
         ${extentOf(`${SO_FAR} AND triggerCategory = category.value`)})
-      FROM json_each(asked.categories) AS category)
+      FROM json_each(asked.categories) AS category),
+    (SELECT json_group_array(json_object(${EVENT_FIELDS.join()}))
+      FROM events WHERE dogId = asked.dog)
   FROM (SELECT ? AS dog, ? AS horizon, ? AS categories) AS asked`;
 
-type OutlineRow = [Day | null, Day | null, Day | null, string, string];
+type OutlineRow = [Day | null, Day | null, Day | null, string, string, string];
 
 /** Where the dog's history begins and ends, overall and for each category, and its events. */
 export async function selectOutline(tx: Tx, dogId: string, clock: Clock): Promise<Outline> {
   const [row] = await tx.plain(OUTLINE, [dogId, horizonOf(clock.at), JSON.stringify(CATEGORIES)]);
-  const [firstLog, firstWalk, lastWalk, ofAll, ofCategories] = row as OutlineRow;
+  const [firstLog, firstWalk, lastWalk, ofAll, ofCategories, itsEvents] = row as OutlineRow;
   const all = JSON.parse(ofAll) as Extent;
   const days = [firstLog, firstWalk, lastWalk, ...all.latestDays].filter((day) => day !== null);
   return {
@@ -51,6 +57,6 @@ export async function selectOutline(tx: Tx, dogId: string, clock: Clock): Promis
     enoughData: all.latestDays.length >= ENOUGH_REACTIONS,
     everWalked: firstWalk !== null,
     extents: { all, ...(JSON.parse(ofCategories) as Record<Category, Extent>) },
-    events: datedEvents(await selectEvents(tx, dogId), clock),
+    events: datedEvents(JSON.parse(itsEvents) as DogEvent[], clock),
   };
 }

@@ -98,6 +98,9 @@ export const loadLogs = (db: Database, dogId: string, from: Day) =>
     selectLogs(tx, sql`dogId = ${dogId} AND at >= ${earliestInstantOf(from)} ORDER BY at, id`),
   );
 
+/** SQLite prepares a statement anew each time that its limit is bound. */
+const RECOVERIES_LIMIT = sql.raw(`LIMIT ${RECOVERY_SAMPLE + 1}`);
+
 /** Spans are days apart, so their records are in order unless a time zone says otherwise. */
 const joined = <Item extends { at: number; id: string }>(earlier: Item[], later: Item[]) => {
   const [last, next] = [earlier[earlier.length - 1], later[0]];
@@ -128,7 +131,7 @@ export const readTimeline = (
     const recoveries = await selectLogs(
       tx,
       sql`dogId = ${dogId} AND +at <= ${horizonOf(clock.at)} AND recoveryMinutes IS NOT NULL
-        ORDER BY at DESC, id DESC LIMIT ${RECOVERY_SAMPLE + 1}`,
+        ORDER BY at DESC, id DESC ${RECOVERIES_LIMIT}`,
     );
     return { ...outline, logs, walks, recoveries: recoveries.reverse() };
   });

@@ -49,10 +49,15 @@ interface Group {
 
 const zeros = (length: number) => new Array<number>(length).fill(0);
 
-/** The hottest loop of Insights. `b` may be the longer. */
+/** The hottest loop of Insights, so it takes four steps at a time. `b` may be the longer. */
 export function dot(a: readonly number[], b: readonly number[]): number {
   let sum = 0;
-  for (let index = a.length; index-- > 0;) sum += a[index]! * b[index]!;
+  let at = a.length - 1;
+  for (; at > 2; at -= 4) {
+    sum +=
+      a[at]! * b[at]! + a[at - 1]! * b[at - 1]! + a[at - 2]! * b[at - 2]! + a[at - 3]! * b[at - 3]!;
+  }
+  for (; at >= 0; at--) sum += a[at]! * b[at]!;
   return sum;
 }
 
@@ -64,7 +69,7 @@ function dotAt(values: number[], indexes: number[], column: number[]): number {
   return sum;
 }
 
-const ascending = (values: Iterable<number>) => Array.from(Int32Array.from(values).sort());
+const ascending = (values: Iterable<number>) => [...values].sort((a, b) => a - b);
 
 /** The days that the logs count on, and where each log's own day is among them. */
 function indexDays(logs: readonly Log[], today: Day) {
@@ -142,22 +147,23 @@ export function daySums(logs: readonly Log[], today: Day, { groupOf, progress }:
   };
 }
 
-/** Costs only as much as `inside` is long, however many logs `sums` holds. */
+/** Reads only the logs of `inside`, however many `sums` holds. */
 export function insideSums(sums: DaySums, inside: readonly Log[]): InsideSums {
   const width = sums.means.length;
   const totals = zeros(width);
-  const countsByDay = new Map<number, number>();
+  const countsByDay = zeros(sums.days.length);
+  const seen: number[] = [];
   const { dayIndexes, columns, groupOf } = sums;
   for (let at = 0, { length } = inside; at < length; at++) {
     const log = inside[at]!;
     const index = dayIndexes.get(log.day)!;
-    countsByDay.set(index, (countsByDay.get(index) ?? 0) + 1);
+    if (countsByDay[index]!++ === 0) seen.push(index);
     totals[columns.get(groupOf(log))!.column]!++;
     totals[width - 1]! += log.score;
   }
 
-  const indexes = ascending(countsByDay.keys());
-  const counts = indexes.map((index) => countsByDay.get(index)!);
+  const indexes = ascending(seen);
+  const counts = indexes.map((index) => countsByDay[index]!);
   const means = indexes.map((index, at) => counts[at]! / sums.sizes[index]!);
   const withinDays = sums.means.map((column, at) =>
     // A column with no spread within any day has no product there either.

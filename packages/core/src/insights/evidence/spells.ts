@@ -32,7 +32,7 @@ export function spellFilter({ days, sizes }: DaySums, { day, spell }: Moods): Sp
     const fade = index + 1 < length ? DAILY_FADE ** (days[index + 1]! - days[index]!) : 0;
     kept[index] = fade * (1 - gain);
     learnt[index] = fade * gain;
-    scales[index] = variance ** -0.5;
+    scales[index] = 1 / Math.sqrt(variance);
     logDeterminant += Math.log(variance);
     doubt = spell + fade * fade * (doubt * (1 - gain) - spell);
   }

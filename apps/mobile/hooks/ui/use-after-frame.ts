@@ -1,16 +1,20 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
- * Follows `wanted`, but turns true only after the frame in which that did, in a pass that a touch
- * can interrupt. `useDeferredValue` would start that pass at once, and so hold the frame up.
+ * Follows `wanted`, but turns true only once the frame in which that did is on screen. A deferred
+ * value would hold that frame up, and be drawn again from the start at every other update.
  */
 export function useAfterFrame(wanted = true): boolean {
   const [shown, setShown] = useState(false);
   if (shown && !wanted) setShown(false);
   useEffect(() => {
     if (!wanted) return;
-    const frame = requestAnimationFrame(() => startTransition(() => setShown(true)));
-    return () => cancelAnimationFrame(frame);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setShown(true))));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [wanted]);
   return wanted && shown;
 }

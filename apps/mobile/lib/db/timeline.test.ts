@@ -13,8 +13,9 @@ import {
 } from '@rdt/core';
 import fc from 'fast-check';
 
-import { aDog, aReaction, NOW, openTestDb } from '@/testing/records';
+import { aDog, anEvent, aReaction, NOW, openTestDb } from '@/testing/records';
 
+import { saveEvent } from './events';
 import { loadHome } from './home';
 import { addReaction, readReaction } from './reactions';
 import { readTimeline } from './timeline';
@@ -100,3 +101,18 @@ test('neither a save nor Home scans a table', async () => {
     [],
   );
 });
+
+test.each(['"Rex" \\ 🐕', '["lead"]', '{"a":1}', '007', 'null'])(
+  'the words %s come back from SQLite as they were saved',
+  async (words) => {
+    const { db } = await openTestDb();
+    await addReaction(db, aReaction({ triggerDetail: words }));
+    await saveEvent(db, anEvent({ label: words, note: `${words}\n${words}` }), NOW);
+    expect(
+      await readTimeline(db, 'dog', clock, (outline) => insightsSpans(outline, clock, 4)),
+    ).toMatchObject({
+      logs: [{ detail: words }],
+      events: [{ label: words, note: `${words}\n${words}` }],
+    });
+  },
+);

@@ -28,5 +28,4 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
-  isLoaded: () => true,
 }));

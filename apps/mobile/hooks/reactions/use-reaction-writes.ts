@@ -20,6 +20,7 @@ import {
   updateReaction,
 } from '@/lib/db/reactions';
 import { reportError } from '@/lib/diagnostics/report-error';
+import { afterFrame } from '@/lib/display/after-frame';
 import { feelSaved } from '@/lib/display/haptics';
 import { t } from '@/lib/i18n';
 import { formatRecovery, formatTrigger, joinFacts } from '@/lib/i18n/format';
@@ -61,7 +62,7 @@ export function useReactionWrites() {
     await addReaction(locker.db, reaction, timerOff);
     feelSaved();
     // The owner has a dog to see to, so the screens behind catch up once the confirmation is drawn.
-    requestAnimationFrame(() => setTimeout(() => void refresh().catch(reportError)));
+    afterFrame(() => void refresh().catch(reportError));
     if (found === undefined) {
       locating
         ?.then((late) => late && write((db) => attachPosition(db, reaction, late, phoneStamp())))
